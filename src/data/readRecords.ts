@@ -1,0 +1,90 @@
+import type { EntityType } from '../domain/entityTypes';
+import type { RecordOf } from '../domain/records';
+import { compilePage } from '../storage/compileQuery';
+import { buildTableSql, getDocumentsById, selectDocuments } from '../storage/documentTable';
+import { sql } from '../storage/sql';
+import { buildSort, buildSourceSql, type RecordFilter, type RecordQuery } from './recordQuery';
+import type { Reader } from './transaction';
+
+/** Identifies one record. */
+export interface RecordReference<Type extends EntityType = EntityType> {
+  entityType: Type;
+  databaseId: string;
+  id: string;
+}
+
+/** Returns the records with `ids` in any database, soft-deleted ones included, but no tombstones. */
+export async function getStoredRecords<Type extends EntityType>(
+  reader: Reader,
+  entityType: Type,
+  ids: readonly string[],
+): Promise<RecordOf<Type>[]> {
+  const records = await getDocumentsById<RecordOf<Type> & { _deleted: boolean }>(
+    reader.sql,
+    entityType,
+    ids,
+  );
+  return records.filter((record) => !record._deleted);
+}
+
+/** Returns the undeleted records of `databaseId` that have `ids`, in no defined order. */
+export async function getRecords<Type extends EntityType>(
+  reader: Reader,
+  entityType: Type,
+  databaseId: string,
+  ids: readonly string[],
+): Promise<RecordOf<Type>[]> {
+  const records = await getStoredRecords(reader, entityType, ids);
+  return records.filter((record) => record.databaseId === databaseId && record.deletedAt === null);
+}
+
+/** Returns null when the record is missing, deleted or in another database. */
+export async function getRecord<Type extends EntityType>(
+  reader: Reader,
+  { entityType, databaseId, id }: RecordReference<Type>,
+): Promise<RecordOf<Type> | null> {
+  const [record] = await getRecords(reader, entityType, databaseId, [id]);
+  return record ?? null;
+}
+
+export function findRecords<Type extends EntityType>(
+  reader: Reader,
+  query: RecordQuery<Type>,
+): Promise<RecordOf<Type>[]> {
+  return selectDocuments(
+    reader.sql,
+    sql`${buildSourceSql(query)} ${compilePage(buildSort(query), query.limit, query.offset)}`,
+  );
+}
+
+/** Returns the id of every record that matches `filter`, in no defined order. */
+export async function findRecordIds(reader: Reader, filter: RecordFilter): Promise<string[]> {
+  const rows = await reader.sql.query<{ id: string }>(sql`SELECT id ${buildSourceSql(filter)}`);
+  return rows.map((row) => row.id);
+}
+
+export async function countRecords(reader: Reader, filter: RecordFilter): Promise<number> {
+  const [row] = await reader.sql.query<{ count: number }>(
+    sql`SELECT count(*) AS count ${buildSourceSql(filter)}`,
+  );
+  return row?.count ?? 0;
+}
+
+/** Yields every record that matches `filter` in insertion order, `pageSize` records at a time. */
+export async function* iterateRecords<Type extends EntityType>(
+  reader: Reader,
+  filter: RecordFilter<Type>,
+  pageSize = 500,
+): AsyncGenerator<RecordOf<Type>[]> {
+  const [row] = await reader.sql.query<{ rowIds: string }>(
+    sql`SELECT json_group_array(rowId) AS rowIds ${buildSourceSql(filter)}`,
+  );
+  const rowIds = (JSON.parse(row?.rowIds ?? '[]') as number[]).sort((left, right) => left - right);
+  for (let start = 0; start < rowIds.length; start += pageSize) {
+    const pageRowIds = JSON.stringify(rowIds.slice(start, start + pageSize));
+    yield selectDocuments<RecordOf<Type>>(
+      reader.sql,
+      sql`FROM ${buildTableSql(filter.entityType)} WHERE rowId IN (SELECT value FROM json_each(${pageRowIds})) AND NOT data ->> '$._deleted' ORDER BY rowId`,
+    );
+  }
+}

@@ -1,0 +1,77 @@
+import type { SortOption } from '../domain/entityDefinition';
+import type { EntityType } from '../domain/entityTypes';
+import { getDefinition } from '../domain/records';
+import { buildFieldSql, compileSelector, type Selector, type Sort } from '../storage/compileQuery';
+import { buildTableSql } from '../storage/documentTable';
+import { joinSql, sql, type SqlFragment } from '../storage/sql';
+
+export type { Selector };
+
+/** A condition on other tables, which a selector cannot express. */
+export interface SqlCondition {
+  /** A boolean expression. The queried table has the alias `record`. */
+  where: SqlFragment;
+  /** The other entity types that `where` reads. A change to one re-runs a live query. */
+  entityTypes: EntityType[];
+  /** Set when `where` is `record.rowId IN (...)` with few rows, to read those and skip the indexes. */
+  selectsRowIds?: boolean;
+}
+
+/** Selects undeleted records of one type in one database. It is JSON, and so serves as a key. */
+export interface RecordFilter<Type extends EntityType = EntityType> {
+  entityType: Type;
+  databaseId: string;
+  selector?: Selector;
+  conditions?: SqlCondition[];
+}
+
+export interface RecordQuery<Type extends EntityType = EntityType> extends RecordFilter<Type> {
+  /** Defaults to the first sort of the entity's definition. */
+  sort?: Pick<SortOption, 'fields' | 'direction'>;
+  offset?: number;
+  limit: number;
+}
+
+/** Returns the Mango selector of `filter`. The scope comes last, so a selector cannot widen it. */
+export function buildSelector({ databaseId, selector }: RecordFilter): Selector {
+  return { ...selector, databaseId, deletedAt: null };
+}
+
+/** Returns the total order of `query`. `id` breaks ties in the index's direction. */
+export function buildSort({
+  entityType,
+  sort = getDefinition(entityType).sorts[0],
+}: Pick<RecordQuery, 'entityType' | 'sort'>): Sort {
+  return [...sort.fields, 'id'].map((path) => ({ [path]: sort.direction }));
+}
+
+export function buildWhereSql(filter: RecordFilter): SqlFragment {
+  const conditions = (filter.conditions ?? []).map((condition) => sql`(${condition.where})`);
+  return joinSql(
+    [compileSelector({ ...buildSelector(filter), _deleted: false }), ...conditions],
+    ' AND ',
+  );
+}
+
+/** Returns the FROM and WHERE clauses of `filter`, with the table alias `record`. */
+export function buildSourceSql(filter: RecordFilter): SqlFragment {
+  const indexHint = filter.conditions?.some((condition) => condition.selectsRowIds)
+    ? sql`NOT INDEXED`
+    : sql``;
+  return sql`FROM ${buildTableSql(filter.entityType)} AS record ${indexHint} WHERE ${buildWhereSql(filter)}`;
+}
+
+/** Returns the condition that limits `tableAlias` to the undeleted records of `databaseId`. */
+export function buildScopeSql(tableAlias: string, databaseId: string): SqlFragment {
+  return sql`${buildFieldSql('_deleted', tableAlias)} = 0
+    AND ${buildFieldSql('databaseId', tableAlias)} = ${databaseId}
+    AND ${buildFieldSql('deletedAt', tableAlias)} IS NULL`;
+}
+
+/** Returns the entity types whose changes can alter the result of `filter`. */
+export function getFilterDependencies(filter: RecordFilter): EntityType[] {
+  return [
+    filter.entityType,
+    ...(filter.conditions ?? []).flatMap((condition) => condition.entityTypes),
+  ];
+}

@@ -1,0 +1,122 @@
+import { createRevision, now as getWriteTime } from 'rxdb/plugins/core';
+import type { EntityType } from '../domain/entityTypes';
+import { getUntypedDefinition, type AnyRecord } from '../domain/records';
+import { createSearchDocument } from '../domain/searchDocument';
+import { putDocuments } from '../storage/documentTable';
+import { deleteSearchEntries, putSearchEntries, type SearchEntry } from '../storage/searchIndex';
+import type { SqlExecutor, SqlTransaction } from '../storage/sqlDatabase';
+import type { DocumentEvent, StoredDocument } from '../storage/sqliteStorageInstance';
+import { isSearchable } from './schema';
+import type { Store } from './store';
+
+/** Bounds the memory of a bulk write. One event is enough to re-run a collection's live queries. */
+const MAX_EVENTS_PER_COLLECTION = 100;
+
+export interface RecordWrite {
+  /** The version to store. With `_deleted: true` it is a tombstone, and needs only its metadata. */
+  record: AnyRecord;
+  /** The stored version, as read in the same transaction. */
+  previous: AnyRecord | null;
+}
+
+/** What read functions need. Both a `Store` and a `Transaction` are readers. */
+export interface Reader {
+  sql: SqlExecutor;
+}
+
+export interface Transaction extends Reader {
+  sql: SqlTransaction;
+  /** The time at which the transaction began. */
+  now: Date;
+  createId(): string;
+  /**
+   * Stores records with their derived fields and search entries. It stamps no field and adds
+   * nothing to the outbox: a user's edit goes through `applyChanges`.
+   */
+  writeRecords(entityType: EntityType, writes: readonly RecordWrite[]): Promise<void>;
+}
+
+function isVisible(record: AnyRecord): boolean {
+  return record.deletedAt === null && !record._deleted;
+}
+
+async function updateSearchIndex(
+  executor: SqlExecutor,
+  entityType: EntityType,
+  writes: readonly RecordWrite[],
+): Promise<void> {
+  const entries: SearchEntry[] = [];
+  const removedIds: string[] = [];
+  for (const { record, previous } of writes) {
+    if (isVisible(record))
+      entries.push({
+        id: record.id,
+        scope: record.databaseId,
+        ...createSearchDocument(entityType, record),
+      });
+    else if (previous && isVisible(previous)) removedIds.push(record.id);
+  }
+  await putSearchEntries(executor, entityType, entries);
+  await deleteSearchEntries(executor, entityType, removedIds);
+}
+
+function createEvent(
+  store: Store,
+  entityType: EntityType,
+  { record, previous }: RecordWrite,
+): DocumentEvent {
+  const previousDocumentData = (previous ?? undefined) as StoredDocument | undefined;
+  const isTombstone = record._deleted === true;
+  const documentData: StoredDocument = {
+    ...record,
+    ...(!isTombstone && getUntypedDefinition(entityType).deriveFields(record)),
+    _deleted: isTombstone,
+    _rev: createRevision(store.rxDatabase.token, previousDocumentData),
+    _meta: { lwt: getWriteTime() },
+    _attachments: {},
+  };
+  const writeOperation = previous ? 'UPDATE' : 'INSERT';
+  return {
+    operation: isTombstone ? 'DELETE' : writeOperation,
+    documentId: record.id,
+    documentData,
+    previousDocumentData,
+  };
+}
+
+/**
+ * Runs `work` in one SQLite transaction, and notifies live queries after the commit. Inside `work`,
+ * pass `transaction` to read functions: a read on `store` would deadlock.
+ */
+export function runTransaction<Result>(
+  store: Store,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return store.sql.runTransaction((sql) => {
+    const eventsByType = new Map<EntityType, DocumentEvent[]>();
+
+    async function writeRecords(
+      entityType: EntityType,
+      writes: readonly RecordWrite[],
+    ): Promise<void> {
+      if (writes.length === 0) return;
+      const events = writes.map((write) => createEvent(store, entityType, write));
+      await putDocuments(
+        sql,
+        entityType,
+        events.map((event) => event.documentData),
+      );
+      if (isSearchable(entityType)) await updateSearchIndex(sql, entityType, writes);
+      eventsByType.set(
+        entityType,
+        (eventsByType.get(entityType) ?? []).concat(events).slice(-MAX_EVENTS_PER_COLLECTION),
+      );
+    }
+
+    sql.onCommit(() => {
+      for (const [entityType, events] of eventsByType) store.storage.emitEvents(entityType, events);
+      if (eventsByType.size > 0) store.commits.next(new Set(eventsByType.keys()));
+    });
+    return work({ sql, now: store.clock.getNow(), createId: store.createId, writeRecords });
+  });
+}

@@ -1,0 +1,70 @@
+import { Mutex } from 'async-mutex';
+import type { SqlConnection } from '../services/sqlDriver';
+import type { SqlFragment } from './sql';
+
+/** Runs statements, either on the database or inside one of its transactions. */
+export interface SqlExecutor {
+  query<Row>(statement: SqlFragment): Promise<Row[]>;
+}
+
+export interface SqlTransaction extends SqlExecutor {
+  /** Runs one or more statements that take no parameters. */
+  execute(script: string): Promise<void>;
+  /** Calls `callback` after a successful commit, before any other statement runs. */
+  onCommit(callback: () => void): void;
+}
+
+export interface SqlDatabase extends SqlExecutor {
+  /**
+   * Commits if `work` resolves and rolls back if it rejects. `work` holds the connection's mutex,
+   * so it must use its `transaction` argument: a query on the database would deadlock.
+   */
+  runTransaction<Result>(work: (transaction: SqlTransaction) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
+`;
+
+/** Configures `connection` and serializes all access to it. */
+export async function createSqlDatabase(connection: SqlConnection): Promise<SqlDatabase> {
+  await connection.execute(CONNECTION_PRAGMAS);
+  const mutex = new Mutex();
+  const query = <Row>({ text, parameters }: SqlFragment) => connection.query<Row>(text, parameters);
+
+  async function commitWork<Result>(
+    work: (transaction: SqlTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    const commitCallbacks: (() => void)[] = [];
+    await connection.execute('BEGIN IMMEDIATE');
+    let result: Result;
+    try {
+      result = await work({
+        query,
+        execute: (script) => connection.execute(script),
+        onCommit: (callback) => commitCallbacks.push(callback),
+      });
+      await connection.execute('COMMIT');
+    } catch (error) {
+      // After SQLITE_FULL, SQLite may have rolled back already, and ROLLBACK then fails.
+      await connection.execute('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+    for (const callback of commitCallbacks) callback();
+    return result;
+  }
+
+  return {
+    query: (statement) => mutex.runExclusive(() => query(statement)),
+    runTransaction: (work) => mutex.runExclusive(() => commitWork(work)),
+    close: () => mutex.runExclusive(() => connection.close()),
+  };
+}
+
+/** Returns whether `error` is SQLITE_FULL. Drivers expose the code only in the message. */
+export function isDiskFullError(error: unknown): boolean {
+  return /database or disk is full/i.test(String(error));
+}

@@ -27,7 +27,7 @@ export type CaseStatus = keyof typeof CASE_STATUS_LABELS;
 export type CasePriority = keyof typeof CASE_PRIORITY_LABELS;
 
 export const OPEN_CASE_STATUSES: CaseStatus[] = ['new', 'working'];
-const PRIORITY_RANKS = { urgent: 0, high: 1, normal: 2, low: 3 };
+export const PRIORITY_RANKS = { urgent: 0, high: 1, normal: 2, low: 3 };
 
 /** Resolving sets `resolvedAt` to `now`, reopening clears it, and closing sets it only if null. */
 function getResolvedAt(status: CaseStatus, previousResolvedAt: string | null, now: string) {

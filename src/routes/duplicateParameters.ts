@@ -1,0 +1,3 @@
+export type DuplicateParameters = {
+  Duplicates: undefined;
+};

@@ -1,0 +1,4 @@
+export type FollowUpParameters = {
+  QuickAdd: undefined;
+  ReminderSettings: undefined;
+};

@@ -1,0 +1,3 @@
+export type SalesParameters = {
+  PipelineCharts: undefined;
+};

@@ -1,0 +1,5 @@
+export type SettingsParameters = {
+  Settings: undefined;
+  Search: undefined;
+  RecentlyDeleted: undefined;
+};

@@ -1,0 +1,3 @@
+export type SyncParameters = {
+  SyncSettings: undefined;
+};

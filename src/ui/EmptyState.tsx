@@ -1,0 +1,77 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Button } from './Button';
+import type { IconGlyph } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Hue } from './theme/theme';
+
+interface EmptyStateProps {
+  glyph: IconGlyph;
+  hue: Hue;
+  title: string;
+  message: string;
+  /** Buttons that say what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ glyph, hue, title, message, children }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <IconTile glyph={glyph} hue={hue} size={80} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="section" weight="bold" isCentered>
+          {title}
+        </Text>
+        <Text variant="secondary" color="secondaryText" isCentered>
+          {message}
+        </Text>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+export function ErrorState({
+  title = 'This couldn’t be loaded',
+  message = 'Your data is safe. Try again in a moment.',
+  onRetry,
+}: {
+  title?: string;
+  message?: string;
+  onRetry(): void;
+}) {
+  return (
+    <EmptyState glyph={CircleAlert} hue="red" title={title} message={message}>
+      <Button label="Retry" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+export function NoResultsState({ searchText }: { searchText: string }) {
+  return (
+    <EmptyState
+      glyph={SearchX}
+      hue="gray"
+      title="No results"
+      message={`Nothing matches “${searchText.trim()}”. Check the spelling or try fewer words.`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 20,
+    paddingHorizontal: 24,
+    paddingTop: 48,
+    paddingBottom: 72,
+  },
+  texts: { width: '100%', maxWidth: 340, gap: 6 },
+  actions: { maxWidth: '100%', alignItems: 'center', gap: 4 },
+});

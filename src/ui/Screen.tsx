@@ -1,0 +1,123 @@
+import { useNavigation, type ParamListBase } from '@react-navigation/native';
+import type {
+  NativeStackHeaderItem,
+  NativeStackNavigationOptions,
+  NativeStackNavigationProp,
+} from '@react-navigation/native-stack';
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+import { SearchField, type SearchFieldProps } from './SearchField';
+import { Text } from './Text';
+import { MARGIN, TOUCH_TARGET } from './theme/metrics';
+import { useTheme } from './theme/useTheme';
+
+/** Set inside the list pane of a split view. `selectedId` is the record in the detail pane. */
+export const ListPaneContext = createContext<{ selectedId: string | null } | null>(null);
+
+interface HeaderProps {
+  title: string;
+  /** A large title needs a scroll view as the screen's first child. */
+  titleStyle?: 'large' | 'inline' | 'hidden';
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  /** `HeaderButton` and `HeaderMenu` elements. */
+  actions?: ReactNode;
+  search?: SearchFieldProps;
+  background?: 'background' | 'surface';
+}
+
+function buildHeaderItems(content: ReactNode): (() => NativeStackHeaderItem[]) | undefined {
+  if (!content) return undefined;
+  return () => [
+    {
+      type: 'custom',
+      hidesSharedBackground: true,
+      element: <View style={styles.actions}>{content}</View>,
+    },
+  ];
+}
+
+/** Configures the native navigation bar. */
+function NativeHeader({
+  title,
+  titleStyle = 'inline',
+  leading,
+  actions,
+  search,
+  background = 'background',
+}: HeaderProps) {
+  const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
+  const { colors } = useTheme();
+  useLayoutEffect(() => {
+    const options: NativeStackNavigationOptions = {
+      title,
+      headerTitle: titleStyle === 'hidden' ? '' : title,
+      headerLargeTitleEnabled: titleStyle === 'large',
+      contentStyle: { backgroundColor: colors[background] },
+      unstable_headerLeftItems: buildHeaderItems(leading),
+      unstable_headerRightItems: buildHeaderItems(actions),
+      headerSearchBarOptions: search && {
+        placeholder: search.placeholder,
+        placement: 'stacked',
+        hideWhenScrolling: false,
+        autoCapitalize: 'none',
+        onChangeText: (event) => search.onChangeText(event.nativeEvent.text),
+        onCancelButtonPress: () => search.onChangeText(''),
+      },
+    };
+    navigation.setOptions(options);
+  }, [navigation, title, titleStyle, leading, actions, search, background, colors]);
+  return null;
+}
+
+/** The list pane is outside the native stack, so it draws its own header. */
+function PaneHeader({ title, leading, actions, search }: HeaderProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.paneHeader(insets.top)}>
+      <View style={styles.paneTitleLine}>
+        {leading}
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxScale={1}
+          style={styles.paneTitle}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {search && <SearchField {...search} />}
+    </View>
+  );
+}
+
+/** The root of every screen: its header and background. */
+export function Screen({ children, ...header }: HeaderProps & { children: ReactNode }) {
+  const isInPane = use(ListPaneContext) !== null;
+  return (
+    <View style={styles.screen(header.background ?? 'background')}>
+      {isInPane ? <PaneHeader {...header} /> : <NativeHeader {...header} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  screen: (background: 'background' | 'surface') => ({
+    flex: 1,
+    backgroundColor: theme.colors[background],
+  }),
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  paneHeader: (topInset: number) => ({
+    gap: 12,
+    paddingHorizontal: MARGIN,
+    paddingTop: topInset + 12,
+    paddingBottom: 6,
+  }),
+  paneTitleLine: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  paneTitle: { flex: 1 },
+}));

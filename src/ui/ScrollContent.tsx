@@ -1,0 +1,81 @@
+import { createContext, use, useRef, type ReactNode } from 'react';
+import {
+  RefreshControl,
+  ScrollView,
+  View,
+  type ScrollViewInstance,
+  type ViewInstance,
+} from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { MARGIN, MAX_CONTENT_WIDTH } from './theme/metrics';
+
+/** What pull-to-refresh does. Without a provider, there is no pull-to-refresh. */
+export const RefreshContext = createContext<{ isRefreshing: boolean; refresh(): void } | null>(
+  null,
+);
+
+export function useRefreshControl() {
+  const refresh = use(RefreshContext);
+  return refresh ? (
+    <RefreshControl refreshing={refresh.isRefreshing} onRefresh={refresh.refresh} />
+  ) : undefined;
+}
+
+/** Scrolls the enclosing `ScrollContent` so that `view` is near its top. */
+export const ScrollToViewContext = createContext<(view: ViewInstance) => void>(() => undefined);
+
+const SCROLL_TARGET_OFFSET = 80;
+
+interface ScrollContentProps {
+  isRefreshable?: boolean;
+  maxWidth?: number;
+  children: ReactNode;
+}
+
+/** A scrolling column of blocks that stays clear of the bars and the keyboard. */
+export function ScrollContent({
+  isRefreshable,
+  maxWidth = MAX_CONTENT_WIDTH,
+  children,
+}: ScrollContentProps) {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const contentRef = useRef<ViewInstance>(null);
+  const refreshControl = useRefreshControl();
+
+  function scrollToView(view: ViewInstance) {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SCROLL_TARGET_OFFSET) }),
+    );
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      contentInsetAdjustmentBehavior="automatic"
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={isRefreshable ? refreshControl : undefined}
+      contentContainerStyle={styles.container}
+    >
+      <View ref={contentRef} style={styles.content(maxWidth)}>
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: (maxWidth: number) => ({
+    flexGrow: 1,
+    width: '100%',
+    maxWidth,
+    alignSelf: 'center',
+    gap: 16,
+    paddingHorizontal: MARGIN,
+    paddingTop: 4,
+    paddingBottom: 32,
+  }),
+});

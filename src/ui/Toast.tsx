@@ -1,0 +1,76 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { AccessibilityInfo, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { toast } from 'sonner-native';
+import { Icon, type IconGlyph } from './Icon';
+import { Text } from './Text';
+import { MARGIN } from './theme/metrics';
+import { Touchable } from './Touchable';
+
+const DURATION_MS = 3000;
+const DURATION_WITH_ACTION_MS = 7000;
+
+export interface ToastRequest {
+  message: string;
+  glyph?: IconGlyph;
+  action?: { label: string; onPress(): void };
+}
+
+function ToastView({ message, glyph = CircleCheck, action }: ToastRequest) {
+  return (
+    <View style={styles.container}>
+      <View style={styles.toast}>
+        <Icon glyph={glyph} color="background" />
+        <Text
+          role="status"
+          variant="secondary"
+          weight="medium"
+          color="background"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+        {action && (
+          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+            <Text variant="secondary" weight="bold" color="background">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** Shows and announces a toast. It replaces the previous one. */
+export function showToast({ action, ...request }: ToastRequest): void {
+  const dismissingAction = action && {
+    label: action.label,
+    onPress: () => {
+      toast.dismiss(id);
+      action.onPress();
+    },
+  };
+  const id = toast.custom(<ToastView {...request} action={dismissingAction} />, {
+    duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(request.message);
+}
+
+const styles = StyleSheet.create((theme) => ({
+  container: { alignItems: 'center', paddingHorizontal: MARGIN },
+  toast: {
+    width: '100%',
+    maxWidth: 420,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 18,
+    borderRadius: 26,
+    backgroundColor: theme.colors.text,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
+  },
+  message: { flex: 1, paddingVertical: 12 },
+  action: { justifyContent: 'center', alignItems: 'flex-end' },
+}));

@@ -1,0 +1,86 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { use } from 'react';
+import type { LinkedRecord } from '../data/links';
+import type { EntityType } from '../domain/entityTypes';
+import { getRecordTitle } from '../domain/records';
+import type { DetailType } from '../routes/entityRoutes';
+import { useNavigator } from '../routes/NavigatorContext';
+import { useServices } from '../services/ServicesContext';
+import { Row, type RowProps } from '../ui/Row';
+import { ListPaneContext } from '../ui/Screen';
+import { SwipeActions, type SwipeAction } from '../ui/SwipeActions';
+import { useDeleteRecords } from './useDeleteRecords';
+import type { ReactNode } from 'react';
+
+/** The props of each entity's row component. */
+export interface EntityRowProps<Type extends EntityType> {
+  record: LinkedRecord<Type>;
+  /** The linked entity types that the surrounding screen already names. */
+  omittedTypes?: readonly EntityType[];
+}
+
+interface RecordRowProps<Type extends DetailType> extends Omit<RowProps, 'onPress' | 'title'> {
+  entityType: Type;
+  record: LinkedRecord<Type>;
+  /** Defaults to the record's title. */
+  title?: ReactNode;
+  /** Offered beside Delete: by swipe, by long press and as accessibility actions. */
+  actions?: SwipeAction[];
+  /** A separate control that is positioned over the row, such as a checkbox. */
+  overlay?: ReactNode;
+}
+
+/** A row that opens its record, and deletes it by swipe, long press or accessibility action. */
+export function RecordRow<Type extends DetailType>({
+  entityType,
+  record,
+  actions = [],
+  overlay,
+  ...rowProps
+}: RecordRowProps<Type>) {
+  const { openRecord } = useNavigator();
+  const { dialogs } = useServices();
+  const deleteRecords = useDeleteRecords();
+  const selectedId = use(ListPaneContext)?.selectedId;
+  const title = getRecordTitle(entityType, record);
+  const allActions: SwipeAction[] = [
+    ...actions,
+    {
+      label: 'Delete',
+      glyph: Trash,
+      hue: 'red',
+      onPress: () => void deleteRecords(entityType, [record.id], title),
+    },
+  ];
+
+  function runAction(label: string | null) {
+    allActions.find((action) => action.label === label)?.onPress();
+  }
+
+  async function showActions() {
+    const choices = allActions.map(({ label, hue }) => ({
+      value: label,
+      label,
+      isDestructive: hue === 'red',
+    }));
+    runAction(await dialogs.showActionSheet({ title, actions: choices }));
+  }
+
+  return (
+    <SwipeActions actions={allActions}>
+      <Row
+        title={title}
+        {...rowProps}
+        isHighlighted={record.id === selectedId}
+        onPress={() => openRecord(entityType, record.id)}
+        touchableProps={{
+          onLongPress: () => void showActions(),
+          accessibilityState: { selected: record.id === selectedId },
+          accessibilityActions: allActions.map(({ label }) => ({ name: label, label })),
+          onAccessibilityAction: (event) => runAction(event.nativeEvent.actionName),
+        }}
+      />
+      {overlay}
+    </SwipeActions>
+  );
+}

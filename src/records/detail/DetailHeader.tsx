@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import type { Links } from '../../data/links';
+import { getRecordTitle } from '../../domain/records';
+import { useNavigator } from '../../routes/NavigatorContext';
+import { Text } from '../../ui/Text';
+import { useIsWideWindow } from '../../ui/theme/useTheme';
+import { Touchable } from '../../ui/Touchable';
+
+export const DETAIL_ICON_SIZE = 76;
+
+interface DetailHeaderProps {
+  /** An avatar or icon of `DETAIL_ICON_SIZE`. */
+  icon: ReactNode;
+  title: string;
+  subtitle?: string | null;
+  /** Shown after `subtitle`, as a link. */
+  organization?: Links['organization'];
+  /** Badges under the subtitle. */
+  children?: ReactNode;
+}
+
+/** Centered on a phone; beside its icon in a wide window. */
+export function DetailHeader({ icon, title, subtitle, organization, children }: DetailHeaderProps) {
+  const { openRecord } = useNavigator();
+  const isCentered = !useIsWideWindow();
+  return (
+    <View style={[styles.header, !isCentered && styles.wideHeader]}>
+      {icon}
+      <View style={[styles.texts, isCentered && styles.centered]}>
+        <Text role="heading" variant="title" isCentered={isCentered} selectable>
+          {title}
+        </Text>
+        <View style={[styles.line, isCentered && styles.centeredLine]}>
+          {Boolean(subtitle) && (
+            <Text
+              variant="secondary"
+              color="secondaryText"
+              isCentered={isCentered}
+              style={styles.shrink}
+            >
+              {subtitle}
+              {organization && ' ·'}
+            </Text>
+          )}
+          {organization && (
+            <Touchable
+              role="link"
+              label={getRecordTitle('organization', organization)}
+              onPress={() => openRecord('organization', organization.id)}
+              style={styles.link}
+            >
+              <Text variant="secondary" weight="medium" color="accent" isCentered={isCentered}>
+                {organization.name}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+        {Boolean(children) && (
+          <View style={[styles.line, styles.badges, isCentered && styles.centeredLine]}>
+            {children}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: 10 },
+  wideHeader: { flexDirection: 'row', gap: 16, paddingHorizontal: 4 },
+  texts: { flexShrink: 1, gap: 2 },
+  centered: { alignSelf: 'stretch' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
+  centeredLine: { justifyContent: 'center' },
+  badges: { gap: 6, marginTop: 6 },
+  shrink: { flexShrink: 1 },
+  // The negative margin gives the link a 44 pt target without spreading the lines.
+  link: { flexShrink: 1, justifyContent: 'center', marginVertical: -12, paddingVertical: 12 },
+});

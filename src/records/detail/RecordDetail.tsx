@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import upperFirst from 'lodash/upperFirst';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useEffect, type ReactNode } from 'react';
+import { useDatabaseId } from '../../data/hooks/contexts';
+import { useRecord } from '../../data/hooks/useRecords';
+import type { LinkedRecord } from '../../data/links';
+import { addRecentRecord } from '../../data/recentRecords';
+import type { EntityType, RecordType } from '../../domain/entityTypes';
+import { getDefinition, getRecordTitle } from '../../domain/records';
+import { RECORD_SCREENS, type DetailType } from '../../routes/entityRoutes';
+import { useNavigator } from '../../routes/NavigatorContext';
+import type { MenuItem } from '../../services/controls';
+import { useServices } from '../../services/ServicesContext';
+import { Button } from '../../ui/Button';
+import { EmptyState, ErrorState } from '../../ui/EmptyState';
+import { HeaderButton, HeaderMenu } from '../../ui/HeaderButton';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { useDeleteRecords } from '../useDeleteRecords';
+
+export function DeletedRecordState({ entityType }: { entityType: EntityType }) {
+  const { openScreen } = useNavigator();
+  return (
+    <EmptyState
+      glyph={Trash}
+      hue="gray"
+      title={`This ${getDefinition(entityType).singularLabel} was deleted`}
+      message="Recently Deleted keeps it for 30 days."
+    >
+      <Button
+        label="Open Recently Deleted"
+        variant="secondary"
+        onPress={() => openScreen('RecentlyDeleted')}
+      />
+    </EmptyState>
+  );
+}
+
+/** Adds the record to the recently opened records that search lists. */
+export function useMarkRecordOpened(entityType: DetailType, id: string): void {
+  const { keyValueStore } = useServices();
+  const databaseId = useDatabaseId();
+  useEffect(
+    () => addRecentRecord(keyValueStore, { entityType, databaseId, id }),
+    [keyValueStore, entityType, databaseId, id],
+  );
+}
+
+interface RecordDetailProps<Type extends RecordType> {
+  entityType: Type;
+  id: string;
+  /** Items of the "More" menu, before Delete. */
+  getMenuItems?(record: LinkedRecord<Type>): MenuItem[];
+  children(record: LinkedRecord<Type>): ReactNode;
+}
+
+/** The frame of a detail screen: Edit, Delete, and the loading, error and deleted states. */
+export function RecordDetail<Type extends RecordType>({
+  entityType,
+  id,
+  getMenuItems,
+  children,
+}: RecordDetailProps<Type>) {
+  const navigation = useNavigation();
+  const { openScreen } = useNavigator();
+  const deleteRecords = useDeleteRecords();
+  const { data: record, error, retry } = useRecord(entityType, id);
+  const { singularLabel } = getDefinition(entityType);
+  const title = record ? getRecordTitle(entityType, record) : upperFirst(singularLabel);
+  useMarkRecordOpened(entityType, id);
+
+  async function deleteRecord() {
+    if (await deleteRecords(entityType, [id], title)) navigation.goBack();
+  }
+
+  const actions = record && (
+    <>
+      <HeaderMenu
+        label="Record actions"
+        glyph={Ellipsis}
+        items={[
+          ...(getMenuItems?.(record) ?? []),
+          {
+            label: `Delete ${singularLabel}`,
+            isDestructive: true,
+            onSelect: () => void deleteRecord(),
+          },
+        ]}
+      />
+      <HeaderButton
+        label="Edit"
+        onPress={() => openScreen(RECORD_SCREENS[entityType as RecordType].form, { id })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={title} titleStyle="hidden" actions={actions}>
+      <ScrollContent>
+        {Boolean(error) && <ErrorState onRetry={retry} />}
+        {record === null && <DeletedRecordState entityType={entityType} />}
+        {record && children(record)}
+      </ScrollContent>
+    </Screen>
+  );
+}

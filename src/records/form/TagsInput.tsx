@@ -1,0 +1,3 @@
+export function TagsInput(_props: { path: string; label: string }) {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { RecordFormOptions } from './useRecordForm';
+
+export function useConfirmNotDuplicate(
+  _entityType: 'contact' | 'organization',
+): RecordFormOptions['confirmSave'] {
+  return undefined;
+}

@@ -1,0 +1,147 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { of } from 'rxjs';
+import { useStore } from '../../data/hooks/contexts';
+import { useLiveQuery } from '../../data/hooks/useLiveQuery';
+import type { LinkedRecord } from '../../data/links';
+import { observeCount } from '../../data/liveQueries';
+import { countRecords } from '../../data/readRecords';
+import type { RecordFilter } from '../../data/recordQuery';
+import { observeSearch } from '../../data/search';
+import type { Store } from '../../data/store';
+import type { SortOption } from '../../domain/entityDefinition';
+import type { EntityType } from '../../domain/entityTypes';
+import { getDefinition, type AnyRecord } from '../../domain/records';
+import { getIndexLetter, NON_LETTER_SORT_PREFIX } from '../../domain/text';
+import { ErrorState, NoResultsState } from '../../ui/EmptyState';
+import { LetterIndex } from '../../ui/LetterIndex';
+import { Text } from '../../ui/Text';
+import { useRecordWindow } from './useRecordWindow';
+import { VirtualRows, type RowPresentation } from './VirtualRows';
+
+const MAX_SEARCH_RESULT_COUNT = 100;
+/** A shorter list is quicker to scroll than to index. */
+const MIN_INDEXED_ROW_COUNT = 12;
+
+export interface RecordListProps<Type extends EntityType> extends RowPresentation<Type> {
+  filter: RecordFilter<Type>;
+  sort?: SortOption;
+  searchText?: string;
+  /** Groups by first letter and shows the letter index. `sort` must be on a text sort key. */
+  isAlphabetical?: boolean;
+  header?: ReactElement;
+  footer?: ReactElement;
+  emptyState: ReactElement | null;
+}
+
+function observeIndexedCount(store: Store, filter: RecordFilter | null) {
+  return filter ? observeCount(store, filter) : of(0);
+}
+
+function BrowsedList<Type extends EntityType>({
+  filter,
+  sort,
+  isAlphabetical,
+  emptyState,
+  footer,
+  ...rowsProps
+}: RecordListProps<Type>) {
+  const store = useStore();
+  const listRef = useRef<FlashListRef<number>>(null);
+  const { data, error, retry, isCurrent, moveWindow } = useRecordWindow({ ...filter, sort });
+  const totalCount = useLiveQuery(observeIndexedCount, isAlphabetical ? filter : null).data ?? 0;
+  const [jump, setJump] = useState<{ index: number } | null>(null);
+  const sortField = (sort ?? getDefinition(filter.entityType).sorts[0]).fields[0] ?? 'sortKey';
+
+  // Scrolling waits for the target's rows, so that the list measures them instead of blanks.
+  useEffect(() => {
+    if (jump && isCurrent)
+      void listRef.current
+        ?.scrollToIndex({ index: jump.index })
+        .then(() => setJump((latest) => (latest === jump ? null : latest)));
+  }, [jump, isCurrent]);
+
+  async function jumpToLetter(letter: string) {
+    const boundary = letter === '#' ? NON_LETTER_SORT_PREFIX : letter.toLowerCase();
+    const precedingCount = await countRecords(store, {
+      ...filter,
+      selector: { ...filter.selector, [sortField]: { $lt: boundary } },
+    });
+    const index = Math.min(precedingCount, totalCount - 1);
+    moveWindow(index);
+    setJump({ index });
+  }
+
+  const getLetterGroup = (record: LinkedRecord<Type>) => ({
+    title: getIndexLetter(String((record as AnyRecord)[sortField])),
+  });
+  const loadedEnd = data ? data.offset + data.records.length : 0;
+  const rowCount = !data || data.isAtEnd ? loadedEnd : Math.max(loadedEnd, totalCount);
+  const loadedFooter = data && (rowCount === 0 ? emptyState : footer);
+  return (
+    <View style={styles.container}>
+      <VirtualRows
+        {...rowsProps}
+        {...(isAlphabetical && { getGroup: getLetterGroup })}
+        ref={listRef}
+        rowCount={rowCount}
+        records={data?.records ?? []}
+        offset={data?.offset}
+        footer={error ? <ErrorState onRetry={retry} /> : loadedFooter}
+        onFirstVisibleIndexChange={jump ? undefined : moveWindow}
+      />
+      {isAlphabetical && totalCount >= MIN_INDEXED_ROW_COUNT && (
+        <LetterIndex onSelect={(letter) => void jumpToLetter(letter)} />
+      )}
+    </View>
+  );
+}
+
+function SearchedList<Type extends EntityType>({
+  filter,
+  searchText = '',
+  Row,
+  layout,
+  header,
+}: RecordListProps<Type>) {
+  const { data, error, retry } = useLiveQuery(observeSearch<Type>, {
+    ...filter,
+    searchText,
+    limit: MAX_SEARCH_RESULT_COUNT,
+  });
+
+  function renderFooter() {
+    if (error) return <ErrorState onRetry={retry} />;
+    if (data?.length === 0) return <NoResultsState searchText={searchText} />;
+    if (data?.length !== MAX_SEARCH_RESULT_COUNT) return null;
+    return (
+      <Text variant="footnote" color="secondaryText" isCentered>
+        Showing the first {MAX_SEARCH_RESULT_COUNT} matches. Keep typing to narrow them.
+      </Text>
+    );
+  }
+
+  return (
+    <VirtualRows
+      Row={Row}
+      layout={layout}
+      header={header}
+      rowCount={data?.length ?? 0}
+      records={data ?? []}
+      footer={renderFooter()}
+    />
+  );
+}
+
+/** A paged, live list of any size, with its loading, empty, no-results and error states. */
+export function RecordList<Type extends EntityType>(props: RecordListProps<Type>) {
+  return props.searchText?.trim() ? (
+    <SearchedList {...props} />
+  ) : (
+    <BrowsedList key={props.sort?.key} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

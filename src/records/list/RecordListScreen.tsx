@@ -1,0 +1,173 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListFilterIcon from 'lucide-react-native/icons/list-filter';
+import Plus from 'lucide-react-native/icons/plus';
+import pickBy from 'lodash/pickBy';
+import { useState } from 'react';
+import { useRecordCount } from '../../data/hooks/useRecords';
+import type { LinkedRecord } from '../../data/links';
+import { buildSearchCondition } from '../../data/search';
+import type { SortOption } from '../../domain/entityDefinition';
+import type { RecordType } from '../../domain/entityTypes';
+import { getDefinition, getLinkFields } from '../../domain/records';
+import { AREA_INFO } from '../../routes/areas';
+import { ENTITY_AREAS } from '../../routes/entityRoutes';
+import { useNavigator } from '../../routes/NavigatorContext';
+import type { MenuItem } from '../../services/controls';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { useFormatter } from '../../ui/format/FormatterContext';
+import { HeaderButton, HeaderMenu } from '../../ui/HeaderButton';
+import { Screen } from '../../ui/Screen';
+import { useAddRecord } from '../useAddRecord';
+import { formatRecordCount } from '../useDeleteRecords';
+import { FilterChips } from './FilterChips';
+import { RecordList } from './RecordList';
+import { useListFilter, type ListFilterOptions } from './useListFilter';
+import type { RowGroup, RowPresentation } from './VirtualRows';
+
+interface RecordListScreenProps<Type extends RecordType>
+  extends ListFilterOptions<Type>, Omit<RowPresentation<Type>, 'getGroup'> {
+  /** The fields that get a filter chip, before tags and custom fields. */
+  filterFields: string[];
+  /** One sentence under "No X yet". */
+  emptyMessage: string;
+  /** The keys of the sorts that get letter headings and the letter index. */
+  alphabeticalSorts?: string[];
+  getGroup?(record: LinkedRecord<Type>, sort: SortOption): RowGroup | null;
+  /** Further items of the "More" menu. */
+  menuItems?: MenuItem[];
+}
+
+/** The list screen of a record type: search, sort, filters, add and export. */
+export function RecordListScreen<Type extends RecordType>(props: RecordListScreenProps<Type>) {
+  const {
+    entityType,
+    Row,
+    layout,
+    filterFields,
+    emptyMessage,
+    alphabeticalSorts = [],
+    getGroup,
+    menuItems = [],
+  } = props;
+  const { openScreen } = useNavigator();
+  const formatter = useFormatter();
+  const addRecord = useAddRecord();
+  const listFilter = useListFilter(props);
+  const { filter, sort } = listFilter;
+  const [searchText, setSearchText] = useState('');
+  const totalCount = useRecordCount({ entityType }).data;
+  const { singularLabel, pluralLabel } = getDefinition(entityType);
+  const { label: title, glyph, hue } = AREA_INFO[ENTITY_AREAS[entityType]];
+
+  function addFilteredRecord() {
+    const linkValues = pickBy(listFilter.values, (_value, path) =>
+      getLinkFields(entityType).some((link) => link.fieldName === path),
+    );
+    void addRecord(entityType, linkValues);
+  }
+
+  function exportRecords() {
+    const searchConditions = searchText.trim() ? [buildSearchCondition(filter, searchText)] : [];
+    const currentFilter = {
+      ...filter,
+      conditions: [...(filter.conditions ?? []), ...searchConditions],
+    };
+    openScreen('Export', { entityType, filter: currentFilter });
+  }
+
+  const actions = (
+    <>
+      <HeaderMenu
+        label="More actions"
+        glyph={Ellipsis}
+        items={[
+          ...menuItems,
+          { label: 'Import…', onSelect: () => openScreen('Import', { entityType }) },
+          { label: 'Export…', onSelect: exportRecords },
+        ]}
+      />
+      <HeaderMenu
+        label="Sort"
+        glyph={ArrowUpDown}
+        items={listFilter.sorts.map(({ key, label }) => ({
+          label,
+          isSelected: key === sort.key,
+          onSelect: () => listFilter.selectSort(key),
+        }))}
+      />
+      <HeaderButton
+        label={`New ${singularLabel}`}
+        glyph={Plus}
+        isProminent
+        onPress={addFilteredRecord}
+      />
+    </>
+  );
+
+  function renderEmptyState() {
+    if (totalCount === undefined) return null;
+    if (totalCount === 0) {
+      return (
+        <EmptyState glyph={glyph} hue={hue} title={`No ${pluralLabel} yet`} message={emptyMessage}>
+          <Button label={`Add ${singularLabel}`} glyph={Plus} onPress={addFilteredRecord} />
+          <Button
+            label="Import from a file"
+            variant="plain"
+            onPress={() => openScreen('Import', { entityType })}
+          />
+        </EmptyState>
+      );
+    }
+    if (!listFilter.isFiltered) {
+      return (
+        <EmptyState
+          glyph={glyph}
+          hue={hue}
+          title={`No ${listFilter.preset.label.toLowerCase()} ${pluralLabel}`}
+          message="You’re all caught up."
+        >
+          <Button label={`Add ${singularLabel}`} glyph={Plus} onPress={addFilteredRecord} />
+        </EmptyState>
+      );
+    }
+    return (
+      <EmptyState
+        glyph={ListFilterIcon}
+        hue="gray"
+        title={`No matching ${pluralLabel}`}
+        message="Nothing fits these filters."
+      >
+        <Button label="Clear filters" variant="secondary" onPress={listFilter.clearFilters} />
+      </EmptyState>
+    );
+  }
+
+  const placeholder = `Search ${totalCount ? formatRecordCount(formatter, entityType, totalCount) : pluralLabel}`;
+  return (
+    <Screen
+      title={title}
+      titleStyle="large"
+      background={layout === 'plain' ? 'surface' : 'background'}
+      actions={actions}
+      search={{ placeholder, text: searchText, onChangeText: setSearchText }}
+    >
+      <RecordList<Type>
+        filter={filter}
+        sort={sort}
+        searchText={searchText}
+        Row={Row}
+        layout={layout}
+        isAlphabetical={alphabeticalSorts.includes(sort.key)}
+        getGroup={getGroup && ((record) => getGroup(record, sort))}
+        header={
+          totalCount === 0 ? undefined : (
+            <FilterChips listFilter={listFilter} fieldNames={filterFields} />
+          )
+        }
+        emptyState={renderEmptyState()}
+      />
+    </Screen>
+  );
+}

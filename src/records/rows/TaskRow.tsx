@@ -1,0 +1,68 @@
+import { getLocalDate, isDateOnly } from '../../domain/dates';
+import type { ValuesOf } from '../../domain/records';
+import { Badge } from '../../ui/Badge';
+import type { Formatter } from '../../ui/format/formatter';
+import { useFormatter } from '../../ui/format/FormatterContext';
+import { Text } from '../../ui/Text';
+import { describeCustomer } from '../linkValues';
+import { RecordRow, type EntityRowProps } from '../RecordRow';
+import { CHECKBOX_SIZE, TaskCheckbox } from './TaskCheckbox';
+
+export function isTaskOverdue(task: ValuesOf<'task'>, today: string): boolean {
+  return task.status === 'open' && task.dueAt !== null && getLocalDate(task.dueAt) < today;
+}
+
+function getDateText(
+  formatter: Formatter,
+  task: ValuesOf<'task'>,
+  isTodayImplied: boolean,
+): string | null {
+  const date = task.status === 'done' ? task.completedAt : task.dueAt;
+  if (date === null || (isTodayImplied && isDateOnly(date) && date === formatter.today))
+    return null;
+  return formatter.formatDayOrTime(date);
+}
+
+/** With `isTodayImplied`, an all-day task due today shows no date, because its heading does. */
+export function TaskRow({
+  record: task,
+  omittedTypes,
+  isTodayImplied = false,
+}: EntityRowProps<'task'> & { isTodayImplied?: boolean }) {
+  const formatter = useFormatter();
+  const isOverdue = isTaskOverdue(task, formatter.today);
+  const isHighPriority = task.priority === 'high' && task.status === 'open';
+  const dateText = getDateText(formatter, task, isTodayImplied);
+  const subtitle = describeCustomer(task.links, omittedTypes);
+  return (
+    <RecordRow
+      entityType="task"
+      record={task}
+      label={[
+        task.title,
+        isHighPriority && 'High priority',
+        subtitle,
+        isOverdue && 'Overdue',
+        dateText,
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      leadingWidth={CHECKBOX_SIZE}
+      overlay={<TaskCheckbox key={task.status} task={task} />}
+      titleColor={task.status === 'done' ? 'secondaryText' : 'text'}
+      titleAccessory={isHighPriority && <Badge text="High" hue="amber" />}
+      subtitle={subtitle}
+      trailing={
+        dateText && (
+          <Text
+            variant="footnote"
+            color={isOverdue ? 'red' : 'secondaryText'}
+            weight={isOverdue ? 'semibold' : 'regular'}
+          >
+            {dateText}
+          </Text>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useServices } from '../services/ServicesContext';
+import { showToast } from '../ui/Toast';
+
+/** Returns a function that copies `text` and confirms it with "`label` copied". */
+export function useCopyText() {
+  const { clipboard } = useServices();
+  return async (label: string, text: string) => {
+    await clipboard.copyText(text);
+    showToast({ message: `${label} copied` });
+  };
+}
+
+/**
+ * Returns a function that opens `url` in another app and resolves with whether it did. If no app
+ * handles it, such as a call on an iPad, the function offers to copy `text`.
+ */
+export function useOpenUrl() {
+  const { linking, dialogs } = useServices();
+  const copyText = useCopyText();
+  return async (url: string, text: string): Promise<boolean> => {
+    try {
+      await linking.openUrl(url);
+      return true;
+    } catch {
+      const choice = await dialogs.showAlert({
+        title: 'This device can’t open that',
+        message: text,
+        actions: [{ value: 'copy', label: 'Copy' }],
+      });
+      if (choice) await copyText(text, text);
+      return false;
+    }
+  };
+}

@@ -1,0 +1,9 @@
+import './src/ui/theme/configure';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/app/App';
+import { createDeviceServices } from './src/device/services';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,113 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Search from 'lucide-react-native/icons/search';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useVisibleAreas } from '../data/hooks/usePreferences';
+import { useRecordCount } from '../data/hooks/useRecords';
+import { buildDueSelector } from '../data/taskSelectors';
+import type { Area } from '../domain/preferences';
+import { DatabaseSwitcher } from '../records/DatabaseSwitcher';
+import { AREA_INFO } from '../routes/areas';
+import { useNavigator } from '../routes/NavigatorContext';
+import { useFormatter } from '../ui/format/FormatterContext';
+import { HeaderButton } from '../ui/HeaderButton';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { SidebarSyncStatus } from './SidebarSyncStatus';
+import { findAreaByRootScreen, MORE_TAB, selectTab } from './tabs';
+
+const MAX_TEXT_SCALE = 1.3;
+
+/** After a resize, the More tab may still show the area that was pushed onto it. */
+function getSelectedArea({ state }: BottomTabBarProps): string | undefined {
+  const route = state.routes[state.index];
+  return route?.name === MORE_TAB
+    ? findAreaByRootScreen(route.state?.routes[1]?.name)
+    : route?.name;
+}
+
+export function Sidebar(props: BottomTabBarProps) {
+  const { openScreen } = useNavigator();
+  const { today, formatNumber } = useFormatter();
+  const visibleAreas = useVisibleAreas();
+  const selectedArea = getSelectedArea(props);
+  const counts: Partial<Record<Area, number>> = {
+    tasks: useRecordCount({ entityType: 'task', selector: buildDueSelector(today) }).data,
+    cases: useRecordCount({ entityType: 'case', selector: { isOpen: true } }).data,
+  };
+
+  return (
+    <View style={styles.sidebar(props.insets.top, props.insets.bottom, props.insets.left)}>
+      <View style={styles.header}>
+        <DatabaseSwitcher />
+        <HeaderButton label="Search" glyph={Search} onPress={() => openScreen('Search')} />
+      </View>
+      <ScrollView>
+        <View role="tablist" style={styles.items}>
+          {visibleAreas.map((area) => {
+            const { label, glyph } = AREA_INFO[area];
+            const isSelected = area === selectedArea;
+            const count = counts[area] ? formatNumber(counts[area]) : null;
+            return (
+              <Touchable
+                key={area}
+                role="tab"
+                label={label}
+                aria-selected={isSelected}
+                accessibilityValue={{ text: count ?? undefined }}
+                feedback="highlight"
+                onPress={() => selectTab(props, area)}
+                style={[styles.item, isSelected && styles.selected]}
+              >
+                <Icon glyph={glyph} color="accent" />
+                <Text
+                  color={isSelected ? 'accent' : 'text'}
+                  weight={isSelected ? 'semibold' : 'regular'}
+                  maxScale={MAX_TEXT_SCALE}
+                  style={styles.label}
+                >
+                  {label}
+                </Text>
+                <Text variant="secondary" color="secondaryText" maxScale={MAX_TEXT_SCALE} isTabular>
+                  {count}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+      <SidebarSyncStatus />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  sidebar: (top: number, bottom: number, left: number) => ({
+    width: 248 + left,
+    paddingTop: top + 12,
+    paddingBottom: bottom,
+    paddingLeft: left,
+    borderRightWidth: 1,
+    borderRightColor: theme.colors.separator,
+    backgroundColor: theme.colors.background,
+  }),
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingBottom: 12,
+  },
+  items: { paddingHorizontal: 12 },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: 12,
+  },
+  selected: { backgroundColor: theme.tints.accent },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,18 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { AREAS, type Area } from '../domain/preferences';
+import { AREA_INFO } from '../routes/areas';
+
+export const MORE_TAB = 'more';
+export type Tab = Area | typeof MORE_TAB;
+
+export function findAreaByRootScreen(screenName: string | undefined): Area | undefined {
+  return AREAS.find((area) => AREA_INFO[area].rootScreen === screenName);
+}
+
+/** Switches to `tab`. Pressing the current tab again pops its stack to the top. */
+export function selectTab({ state, navigation }: BottomTabBarProps, tab: Tab): void {
+  const route = state.routes.find(({ name }) => name === tab);
+  if (!route) return;
+  navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+  navigation.navigate(tab);
+}

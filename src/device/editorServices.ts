@@ -1,0 +1,5 @@
+import type { EditorServices } from '../services/editorServices';
+
+export function createDeviceEditorServices(): EditorServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderServices } from '../services/reminderServices';
+
+export function createDeviceReminderServices(): ReminderServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SchedulingServices } from '../services/schedulingServices';
+
+export function createDeviceSchedulingServices(): SchedulingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SyncServices } from '../services/syncServices';
+
+export function createDeviceSyncServices(): SyncServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TransferServices } from '../services/transferServices';
+
+export function createDeviceTransferServices(): TransferServices {
+  return {};
+}

@@ -1,0 +1,93 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { useVisibleAreas } from '../../data/hooks/usePreferences';
+import type { LinkedRecord } from '../../data/links';
+import { getContactName } from '../../domain/entities/contact';
+import { DETAIL_ICON_SIZE, DetailHeader } from '../../records/detail/DetailHeader';
+import { FieldList } from '../../records/detail/FieldList';
+import { RecordDetail } from '../../records/detail/RecordDetail';
+import {
+  RelatedAssets,
+  RelatedCases,
+  RelatedHistory,
+  RelatedOpportunities,
+  RelatedTasks,
+} from '../../records/detail/relatedSections';
+import { getLinkValues } from '../../records/linkValues';
+import { RecordIcon } from '../../records/RecordIcon';
+import { usePhoneActions } from '../../records/usePhoneActions';
+import { useNavigator } from '../../routes/NavigatorContext';
+import type { ScreenProps } from '../../routes/screens';
+import { ActionTiles } from '../../ui/ActionTiles';
+
+function ContactActions({ contact }: { contact: LinkedRecord<'contact'> }) {
+  const { openScreen } = useNavigator();
+  const visibleAreas = useVisibleAreas();
+  const { callNumber } = usePhoneActions('contact', contact);
+  const phone = contact.phone ?? contact.additionalPhones[0]?.value;
+  const hasEmail = contact.email !== null || contact.additionalEmails.length > 0;
+  return (
+    <ActionTiles
+      actions={[
+        visibleAreas.includes('history') && {
+          label: 'Log history',
+          glyph: SquarePen,
+          onPress: () =>
+            openScreen('HistoryForm', { initialValues: getLinkValues('contact', contact) }),
+        },
+        phone !== undefined && {
+          label: 'Call',
+          glyph: Phone,
+          onPress: () => void callNumber(phone),
+        },
+        hasEmail && {
+          label: 'Send email',
+          glyph: Mail,
+          onPress: () => openScreen('ComposeMail', { contactId: contact.id }),
+        },
+        visibleAreas.includes('calendar') && {
+          label: 'Schedule',
+          glyph: CalendarPlus,
+          onPress: () => openScreen('Schedule', { contactId: contact.id }),
+        },
+      ]}
+    />
+  );
+}
+
+export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>) {
+  return (
+    <RecordDetail entityType="contact" id={route.params.id}>
+      {(contact) => (
+        <>
+          <DetailHeader
+            icon={
+              <RecordIcon
+                entityType="contact"
+                id={contact.id}
+                title={getContactName(contact)}
+                size={DETAIL_ICON_SIZE}
+              />
+            }
+            title={getContactName(contact)}
+            subtitle={contact.title}
+            organization={contact.links.organization}
+          />
+          <ContactActions contact={contact} />
+          <FieldList
+            entityType="contact"
+            record={contact}
+            names={['phone', 'additionalPhones', 'email', 'additionalEmails', 'address', 'notes']}
+          />
+          <RelatedTasks parentType="contact" parent={contact} />
+          <RelatedHistory parentType="contact" parent={contact} />
+          <RelatedOpportunities parentType="contact" parent={contact} />
+          <RelatedCases parentType="contact" parent={contact} />
+          <RelatedAssets parentType="contact" parent={contact} />
+        </>
+      )}
+    </RecordDetail>
+  );
+}

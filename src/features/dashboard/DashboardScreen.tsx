@@ -1,0 +1,87 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { DatabaseSwitcher } from '../../records/DatabaseSwitcher';
+import { useIsEntityVisible } from '../../records/useIsEntityVisible';
+import { useNavigator } from '../../routes/NavigatorContext';
+import { useFormatter } from '../../ui/format/FormatterContext';
+import { HeaderButton } from '../../ui/HeaderButton';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Text } from '../../ui/Text';
+import { SPLIT_BREAKPOINT } from '../../ui/theme/metrics';
+import { useIsLargeText, useIsWideWindow } from '../../ui/theme/useTheme';
+import { DueTodaySection } from './DueTodaySection';
+import { FirstStepsSection } from './FirstStepsSection';
+import { LatestHistorySection } from './LatestHistorySection';
+import { NeedsAttentionSection } from './NeedsAttentionSection';
+import { OpenCasesSection } from './OpenCasesSection';
+import { PipelineSection } from './PipelineSection';
+import { SyncBanner } from './SyncBanner';
+
+const MAX_TWO_COLUMN_WIDTH = 1200;
+
+export function DashboardScreen() {
+  const { openScreen } = useNavigator();
+  const { today, formatLongDay } = useFormatter();
+  const isEntityVisible = useIsEntityVisible();
+  const hasSidebar = useIsWideWindow();
+  const isLargeText = useIsLargeText();
+  const hasTwoColumns = useWindowDimensions().width >= SPLIT_BREAKPOINT && !isLargeText;
+
+  const dueToday = isEntityVisible('task') && <DueTodaySection />;
+  const pipeline = isEntityVisible('opportunity') && <PipelineSection />;
+  const openCases = isEntityVisible('case') && <OpenCasesSection />;
+  const latestHistory = isEntityVisible('history') && <LatestHistorySection />;
+  const actions = (
+    <>
+      {!hasSidebar && (
+        <HeaderButton label="Search" glyph={Search} onPress={() => openScreen('Search')} />
+      )}
+      <HeaderButton
+        label="Quick add"
+        glyph={Plus}
+        isProminent
+        onPress={() => openScreen('QuickAdd')}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Dashboard"
+      titleStyle="large"
+      leading={!hasSidebar && <DatabaseSwitcher />}
+      actions={actions}
+    >
+      <ScrollContent isRefreshable maxWidth={hasTwoColumns ? MAX_TWO_COLUMN_WIDTH : undefined}>
+        <Text variant="secondary" color="secondaryText" style={styles.date}>
+          {formatLongDay(today)}
+        </Text>
+        <SyncBanner />
+        <View style={[styles.column, hasTwoColumns && styles.columns]}>
+          <View style={[styles.column, hasTwoColumns && styles.half]}>
+            <FirstStepsSection />
+            {dueToday}
+            {!hasTwoColumns && pipeline}
+            {!hasTwoColumns && openCases}
+            <NeedsAttentionSection />
+          </View>
+          <View style={[styles.column, hasTwoColumns && styles.half]}>
+            {hasTwoColumns && pipeline}
+            {hasTwoColumns && openCases}
+            {latestHistory}
+          </View>
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { paddingHorizontal: 4, marginTop: -6, marginBottom: -10 },
+  column: { gap: 14 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 20 },
+  half: { flex: 1 },
+});

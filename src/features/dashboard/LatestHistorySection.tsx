@@ -1,0 +1,31 @@
+import { useRecords } from '../../data/hooks/useRecords';
+import { HistoryRow } from '../../records/rows/HistoryRow';
+import { useNavigator } from '../../routes/NavigatorContext';
+import { Card } from '../../ui/Card';
+import { ErrorState } from '../../ui/EmptyState';
+import { Section } from '../../ui/Section';
+
+const MAX_ROW_COUNT = 10;
+
+export function LatestHistorySection() {
+  const { openScreen } = useNavigator();
+  const {
+    data: entries,
+    error,
+    retry,
+  } = useRecords({ entityType: 'history', limit: MAX_ROW_COUNT });
+  if (error) return <ErrorState onRetry={retry} />;
+  if (!entries?.length) return null;
+  return (
+    <Section
+      title="Latest history"
+      actions={[{ text: 'All', label: 'All history', onPress: () => openScreen('HistoryList') }]}
+    >
+      <Card>
+        {entries.map((entry) => (
+          <HistoryRow key={entry.id} record={entry} />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,3 @@
+export function NeedsAttentionSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenCasesSection() {
+  return null;
+}

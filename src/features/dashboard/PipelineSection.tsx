@@ -1,0 +1,3 @@
+export function PipelineSection() {
+  return null;
+}

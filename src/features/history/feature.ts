@@ -1,0 +1,9 @@
+import type { Feature } from '../../routes/screens';
+import { HistoryDetailScreen } from './HistoryDetailScreen';
+import { HistoryFormScreen } from './HistoryFormScreen';
+import { HistoryListScreen } from './HistoryListScreen';
+
+export const historyFeature: Feature = {
+  screens: { HistoryList: HistoryListScreen, HistoryDetail: HistoryDetailScreen },
+  sheets: { HistoryForm: HistoryFormScreen },
+};

@@ -1,0 +1,3 @@
+import type { Feature } from '../../routes/screens';
+
+export const notesFeature: Feature = {};

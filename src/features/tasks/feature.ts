@@ -1,0 +1,9 @@
+import type { Feature } from '../../routes/screens';
+import { TaskDetailScreen } from './TaskDetailScreen';
+import { TaskFormScreen } from './TaskFormScreen';
+import { TaskListScreen } from './TaskListScreen';
+
+export const tasksFeature: Feature = {
+  screens: { TaskList: TaskListScreen, TaskDetail: TaskDetailScreen },
+  sheets: { TaskForm: TaskFormScreen },
+};

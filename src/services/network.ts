@@ -1,0 +1,4 @@
+export interface Network {
+  /** Reports changes of connectivity. Returns a function that removes `listener`. */
+  addListener(listener: (isConnected: boolean) => void): () => void;
+}

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import sortBy from 'lodash/sortBy';
+import mapValues from 'lodash/mapValues';
 import type { Observable } from 'rxjs';
 import { addDaysToDate, type IsoDate } from '../domain/dates';
 import { PRIORITY_RANKS, type CasePriority } from '../domain/entities/case';
@@ -7,7 +7,7 @@ import { STAGE_LABELS, type Stage } from '../domain/entities/opportunity';
 import { getFractionDigits } from '../domain/money';
 import { sql } from '../storage/sql';
 import { observeRead } from './liveQueries';
-import { countRecords } from './readRecords';
+import { getPipelineRows, SPLIT_BASE } from './pipelineTotalsTable';
 import { buildSourceSql } from './recordQuery';
 import type { Store } from './store';
 import type { Reader } from './transaction';
@@ -29,18 +29,9 @@ export interface DueTaskCounts {
   todayCount: number;
 }
 
-/** Minor units are summed as a quotient and a remainder of this, so no sum exceeds 2^53. */
-const SPLIT_BASE = 100_000_000;
-
-interface PipelineRow extends Pick<PipelineTotal, 'stage' | 'currency' | 'count'> {
-  amountHigh: number;
-  amountLow: number;
-  weightedHigh: number;
-  weightedLow: number;
-}
-
 function formatSplitSum(high: number, low: number, fractionDigits: number): string {
-  return new Big(high).times(SPLIT_BASE).plus(low).times(`1e-${fractionDigits}`).toFixed();
+  const minorUnits = BigInt(high) * BigInt(SPLIT_BASE) + BigInt(low);
+  return new Big(`${minorUnits}e-${fractionDigits}`).toFixed();
 }
 
 /** Returns one total per stage and currency that has an opportunity, in stage order. */
@@ -48,16 +39,7 @@ export async function getPipelineTotals(
   reader: Reader,
   databaseId: string,
 ): Promise<PipelineTotal[]> {
-  const rows = await reader.sql.query<PipelineRow>(sql`
-    SELECT stage, currency, count(*) AS count, sum(high) AS amountHigh, sum(low) AS amountLow,
-      sum(high * probability) AS weightedHigh, sum(low * probability) AS weightedLow
-    FROM (
-      SELECT data ->> '$.stage' AS stage, data ->> '$.currency' AS currency,
-        data ->> '$.probability' AS probability,
-        (data ->> '$.amountMinorUnits') / CAST(${SPLIT_BASE} AS INTEGER) AS high,
-        (data ->> '$.amountMinorUnits') % ${SPLIT_BASE} AS low
-      ${buildSourceSql({ entityType: 'opportunity', databaseId })}
-    ) GROUP BY stage, currency`);
+  const rows = await getPipelineRows(reader.sql, databaseId);
   const totals = rows.map((row) => {
     const fractionDigits = getFractionDigits(row.currency);
     return {
@@ -69,7 +51,7 @@ export async function getPipelineTotals(
     };
   });
   const stages = Object.keys(STAGE_LABELS);
-  return sortBy(totals, (total) => stages.indexOf(total.stage), 'currency');
+  return totals.sort((left, right) => stages.indexOf(left.stage) - stages.indexOf(right.stage));
 }
 
 export function observePipelineTotals(
@@ -84,18 +66,10 @@ export async function getOpenCaseCounts(
   reader: Reader,
   databaseId: string,
 ): Promise<OpenCaseCounts> {
-  const countCases = (priority: CasePriority) =>
-    countRecords(reader, {
-      entityType: 'case',
-      databaseId,
-      selector: { isOpen: true, priorityRank: PRIORITY_RANKS[priority] },
-    });
-  return {
-    urgent: await countCases('urgent'),
-    high: await countCases('high'),
-    normal: await countCases('normal'),
-    low: await countCases('low'),
-  };
+  const rows = await reader.sql.query<{ rank: number; count: number }>(sql`
+    SELECT data ->> '$.priorityRank' AS rank, count(*) AS count
+    ${buildSourceSql({ entityType: 'case', databaseId, selector: { isOpen: true } })} GROUP BY rank`);
+  return mapValues(PRIORITY_RANKS, (rank) => rows.find((row) => row.rank === rank)?.count ?? 0);
 }
 
 export function observeOpenCaseCounts(
@@ -111,16 +85,12 @@ export async function getDueTaskCounts(
   databaseId: string,
   today: IsoDate,
 ): Promise<DueTaskCounts> {
-  const countTasks = (dueSortKey: { $gte?: IsoDate; $lt: IsoDate }) =>
-    countRecords(reader, {
-      entityType: 'task',
-      databaseId,
-      selector: { status: 'open', dueSortKey },
-    });
-  return {
-    overdueCount: await countTasks({ $lt: today }),
-    todayCount: await countTasks({ $gte: today, $lt: addDaysToDate(today, 1) }),
-  };
+  const selector = { status: 'open', dueSortKey: { $lt: addDaysToDate(today, 1) } };
+  const [counts] = await reader.sql.query<DueTaskCounts>(sql`
+    SELECT count(*) FILTER (WHERE data ->> '$.dueSortKey' < ${today}) AS overdueCount,
+      count(*) FILTER (WHERE data ->> '$.dueSortKey' >= ${today}) AS todayCount
+    ${buildSourceSql({ entityType: 'task', databaseId, selector })}`);
+  return counts ?? { overdueCount: 0, todayCount: 0 };
 }
 
 export function observeDueTaskCounts(

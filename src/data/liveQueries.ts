@@ -1,7 +1,19 @@
 import type { MangoQuery } from 'rxdb/plugins/core';
-import { catchError, filter, map, Observable, switchMap } from 'rxjs';
+import {
+  catchError,
+  combineLatest,
+  defer,
+  filter,
+  map,
+  Observable,
+  startWith,
+  switchAll,
+  switchMap,
+  take,
+} from 'rxjs';
 import type { EntityType } from '../domain/entityTypes';
 import type { AnyRecord, RecordOf } from '../domain/records';
+import { splitFacets } from './facets';
 import { attachLinks, getLinkedTypes, type LinkedRecord } from './links';
 import { countRecords, findRecords, getRecord, type RecordReference } from './readRecords';
 import {
@@ -56,7 +68,10 @@ export function observeRead<Result>(
   });
 }
 
-/** Emits one page of records without their links. */
+/**
+ * Emits one page of records without their links. The first result is read directly, and an RxDB
+ * query takes over at the first change, so launching and scrolling fill no query cache.
+ */
 export function observeRecords<Type extends EntityType>(
   store: Store,
   query: RecordQuery<Type>,
@@ -65,7 +80,8 @@ export function observeRecords<Type extends EntityType>(
     findRecords(store, query),
   );
   // RxDB answers a selector on `id` from its document cache, which a bulk write does not refresh.
-  if (query.conditions?.length || query.selector?.id) return sqlResults;
+  if (query.selector?.id) return sqlResults;
+  if (query.conditions?.length || splitFacets(query).facetMatches) return sqlResults;
 
   const mangoQuery = {
     selector: buildSelector(query),
@@ -73,28 +89,54 @@ export function observeRecords<Type extends EntityType>(
     skip: query.offset ?? 0,
     limit: query.limit,
   };
-  return store.rxDatabase.collections[query.entityType]
-    .find(mangoQuery as MangoQuery<AnyRecord>)
-    .$.pipe(
-      map((documents) =>
-        documents.map((document) => document.toJSON(true) as AnyRecord as RecordOf<Type>),
-      ),
-      // RxDB caches a failed query with its error, so a retry has to read through SQL.
-      catchError(() => sqlResults),
-    );
+  const rxResults = defer(() => store.collections.getCollection(query.entityType)).pipe(
+    switchMap((collection) => collection.find(mangoQuery as MangoQuery<AnyRecord>).$),
+    map((documents) =>
+      documents.map((document) => document.toJSON(true) as AnyRecord as RecordOf<Type>),
+    ),
+    // RxDB caches a failed query with its error, so a retry has to read through SQL.
+    catchError(() => sqlResults),
+  );
+  return observeCommits(store, [query.entityType]).pipe(
+    take(1),
+    map(() => rxResults),
+    startWith(defer(() => findRecords(store, query))),
+    switchAll(),
+  );
 }
 
-/** Emits one page of records with the records that they link to. */
+function getRevisionKey(record: AnyRecord): string {
+  return `${record.id} ${String(record._rev)}`;
+}
+
+/** Returns an `attachLinks` that reuses each unchanged record of its previous result. */
+function createLinker<Type extends EntityType>(store: Store, entityType: Type) {
+  let previousByKey = new Map<string, LinkedRecord<Type>>();
+  return async (records: RecordOf<Type>[]) => {
+    const linkedByKey = new Map(previousByKey);
+    const changedRecords = records.filter((record) => !linkedByKey.has(getRevisionKey(record)));
+    for (const record of await attachLinks(store, entityType, changedRecords))
+      linkedByKey.set(getRevisionKey(record), record);
+    const result = records.flatMap((record) => linkedByKey.get(getRevisionKey(record)) ?? []);
+    previousByKey = new Map(result.map((record) => [getRevisionKey(record), record]));
+    return result;
+  };
+}
+
+/**
+ * Emits one page of records with the records that they link to. Until a linked type changes, an
+ * unchanged record keeps its identity, so its row does not re-render.
+ */
 export function observeLinkedRecords<Type extends EntityType>(
   store: Store,
   query: RecordQuery<Type>,
 ): Observable<LinkedRecord<Type>[]> {
-  return observeRecords(store, query).pipe(
-    switchMap((records) =>
-      observeRead(store, getLinkedTypes(query.entityType), () =>
-        attachLinks(store, query.entityType, records),
-      ),
-    ),
+  const linkers = observeCommits(store, getLinkedTypes(query.entityType)).pipe(
+    startWith(null),
+    map(() => createLinker(store, query.entityType)),
+  );
+  return combineLatest([observeRecords(store, query), linkers]).pipe(
+    switchMap(([records, linkRecords]) => linkRecords(records)),
   );
 }
 

@@ -1,8 +1,10 @@
+import isEmpty from 'lodash/isEmpty';
 import type { EntityType } from '../domain/entityTypes';
 import type { RecordOf } from '../domain/records';
 import { compilePage } from '../storage/compileQuery';
 import { buildTableSql, getDocumentsById, selectDocuments } from '../storage/documentTable';
-import { sql } from '../storage/sql';
+import { sql, type SqlFragment } from '../storage/sql';
+import { splitFacets } from './facets';
 import { buildSort, buildSourceSql, type RecordFilter, type RecordQuery } from './recordQuery';
 import type { Reader } from './transaction';
 
@@ -47,13 +49,35 @@ export async function getRecord<Type extends EntityType>(
   return record ?? null;
 }
 
-export function findRecords<Type extends EntityType>(
+/** Up to this many tag or custom value matches, sorting them beats walking the sort's index. */
+const MAX_SORTED_MATCH_COUNT = 500;
+
+/** Returns `filter`, set to read its `facetMatches` directly if they are few. */
+async function planFacetRead(
+  reader: Reader,
+  filter: RecordFilter,
+  facetMatches: SqlFragment,
+): Promise<RecordFilter> {
+  const excessRows = await reader.sql.query(
+    sql`${facetMatches} LIMIT 1 OFFSET ${MAX_SORTED_MATCH_COUNT}`,
+  );
+  if (excessRows.length > 0) return filter;
+  const where = sql`record.rowId IN (${facetMatches})`;
+  const condition = { where, entityTypes: [], selectsRowIds: true };
+  return { ...filter, conditions: [...(filter.conditions ?? []), condition] };
+}
+
+export async function findRecords<Type extends EntityType>(
   reader: Reader,
   query: RecordQuery<Type>,
 ): Promise<RecordOf<Type>[]> {
+  const { facetMatches } = splitFacets(query);
+  const source = buildSourceSql(
+    facetMatches ? await planFacetRead(reader, query, facetMatches) : query,
+  );
   return selectDocuments(
     reader.sql,
-    sql`${buildSourceSql(query)} ${compilePage(buildSort(query), query.limit, query.offset)}`,
+    sql`${source} ${compilePage(buildSort(query), query.limit, query.offset)}`,
   );
 }
 
@@ -64,9 +88,10 @@ export async function findRecordIds(reader: Reader, filter: RecordFilter): Promi
 }
 
 export async function countRecords(reader: Reader, filter: RecordFilter): Promise<number> {
-  const [row] = await reader.sql.query<{ count: number }>(
-    sql`SELECT count(*) AS count ${buildSourceSql(filter)}`,
-  );
+  const { facetMatches, selector } = splitFacets(filter);
+  const hasOnlyFacets = facetMatches && isEmpty(selector) && isEmpty(filter.conditions);
+  const source = hasOnlyFacets ? sql`FROM (${facetMatches})` : buildSourceSql(filter);
+  const [row] = await reader.sql.query<{ count: number }>(sql`SELECT count(*) AS count ${source}`);
   return row?.count ?? 0;
 }
 

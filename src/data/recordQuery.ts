@@ -4,6 +4,7 @@ import { getDefinition } from '../domain/records';
 import { buildFieldSql, compileSelector, type Selector, type Sort } from '../storage/compileQuery';
 import { buildTableSql } from '../storage/documentTable';
 import { joinSql, sql, type SqlFragment } from '../storage/sql';
+import { splitFacets } from './facets';
 
 export type { Selector };
 
@@ -46,11 +47,14 @@ export function buildSort({
 }
 
 export function buildWhereSql(filter: RecordFilter): SqlFragment {
-  const conditions = (filter.conditions ?? []).map((condition) => sql`(${condition.where})`);
-  return joinSql(
-    [compileSelector({ ...buildSelector(filter), _deleted: false }), ...conditions],
-    ' AND ',
-  );
+  const { facetMatches, selector } = splitFacets(filter);
+  const conditions = [
+    compileSelector({ ...buildSelector({ ...filter, selector }), _deleted: false }),
+    ...(filter.conditions ?? []).map((condition) => sql`(${condition.where})`),
+  ];
+  // The unary plus keeps the planner on the index of the sort, where this test reads no document.
+  if (facetMatches) conditions.push(sql`+record.rowId IN (${facetMatches})`);
+  return joinSql(conditions, ' AND ');
 }
 
 /** Returns the FROM and WHERE clauses of `filter`, with the table alias `record`. */

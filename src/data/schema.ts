@@ -2,18 +2,24 @@ import mapValues from 'lodash/mapValues';
 import type { RxJsonSchema } from 'rxdb/plugins/core';
 import { ENTITY_TYPES, type EntityType } from '../domain/entityTypes';
 import { getDefinition, type AnyRecord } from '../domain/records';
-import { buildDocumentTableDdl } from '../storage/documentTable';
+import {
+  buildDocumentTableDdl,
+  buildIndexDdl,
+  buildStatisticsSql,
+  LOAD_STATISTICS_SQL,
+} from '../storage/documentTable';
 import { buildSearchIndexDdl } from '../storage/searchIndex';
 import { sql } from '../storage/sql';
 import type { SqlDatabase } from '../storage/sqlDatabase';
 import { METADATA_DDL } from './metadata';
 import { OUTBOX_DDL } from './outbox';
+import { PIPELINE_TOTALS_DDL } from './pipelineTotalsTable';
 
 /** The format of the SQLite file, stored as its `user_version`. */
 const FORMAT_VERSION = 1;
 
-/** Every list filters on these fields, so each index starts with them. */
-const INDEX_PREFIX = ['_deleted', 'databaseId', 'deletedAt'];
+const UNDELETED = { _deleted: false, deletedAt: null };
+const SOFT_DELETED = { _deleted: false, deletedAt: { $ne: null } };
 
 export class NewerFormatError extends Error {
   constructor(formatVersion: number) {
@@ -38,16 +44,44 @@ export function createRxSchema(entityType: EntityType): RxJsonSchema<AnyRecord> 
   } as RxJsonSchema<AnyRecord>;
 }
 
+/**
+ * Returns the paths of each index on undeleted records. The choice fields trail every index, so
+ * that a filter on one reads no document, whatever the sort.
+ */
+export function getIndexes(entityType: EntityType): string[][] {
+  const { fields, indexes } = getDefinition(entityType);
+  const choicePaths = Object.keys(fields).filter((name) => fields[name]?.type === 'choice');
+  return indexes.map((paths) => [...new Set(['databaseId', ...paths, 'id', ...choicePaths])]);
+}
+
+/**
+ * Tells the planner that a link selects few records and a database many. Otherwise it reads a
+ * related list by walking the whole index of the sort.
+ */
+function estimateRowCounts(entityType: EntityType, paths: string[]): number[] {
+  const { fields } = getDefinition(entityType);
+  let rowCount = 1_000_000;
+  const rowCounts = [rowCount];
+  for (const path of paths) {
+    if (path === 'databaseId') rowCount = 20_000;
+    else if (path === 'id') rowCount = 1;
+    else if (fields[path]?.type === 'link') rowCount = 10;
+    else rowCount = Math.ceil(rowCount / 4);
+    rowCounts.push(rowCount);
+  }
+  return rowCounts;
+}
+
 function buildEntityDdl(entityType: EntityType): string {
-  const indexes = getDefinition(entityType).indexes.map((paths) => [
-    ...INDEX_PREFIX,
-    ...paths,
-    'id',
-  ]);
-  return (
-    buildDocumentTableDdl(entityType, indexes) +
-    (isSearchable(entityType) ? buildSearchIndexDdl(entityType) : '')
-  );
+  return [
+    buildDocumentTableDdl(entityType),
+    ...getIndexes(entityType).flatMap((paths) => [
+      buildIndexDdl(entityType, paths, UNDELETED),
+      buildStatisticsSql(entityType, paths, estimateRowCounts(entityType, paths)),
+    ]),
+    buildIndexDdl(entityType, ['deletedAt'], SOFT_DELETED),
+    isSearchable(entityType) ? buildSearchIndexDdl(entityType) : '',
+  ].join('\n');
 }
 
 /** Creates the tables of a new file. Throws `NewerFormatError` for a file from a later release. */
@@ -57,9 +91,12 @@ export async function prepareSchema(database: SqlDatabase): Promise<void> {
   if (formatVersion === FORMAT_VERSION) return;
   if (formatVersion > FORMAT_VERSION) throw new NewerFormatError(formatVersion);
   const statements = [
+    LOAD_STATISTICS_SQL,
     ...ENTITY_TYPES.map(buildEntityDdl),
+    LOAD_STATISTICS_SQL,
     METADATA_DDL,
     OUTBOX_DDL,
+    PIPELINE_TOTALS_DDL,
     `PRAGMA user_version = ${FORMAT_VERSION};`,
   ];
   await database.runTransaction((transaction) => transaction.execute(statements.join('\n')));

@@ -6,6 +6,7 @@ import { putDocuments } from '../storage/documentTable';
 import { deleteSearchEntries, putSearchEntries, type SearchEntry } from '../storage/searchIndex';
 import type { SqlExecutor, SqlTransaction } from '../storage/sqlDatabase';
 import type { DocumentEvent, StoredDocument } from '../storage/sqliteStorageInstance';
+import { getFacets } from './facets';
 import { isSearchable } from './schema';
 import type { Store } from './store';
 
@@ -48,13 +49,11 @@ async function updateSearchIndex(
   const entries: SearchEntry[] = [];
   const removedIds: string[] = [];
   for (const { record, previous } of writes) {
-    if (isVisible(record))
-      entries.push({
-        id: record.id,
-        scope: record.databaseId,
-        ...createSearchDocument(entityType, record),
-      });
-    else if (previous && isVisible(previous)) removedIds.push(record.id);
+    if (isVisible(record)) {
+      const { title, body } = createSearchDocument(entityType, record);
+      const facets = getFacets(record);
+      entries.push({ id: record.id, scope: record.databaseId, title, body, facets });
+    } else if (previous && isVisible(previous)) removedIds.push(record.id);
   }
   await putSearchEntries(executor, entityType, entries);
   await deleteSearchEntries(executor, entityType, removedIds);
@@ -67,14 +66,13 @@ function createEvent(
 ): DocumentEvent {
   const previousDocumentData = (previous ?? undefined) as StoredDocument | undefined;
   const isTombstone = record._deleted === true;
-  const documentData: StoredDocument = {
-    ...record,
-    ...(!isTombstone && getUntypedDefinition(entityType).deriveFields(record)),
+  const derivedFields = isTombstone ? {} : getUntypedDefinition(entityType).deriveFields(record);
+  const documentData: StoredDocument = Object.assign({}, record, derivedFields, {
     _deleted: isTombstone,
-    _rev: createRevision(store.rxDatabase.token, previousDocumentData),
+    _rev: createRevision(store.revisionToken, previousDocumentData),
     _meta: { lwt: getWriteTime() },
     _attachments: {},
-  };
+  });
   const writeOperation = previous ? 'UPDATE' : 'INSERT';
   return {
     operation: isTombstone ? 'DELETE' : writeOperation,

@@ -33,7 +33,7 @@ interface EntityRules<Values, Derived> {
   coupledFields?: (keyof Values & string)[][];
   /** The first option is the default. */
   sorts: [SortOption, ...SortOption[]];
-  /** Each index is prefixed with `_deleted`, `databaseId` and `deletedAt`, and ends with `id`. */
+  /** Each index holds the undeleted records, starts with `databaseId` and ends with `id`. */
   indexes: string[][];
 }
 

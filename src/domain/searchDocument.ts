@@ -1,7 +1,8 @@
+import memoize from 'lodash/memoize';
 import type { EntityType } from './entityTypes';
 import type { FieldDescriptor } from './fields';
 import { getUntypedDefinition, type AnyRecord } from './records';
-import { tokenizeIdentifier, tokenizeText } from './searchTokens';
+import { createIndexText, tokenizeIdentifier } from './searchTokens';
 import { convertHtmlToText } from './text';
 
 /** Returns the searchable strings in `value`. */
@@ -33,25 +34,28 @@ function isIdentifierField(field: FieldDescriptor): boolean {
   return 'format' in field && (field.format === 'phone' || field.format === 'serial');
 }
 
-/** Returns the space-separated index tokens of the title fields and of all other fields. */
+const getIndexedFields = memoize((entityType: EntityType) => {
+  const { fields, titleFields } = getUntypedDefinition(entityType);
+  return Object.entries(fields).map(([name, field]) => ({
+    name,
+    field,
+    isTitle: titleFields.includes(name),
+    isIdentifier: isIdentifierField(field),
+  }));
+});
+
+/** Returns the index text of the title fields and of all other fields. */
 export function createSearchDocument(
   entityType: EntityType,
   record: AnyRecord,
 ): { title: string; body: string } {
-  const { fields, titleFields } = getUntypedDefinition(entityType);
-  const titleTexts: string[] = [];
-  const bodyTexts = getSearchableCustomTexts(record);
-  const identifiers: string[] = [];
-  for (const [name, field] of Object.entries(fields)) {
-    const texts = getSearchableTexts(field, record[name]);
-    if (titleFields.includes(name)) titleTexts.push(...texts);
-    else if (isIdentifierField(field)) identifiers.push(...texts);
-    else bodyTexts.push(...texts);
+  let title = '';
+  let body = getSearchableCustomTexts(record).map(createIndexText).join(' ');
+  for (const { name, field, isTitle, isIdentifier } of getIndexedFields(entityType)) {
+    for (const text of getSearchableTexts(field, record[name])) {
+      if (isTitle) title += ` ${createIndexText(text)}`;
+      else body += ` ${isIdentifier ? tokenizeIdentifier(text).join(' ') : createIndexText(text)}`;
+    }
   }
-  return {
-    title: tokenizeText(titleTexts.join(' ')).join(' '),
-    body: tokenizeText(bodyTexts.join(' '))
-      .concat(identifiers.flatMap(tokenizeIdentifier))
-      .join(' '),
-  };
+  return { title, body };
 }

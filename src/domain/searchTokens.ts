@@ -4,6 +4,7 @@ import { foldText } from './text';
 const UNSPACED_CHARACTER = /[\u0e00-\u0e7f\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
 const SEPARATORS = /[^\p{L}\p{N}\p{M}]+/u;
 const APOSTROPHES = /['’ʼ]/g;
+const ASCII_WITHOUT_APOSTROPHES = /^[\n -&(-~]*$/;
 const MIN_SUFFIX_LENGTH = 2;
 const MAX_IDENTIFIER_LENGTH = 40;
 
@@ -23,6 +24,11 @@ export function tokenizeText(text: string): string[] {
   const tokens = splitFoldedText(joinedText);
   if (joinedText === foldedText) return tokens;
   return [...new Set([...tokens, ...splitFoldedText(foldedText)])];
+}
+
+/** Returns `text` for the search index, which itself splits and folds plain ASCII. */
+export function createIndexText(text: string): string {
+  return ASCII_WITHOUT_APOSTROPHES.test(text) ? text : tokenizeText(text).join(' ');
 }
 
 /** Returns every suffix of a phone number or serial, so that a prefix query finds any part of it. */

@@ -45,7 +45,8 @@ function compileComparison(
   operator: string,
   operand: Exclude<Scalar, null>,
 ): SqlFragment {
-  const value = typeof operand === 'boolean' ? Number(operand) : operand;
+  // A boolean is a literal, so that the planner can match it to the condition of a partial index.
+  const value = typeof operand === 'boolean' ? createRawSql(operand ? '1' : '0') : operand;
   const comparison = sql`${buildFieldSql(path)} ${createRawSql(operator)} ${value}`;
   if (!path.includes('.')) return comparison;
   // A top-level field has one type. A nested value may have any, and SQL equates true with 1.
@@ -116,5 +117,6 @@ export function compilePage(sort: Sort, limit = -1, offset = 0): SqlFragment {
       direction === 'desc' ? sql`${buildFieldSql(path)} DESC` : buildFieldSql(path),
     );
   const orderBy = terms.length > 0 ? sql`ORDER BY ${joinSql(terms, ', ')}` : sql``;
-  return sql`${orderBy} LIMIT ${limit} OFFSET ${offset}`;
+  // SQLite compiles a statement again on each run if its LIMIT is a bare parameter.
+  return sql`${orderBy} LIMIT CAST(${limit} AS INTEGER) OFFSET ${offset}`;
 }

@@ -1,4 +1,4 @@
-import { buildFieldSql } from './compileQuery';
+import { buildFieldSql, compileSelector, type Selector } from './compileQuery';
 import { buildValueList, createRawSql, sql, type SqlFragment } from './sql';
 import type { SqlExecutor } from './sqlDatabase';
 
@@ -7,21 +7,39 @@ export function buildTableSql(tableName: string): SqlFragment {
 }
 
 /**
- * Returns the DDL of a table of JSONB documents with one expression index per entry of `indexes`.
- * The explicit `rowId` keeps its value through VACUUM, which the search index relies on.
+ * Returns the DDL of a table of JSONB documents. The explicit `rowId` keeps its value through
+ * VACUUM, which the search index relies on.
  */
-export function buildDocumentTableDdl(
+export function buildDocumentTableDdl(tableName: string): string {
+  return `CREATE TABLE "${tableName}" (rowId INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, data BLOB NOT NULL);`;
+}
+
+function getIndexName(tableName: string, paths: string[]): string {
+  return `${tableName}:${paths.join(',')}`;
+}
+
+/**
+ * Returns the DDL of an index on `paths` of the documents that match `selector`, whose operands
+ * must be booleans or null. A query uses the index only if it has the same conditions.
+ */
+export function buildIndexDdl(tableName: string, paths: string[], selector: Selector): string {
+  const expressions = paths.map((path) => buildFieldSql(path).text).join(', ');
+  return `CREATE INDEX "${getIndexName(tableName, paths)}" ON "${tableName}" (${expressions}) WHERE ${compileSelector(selector).text};`;
+}
+
+/** Creates `sqlite_stat1` if it is missing and makes the planner read it. It scans no table. */
+export const LOAD_STATISTICS_SQL = 'ANALYZE sqlite_schema;';
+
+/**
+ * Returns a statement that fixes the planner's statistics for the index on `paths`, so that plans
+ * do not vary with the data. A key's first n paths are taken to match `rowCounts[n]` rows.
+ */
+export function buildStatisticsSql(
   tableName: string,
-  indexes: readonly (readonly string[])[],
+  paths: string[],
+  rowCounts: number[],
 ): string {
-  const indexStatements = indexes.map((paths) => {
-    const expressions = paths.map((path) => buildFieldSql(path).text).join(', ');
-    return `CREATE INDEX IF NOT EXISTS "${tableName}:${paths.join(',')}" ON "${tableName}" (${expressions});`;
-  });
-  return `
-    CREATE TABLE IF NOT EXISTS "${tableName}" (rowId INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, data BLOB NOT NULL);
-    ${indexStatements.join('\n')}
-  `;
+  return `INSERT INTO sqlite_stat1 VALUES ('${tableName}', '${getIndexName(tableName, paths)}', '${rowCounts.join(' ')} noskipscan');`;
 }
 
 /** Returns the documents in the `data` column of `source`: the text of a query from FROM onwards. */

@@ -1,14 +1,20 @@
+import type { Scalar } from './compileQuery';
 import { buildTableSql } from './documentTable';
 import { buildValueList, sql, type SqlFragment } from './sql';
 import type { SqlExecutor } from './sqlDatabase';
 
-/** The tokens of one document. The caller folds them and separates them with spaces. */
+/** A field path with its value, or with one element of its array. */
+export type Facet = readonly [path: string, value: Scalar];
+
+/** The text of one document. The index splits and folds ASCII; the caller does so for the rest. */
 export interface SearchEntry {
   id: string;
   /** Partitions the index: a query matches one scope. */
   scope: string;
   title: string;
   body: string;
+  /** Values that `buildFacetMatchSql` finds by equality. */
+  facets: readonly Facet[];
 }
 
 export interface SearchQuery {
@@ -22,8 +28,15 @@ function getIndexName(tableName: string): string {
   return `${tableName}_search`;
 }
 
+/** Starts with "§", which no search token holds, so that a prefix query never reads it. */
 function createScopeToken(scope: string): string {
-  return scope.replaceAll('-', '');
+  return `§${scope.replaceAll('-', '')}`;
+}
+
+/** Escapes each character that the tokenizer would fold or split on, so that a match is exact. */
+function createFacetToken(scopeToken: string, [path, value]: Facet): string {
+  const text = `${path}=${JSON.stringify(value)}`;
+  return scopeToken + text.replace(/[^a-z0-9]/g, (character) => `§${character.charCodeAt(0)}§`);
 }
 
 function quoteToken(token: string): string {
@@ -35,7 +48,7 @@ export function buildSearchIndexDdl(tableName: string): string {
   return `
     CREATE VIRTUAL TABLE IF NOT EXISTS "${getIndexName(tableName)}" USING fts5 (
       scope, title, body,
-      content = '', contentless_delete = 1, detail = column, tokenize = ascii, prefix = '1 2 3'
+      content = '', contentless_delete = 1, detail = column, tokenize = ascii, prefix = '1 2'
     );
   `;
 }
@@ -47,17 +60,18 @@ export async function putSearchEntries(
   entries: readonly SearchEntry[],
 ): Promise<void> {
   if (entries.length === 0) return;
-  const rows = entries.map(({ id, scope, title, body }) => [
-    id,
-    createScopeToken(scope),
-    title,
-    body,
-  ]);
+  const rows = entries.map(({ id, scope, title, body, facets }) => {
+    const scopeToken = createScopeToken(scope);
+    const facetTokens = facets.map((facet) => createFacetToken(scopeToken, facet));
+    return [id, `${scopeToken} ${facetTokens.join(' ')}`, title, body];
+  });
+  // FTS5 writes a new segment whenever a rowid is lower than the previous one.
   await executor.query(sql`
     INSERT OR REPLACE INTO ${buildTableSql(getIndexName(tableName))} (rowid, scope, title, body)
     SELECT document.rowId, entry.value ->> 1, entry.value ->> 2, entry.value ->> 3
     FROM jsonb_each(${JSON.stringify(rows)}) AS entry
     CROSS JOIN ${buildTableSql(tableName)} AS document ON document.id = entry.value ->> 0
+    ORDER BY document.rowId
   `);
 }
 
@@ -73,13 +87,27 @@ export async function deleteSearchEntries(
   `);
 }
 
+function buildExpressionMatchSql(tableName: string, expression: string): SqlFragment {
+  const index = buildTableSql(getIndexName(tableName));
+  return sql`SELECT rowid AS matchRowId FROM ${index} WHERE ${index} MATCH ${expression}`;
+}
+
 /** Returns a subquery with one column, `matchRowId`: the rowids in `tableName` that match `query`. */
 export function buildMatchSql(
   tableName: string,
   { scope, tokens, columns }: SearchQuery,
 ): SqlFragment {
-  const index = buildTableSql(getIndexName(tableName));
   const prefixes = tokens.map((token) => `${quoteToken(token)}*`).join(' AND ');
   const expression = `scope : ${quoteToken(createScopeToken(scope))} AND {${columns}} : (${prefixes})`;
-  return sql`SELECT rowid AS matchRowId FROM ${index} WHERE ${index} MATCH ${expression}`;
+  return buildExpressionMatchSql(tableName, expression);
+}
+
+/** Returns a subquery with one column, `matchRowId`: the rowids in `scope` that have all `facets`. */
+export function buildFacetMatchSql(
+  tableName: string,
+  scope: string,
+  facets: readonly Facet[],
+): SqlFragment {
+  const tokens = facets.map((facet) => createFacetToken(createScopeToken(scope), facet));
+  return buildExpressionMatchSql(tableName, tokens.map(quoteToken).join(' AND '));
 }

@@ -23,10 +23,12 @@ export interface SqlDatabase extends SqlExecutor {
   close(): Promise<void>;
 }
 
-const CONNECTION_PRAGMAS = `
+/** `journal_size_limit` shrinks the write-ahead log again after a bulk write. */
+export const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -16000;
+  PRAGMA journal_size_limit = 16000000;
 `;
 
 /** Configures `connection` and serializes all access to it. */

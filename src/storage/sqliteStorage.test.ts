@@ -8,7 +8,7 @@ import {
 } from 'rxdb/plugins/core';
 import { createMemorySqlDriver } from '../../test/fakes/sqlDriver';
 import { compileSelector } from './compileQuery';
-import { buildDocumentTableDdl } from './documentTable';
+import { buildDocumentTableDdl, buildIndexDdl } from './documentTable';
 import { createSqlDatabase } from './sqlDatabase';
 import { createSqliteStorage } from './sqliteStorage';
 
@@ -28,7 +28,8 @@ const schema = {
 
 async function openCollection() {
   const connection = await createMemorySqlDriver().open('test');
-  await connection.execute(buildDocumentTableDdl('item', [['_deleted', 'name', 'id']]));
+  await connection.execute(buildDocumentTableDdl('item'));
+  await connection.execute(buildIndexDdl('item', ['name', 'id'], { _deleted: false }));
   const database = await createRxDatabase({
     name: `test-${randomToken()}`,
     storage: createSqliteStorage(await createSqlDatabase(connection)),

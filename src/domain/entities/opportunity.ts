@@ -132,7 +132,7 @@ export const opportunityDefinition = defineEntity(
       ['closeDateSortKey'],
       ['currency', 'amountMinorUnits'],
       ['stage', 'closeDateSortKey'],
-      ['stage', 'currency', 'probability', 'amountMinorUnits'],
+      ['stage', 'currency', 'amountMinorUnits', 'probability'],
       ['organizationId', 'closeDateSortKey'],
       ['contactId', 'closeDateSortKey'],
     ],

@@ -1,6 +1,21 @@
-import type { SyncServices } from '../../src/services/syncServices';
+import { createFakeSyncServices } from '../../test/fakes/syncServices';
 import type { PreviewCoreServices } from './coreServices';
 
-export function createPreviewSyncServices(_core: PreviewCoreServices) {
-  return {} satisfies SyncServices;
+/**
+ * An in-memory iCloud that follows the browser's offline state. The query parameter `icloud`
+ * selects `signed-out` or `quota-full`. A reload empties it, and the app uploads everything again.
+ */
+export function createPreviewSyncServices(core: PreviewCoreServices) {
+  const services = createFakeSyncServices(core);
+  const { cloudStore, network } = services;
+
+  const updateNetwork = () => network.setConnected(navigator.onLine);
+  addEventListener('online', updateNetwork);
+  addEventListener('offline', updateNetwork);
+  updateNetwork();
+
+  const iCloudState = new URLSearchParams(location.search).get('icloud');
+  if (iCloudState === 'signed-out') cloudStore.signOut();
+  cloudStore.server.isQuotaFull = iCloudState === 'quota-full';
+  return services;
 }

@@ -5,7 +5,7 @@ import type { CloudStore } from '../services/cloudStore';
 import type { Network } from '../services/network';
 import type { SyncCondition } from './syncCondition';
 import { approveUpload, declineUpload, runSyncCycle } from './syncCycle';
-import { createSyncScheduler } from './syncScheduler';
+import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
 import { EMPTY_SYNC_SUMMARY, getSyncSummary, type SyncSummary } from './syncSummary';
 
 export interface SyncStatus extends SyncSummary {
@@ -22,6 +22,8 @@ export interface SyncController {
   start(): () => Promise<void>;
   /** Runs a cycle with maintenance: on foreground, and when the user asks. */
   syncNow(): Promise<void>;
+  /** Sends unsent changes without the usual delay, before the system suspends the app. */
+  flushChanges(): void;
   approveUpload(): Promise<void>;
   declineUpload(): Promise<void>;
 }
@@ -46,7 +48,7 @@ export function createSyncController({
   });
   /** Keeps an answer from changing the sync state in the middle of a cycle. */
   const stateMutex = new Mutex();
-  let scheduler: ReturnType<typeof createSyncScheduler> | null = null;
+  let scheduler: SyncScheduler | null = null;
 
   function updateStatus(update: Partial<SyncStatus>) {
     status.next({ ...status.value, ...update });
@@ -101,6 +103,9 @@ export function createSyncController({
     status,
     start,
     syncNow,
+    flushChanges() {
+      if (status.value.sendableCount > 0) void scheduler?.requestCycle();
+    },
     async approveUpload() {
       await stateMutex.runExclusive(() => approveUpload(store));
       updateStatus({ condition: null });

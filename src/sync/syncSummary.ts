@@ -1,4 +1,7 @@
 import type { Reader } from '../data/transaction';
+import type { EntityType } from '../domain/entityTypes';
+import { getUntypedDefinition, type AnyRecord } from '../domain/records';
+import { getDocumentsById } from '../storage/documentTable';
 import { sql } from '../storage/sql';
 import { getSyncState, type SyncState } from './syncState';
 import { IS_SENDABLE_SQL } from './uploadBatch';
@@ -35,4 +38,29 @@ export async function getSyncSummary(reader: Reader): Promise<SyncSummary> {
     FROM outbox
   `);
   return { ...EMPTY_SYNC_SUMMARY, ...counts, lastSyncedAt, isUploadDeclined, hasCompletedDownload };
+}
+
+export interface RefusedRecord {
+  id: string;
+  entityType: EntityType;
+  title: string;
+}
+
+/** Returns up to `limit` of the records that the cloud refused, without tombstones. */
+export async function findRefusedRecords(reader: Reader, limit: number): Promise<RefusedRecord[]> {
+  const rows = await reader.sql.query<Omit<RefusedRecord, 'title'>>(sql`
+    SELECT recordId AS id, entityType FROM outbox WHERE errorCode IS NOT NULL
+    ORDER BY sequence LIMIT ${limit}
+  `);
+  const refusedRecords: RefusedRecord[] = [];
+  for (const { id, entityType } of rows) {
+    const [record] = await getDocumentsById<AnyRecord>(reader.sql, entityType, [id]);
+    if (!record || record._deleted) continue;
+    refusedRecords.push({
+      id,
+      entityType,
+      title: getUntypedDefinition(entityType).getTitle(record),
+    });
+  }
+  return refusedRecords;
 }

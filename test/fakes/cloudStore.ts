@@ -14,7 +14,9 @@ export interface FakeCloudStore extends CloudStore {
   /** The database of the account that signed in last. */
   server: FakeCloudServer;
   interceptor: RequestInterceptor | null;
-  signIn(server?: FakeCloudServer): void;
+  signIn(): void;
+  /** Signs in to a new account, whose database is empty. */
+  switchAccount(userId: string): void;
   signOut(code?: UnavailableAccount): void;
   /** Makes the next request called `name` fail before it reaches the server. */
   failNextRequest(name: RequestName, error: CloudError): void;
@@ -25,7 +27,7 @@ export interface FakeCloudStore extends CloudStore {
 export interface FakeCloudStoreOptions {
   /** Devices that share a server share an iCloud account. Defaults to a new one. */
   server?: FakeCloudServer;
-  /** The clock of the default server. */
+  /** The clock of the servers that this store creates. */
   clock?: Clock;
   isOnline?: () => boolean;
 }
@@ -85,8 +87,11 @@ export function createFakeCloudStore({
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    signIn(accountServer = cloudStore.server) {
-      cloudStore.server = accountServer;
+    switchAccount(userId) {
+      cloudStore.server = new FakeCloudServer(userId, { clock });
+      cloudStore.signIn();
+    },
+    signIn() {
       accountError = null;
       listenToServer();
       emitEvent('accountChange');

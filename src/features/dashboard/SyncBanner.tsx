@@ -1,3 +1,11 @@
+import { FirstDownloadStatus } from '../../records/FirstDownloadStatus';
+import { SyncNotice } from '../../records/sync/SyncNotice';
+
 export function SyncBanner() {
-  return null;
+  return (
+    <>
+      <SyncNotice onlyIfActionNeeded />
+      <FirstDownloadStatus />
+    </>
+  );
 }

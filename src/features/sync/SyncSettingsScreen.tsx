@@ -1,0 +1,80 @@
+import GitMerge from 'lucide-react-native/icons/git-merge';
+import Lock from 'lucide-react-native/icons/lock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { FirstDownloadStatus } from '../../records/FirstDownloadStatus';
+import { describeSyncStatus } from '../../records/sync/describeSyncStatus';
+import { useSyncStatus } from '../../records/sync/SyncContext';
+import { SyncDetailRows } from '../../records/sync/SyncDetailRows';
+import { SyncNotice } from '../../records/sync/SyncNotice';
+import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { RowContent } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Group } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { SyncProblems } from './SyncProblems';
+
+const MAX_EXPLANATION_LINE_COUNT = 8;
+
+const EXPLANATIONS = [
+  {
+    glyph: Lock,
+    hue: 'blue',
+    title: 'Only in your iCloud',
+    text: 'Your databases and settings go to your own account, and nowhere else.',
+  },
+  {
+    glyph: WifiOff,
+    hue: 'teal',
+    title: 'Works offline',
+    text: 'Changes are saved here first, and sent when you’re back online.',
+  },
+  {
+    glyph: GitMerge,
+    hue: 'violet',
+    title: 'Edits are combined',
+    text: 'If two devices change the same long text, the earlier version is kept in Notes.',
+  },
+] as const;
+
+export function SyncSettingsScreen() {
+  const { label, glyph, hue } = describeSyncStatus(useSyncStatus());
+  return (
+    <Screen title="iCloud sync">
+      <ScrollContent isRefreshable>
+        <View style={styles.status}>
+          <IconTile glyph={glyph} hue={hue} size={72} />
+          <Text role="status" variant="section" isCentered>
+            {label}
+          </Text>
+        </View>
+        <SyncNotice />
+        <FirstDownloadStatus />
+        <Card>
+          <SyncDetailRows />
+        </Card>
+        <SyncProblems />
+        <Group title="How it works">
+          <Card>
+            {EXPLANATIONS.map((explanation) => (
+              <RowContent
+                key={explanation.title}
+                title={explanation.title}
+                subtitle={explanation.text}
+                lineCount={MAX_EXPLANATION_LINE_COUNT}
+                leading={<IconTile glyph={explanation.glyph} hue={explanation.hue} />}
+              />
+            ))}
+          </Card>
+        </Group>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'center', gap: 12, paddingTop: 12, paddingBottom: 4 },
+});

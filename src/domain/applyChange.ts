@@ -42,7 +42,7 @@ export function applyCreate(change: CreateChange, now: Date): AnyRecord {
     id: change.id,
     databaseId: change.databaseId,
     createdAt,
-    updatedAt: createdAt,
+    updatedAt: change.updatedAt && change.updatedAt > createdAt ? change.updatedAt : createdAt,
     deletedAt: null,
     deletionBatchId: null,
     fieldTimestamps: {},

@@ -15,6 +15,8 @@ export interface CreateChange {
   values: Record<string, unknown>;
   /** Defaults to the commit time. It is also the initial timestamp of every field. */
   createdAt?: string;
+  /** Set by an import or restore, which keeps the time of the last edit. Defaults to `createdAt`. */
+  updatedAt?: string;
 }
 
 export interface UpdateChange {

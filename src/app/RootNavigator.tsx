@@ -1,8 +1,8 @@
 import {
+  createNavigationContainerRef,
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  useNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -48,8 +48,8 @@ function renderScreens(screens: Record<string, RouteComponent>) {
 export function RootNavigator() {
   const { controls, appearance } = useServices();
   const databaseId = useDatabaseSelection().database?.id;
-  const containerRef = useNavigationContainerRef<ParamListBase>();
-  const [navigator] = useState(() => createNavigator(containerRef));
+  const [container] = useState(createNavigationContainerRef<ParamListBase>);
+  const [navigator] = useState(() => createNavigator(container));
 
   return (
     <DatabaseIdContext value={databaseId}>
@@ -58,7 +58,7 @@ export function RootNavigator() {
           {/* The key discards all navigation state when another database opens. */}
           <NavigationContainer
             key={databaseId}
-            ref={containerRef}
+            ref={container}
             theme={useNavigationTheme()}
             documentTitle={{ enabled: false }}
             onReady={appearance.hideSplashScreen}

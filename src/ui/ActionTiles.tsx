@@ -25,7 +25,7 @@ export function ActionTiles({ actions }: { actions: (TileAction | false | null)[
               key={label}
               label={label}
               onPress={() => onPress()}
-              style={[styles.tile, index === 0 && styles.primary, isLargeText && styles.largeTile]}
+              style={[styles.tile(index === 0), isLargeText && styles.largeTile]}
             >
               <Icon glyph={glyph} color={color} size={22} />
               <Text variant="footnote" weight="medium" color={color} isCentered>
@@ -40,7 +40,7 @@ export function ActionTiles({ actions }: { actions: (TileAction | false | null)[
 
 const styles = StyleSheet.create((theme) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: {
+  tile: (isPrimary: boolean) => ({
     flexGrow: 1,
     flexBasis: 76,
     alignItems: 'center',
@@ -49,8 +49,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 2,
     paddingVertical: 10,
     borderRadius: 16,
-    backgroundColor: theme.colors.surface,
-  },
-  primary: { backgroundColor: theme.colors.accent },
+    backgroundColor: isPrimary ? theme.colors.accent : theme.colors.surface,
+  }),
   largeTile: { flexBasis: '45%' },
 }));

@@ -19,7 +19,7 @@ function ChipFace({ text, isSelected, trailingGlyph }: FaceProps) {
   const color = isSelected ? 'onAccent' : 'text';
   return (
     <View style={styles.target}>
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={styles.chip(isSelected)}>
         <Text
           variant="secondary"
           weight="medium"
@@ -91,7 +91,7 @@ export function ChipBar({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create((theme) => ({
   target: { minHeight: TOUCH_TARGET, paddingVertical: 4, justifyContent: 'center' },
   shrink: { maxWidth: '100%' },
-  chip: {
+  chip: (isSelected?: boolean) => ({
     minHeight: 34,
     maxWidth: 280 * theme.fontScale,
     flexDirection: 'row',
@@ -101,9 +101,8 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: 100,
-    backgroundColor: theme.colors.fill,
-  },
-  selected: { backgroundColor: theme.colors.accent },
+    backgroundColor: isSelected ? theme.colors.accent : theme.colors.fill,
+  }),
   text: { flexShrink: 1 },
   group: {
     flexDirection: 'row',

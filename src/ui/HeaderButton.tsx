@@ -28,11 +28,7 @@ export function HeaderCapsule({
   isProminent?: boolean;
   children: ReactNode;
 }) {
-  return (
-    <View style={[styles.capsule, !isRound && styles.padded, isProminent && styles.prominent]}>
-      {children}
-    </View>
-  );
+  return <View style={[styles.capsule(isProminent), !isRound && styles.padded]}>{children}</View>;
 }
 
 function HeaderButtonFace({ label, glyph, isProminent }: FaceProps) {
@@ -76,7 +72,7 @@ export function HeaderMenu({ items, ...face }: FaceProps & { items: MenuItem[] }
 }
 
 const styles = StyleSheet.create((theme) => ({
-  capsule: {
+  capsule: (isProminent?: boolean) => ({
     height: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     flexDirection: 'row',
@@ -85,9 +81,8 @@ const styles = StyleSheet.create((theme) => ({
     gap: 8,
     borderRadius: TOUCH_TARGET / 2,
     borderWidth: 1,
-    borderColor: theme.colors.separator,
-    backgroundColor: theme.colors.surface,
-  },
+    borderColor: isProminent ? theme.colors.accent : theme.colors.separator,
+    backgroundColor: isProminent ? theme.colors.accent : theme.colors.surface,
+  }),
   padded: { paddingHorizontal: 15 },
-  prominent: { borderColor: theme.colors.accent, backgroundColor: theme.colors.accent },
 }));

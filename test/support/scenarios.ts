@@ -10,8 +10,8 @@ const SETTLE_TIME_MS = 350;
 
 /** Returns the `scenarios` export of every file in test/scenarios. */
 export function loadScenarios(): Scenarios {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Playwright declares tests synchronously.
   const modules = readdirSync(SCENARIO_DIRECTORY).map((fileName) =>
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- Playwright declares tests synchronously.
     require(path.join(SCENARIO_DIRECTORY, fileName)),
   );
   return Object.assign({}, ...modules.map((module) => module.scenarios));

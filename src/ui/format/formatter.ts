@@ -16,6 +16,7 @@ const DATE_STYLES = {
 
 const DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const DAYS_PER_WEEK = 7;
+const MAX_DAYS_WITHOUT_YEAR = 90;
 
 /** Returns functions that format for `languageTag`. Each date `value` is an ISO date or instant. */
 export function createFormatter(languageTag: string, today: IsoDate) {
@@ -42,7 +43,8 @@ export function createFormatter(languageTag: string, today: IsoDate) {
     const dayName = DAY_NAMES[dayCount];
     if (dayName) return dayName;
     if (Math.abs(dayCount) < DAYS_PER_WEEK) return formatDate(value, 'weekday');
-    return formatDate(value, isThisYear(value) ? 'monthDay' : 'date');
+    const isYearClear = isThisYear(value) || Math.abs(dayCount) < MAX_DAYS_WITHOUT_YEAR;
+    return formatDate(value, isYearClear ? 'monthDay' : 'date');
   }
 
   return {

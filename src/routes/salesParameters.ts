@@ -1,3 +1,4 @@
 export type SalesParameters = {
-  PipelineCharts: undefined;
+  /** `currency` defaults to the device's, or else to the first that an opportunity has. */
+  PipelineCharts: { currency?: string } | undefined;
 };

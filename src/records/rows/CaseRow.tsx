@@ -1,12 +1,44 @@
-import { describeCustomer } from '../linkValues';
+import { CASE_PRIORITY_LABELS, CASE_STATUS_LABELS } from '../../domain/entities/case';
+import { joinParts } from '../../domain/text';
+import { Badge } from '../../ui/Badge';
+import { useFormatter } from '../../ui/format/FormatterContext';
+import { IconTile } from '../../ui/IconTile';
+import {
+  CASE_PRIORITY_HUES,
+  describeCaseAge,
+  getCaseAgeInDays,
+  getCaseIcon,
+} from '../casePresentation';
+import { describeOwner } from '../describeOwner';
 import { RecordRow, type EntityRowProps } from '../RecordRow';
 
-export function CaseRow({ record, omittedTypes }: EntityRowProps<'case'>) {
+export function CaseRow({ record: supportCase, omittedTypes }: EntityRowProps<'case'>) {
+  const formatter = useFormatter();
+  const { subject, status, priority, isOpen, links } = supportCase;
+  const owner = describeOwner(links, omittedTypes);
+  const dayCount = getCaseAgeInDays(formatter, supportCase);
+  const age = dayCount === 0 ? 'Today' : formatter.formatCount(dayCount, 'day');
+  const hasBadge = isOpen && (priority === 'urgent' || priority === 'high');
   return (
     <RecordRow
       entityType="case"
-      record={record}
-      subtitle={describeCustomer(record.links, omittedTypes)}
+      record={supportCase}
+      label={[
+        subject,
+        CASE_STATUS_LABELS[status],
+        `${CASE_PRIORITY_LABELS[priority]} priority`,
+        owner,
+        describeCaseAge(formatter, supportCase),
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      leading={<IconTile {...getCaseIcon(supportCase)} />}
+      subtitle={joinParts(CASE_STATUS_LABELS[status], isOpen && age, owner)}
+      trailing={
+        hasBadge && (
+          <Badge text={CASE_PRIORITY_LABELS[priority]} hue={CASE_PRIORITY_HUES[priority]} />
+        )
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { EntityType } from './entityTypes';
+import { sanitizeHtml } from './richText';
 
 export interface FieldOption<Value extends string = string> {
   value: Value;
@@ -106,11 +107,17 @@ export function createLongTextField(label: string) {
   );
 }
 
+/** An HTML field. Its schema sanitizes the value, so every write path stores safe HTML. */
 export function createRichTextField(label: string) {
   return createField(
     label,
     { type: 'richText' },
-    createTextSchema(MAX_RICH_TEXT_LENGTH).default(''),
+    z
+      .string()
+      .overwrite(sanitizeHtml)
+      .trim()
+      .max(MAX_RICH_TEXT_LENGTH, 'This text is too long')
+      .default(''),
   );
 }
 

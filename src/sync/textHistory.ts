@@ -20,7 +20,7 @@ export interface TextHistory {
 
 export const EMPTY_TEXT_HISTORY: TextHistory = { knownVersions: {}, cloudVersions: {} };
 
-function getLongTextFields(entityType: EntityType): string[] {
+export function getLongTextFields(entityType: EntityType): string[] {
   return Object.entries(getUntypedDefinition(entityType).fields)
     .filter(([, field]) => field.type === 'longText' || field.type === 'richText')
     .map(([fieldName]) => fieldName);

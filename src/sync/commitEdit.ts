@@ -1,0 +1,40 @@
+import { applyChanges, type Commit } from '../data/commitChanges';
+import { getStoredRecords } from '../data/readRecords';
+import type { Store } from '../data/store';
+import { runTransaction, type Reader } from '../data/transaction';
+import type { Change, UpdateChange } from '../domain/changes';
+import type { AnyRecord } from '../domain/records';
+import { buildConflictedCopyChange } from './conflictedCopy';
+import { getLongTextFields } from './textHistory';
+
+async function buildOverwrittenTextCopies(
+  reader: Reader,
+  { entityType, id, edit }: UpdateChange,
+  baseValues: Record<string, unknown>,
+): Promise<Change[]> {
+  const [stored]: AnyRecord[] = await getStoredRecords(reader, entityType, [id]);
+  if (!stored) return [];
+  return getLongTextFields(entityType)
+    .filter((fieldName) => edit[fieldName] !== undefined)
+    .filter((fieldName) => ![baseValues[fieldName], edit[fieldName]].includes(stored[fieldName]))
+    .flatMap((fieldName) => buildConflictedCopyChange(entityType, stored, fieldName) ?? []);
+}
+
+/**
+ * Commits `change`, which a form or an editor made on `baseValues`, with `extraChanges`. Long text
+ * that synced in since `baseValues` and that `change` replaces is kept as a conflicted copy.
+ */
+export function commitEdit(
+  store: Store,
+  change: Change,
+  baseValues: Record<string, unknown>,
+  extraChanges: readonly Change[] = [],
+): Promise<Commit> {
+  return runTransaction(store, async (transaction) => {
+    const copies =
+      change.kind === 'update'
+        ? await buildOverwrittenTextCopies(transaction, change, baseValues)
+        : [];
+    return applyChanges(transaction, [change, ...extraChanges, ...copies]);
+  });
+}

@@ -27,7 +27,7 @@ export interface SqlDatabase extends SqlExecutor {
 export const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
-  PRAGMA cache_size = -16000;
+  PRAGMA cache_size = -32000;
   PRAGMA journal_size_limit = 16000000;
 `;
 

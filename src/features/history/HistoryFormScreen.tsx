@@ -21,6 +21,7 @@ import { Card } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SheetScreen } from '../../ui/SheetScreen';
 import { FollowUpChips } from './FollowUpChips';
+import { useClearPendingCallLog } from './PendingCallLogJob';
 
 const TITLE = 'Log history';
 const HISTORY_TYPES = Object.keys(HISTORY_TYPE_LABELS) as HistoryType[];
@@ -109,6 +110,7 @@ function HistoryFields({
 export function HistoryFormScreen({ route }: ScreenProps<'HistoryForm'>) {
   const { clock, createId } = useStore();
   const databaseId = useDatabaseId();
+  useClearPendingCallLog(route.params.draftId);
   const {
     type = 'call',
     contactId,

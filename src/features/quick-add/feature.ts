@@ -1,3 +1,4 @@
 import type { Feature } from '../../routes/screens';
+import { QuickAddScreen } from './QuickAddScreen';
 
-export const quickAddFeature: Feature = {};
+export const quickAddFeature: Feature = { sheets: { QuickAdd: QuickAddScreen } };

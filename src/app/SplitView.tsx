@@ -11,8 +11,10 @@ import {
 import { createContext, use, useMemo, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useIsBoardShown } from '../features/opportunities/opportunityView';
 import { AREA_INFO, type AreaInfo } from '../routes/areas';
 import { NavigatorContext, useNavigator } from '../routes/NavigatorContext';
+import type { ListParameters } from '../routes/recordParameters';
 import type { ScreenName } from '../routes/screens';
 import { EmptyState } from '../ui/EmptyState';
 import { ListPaneContext, Screen } from '../ui/Screen';
@@ -91,14 +93,18 @@ interface SplitViewProps {
   children: ReactNode;
 }
 
-/** In a wide window, shows an area's list beside its stack. */
+/** In a wide window, shows an area's list beside its stack. The board takes the full width instead. */
 export function SplitView({ state, descriptors, children }: SplitViewProps) {
   const isWideEnough = useWindowDimensions().width >= SPLIT_BREAKPOINT;
   const listIndex = state.routes[0]?.name === 'More' ? 1 : 0;
   const listRoute = state.routes[listIndex];
   const area = findAreaByRootScreen(listRoute?.name);
+  const isBoardShown =
+    useIsBoardShown(listRoute?.params as ListParameters) && area === 'opportunities';
   const listRouteKey =
-    isWideEnough && area && AREA_INFO[area].selectionPrompt ? listRoute?.key : undefined;
+    isWideEnough && !isBoardShown && area && AREA_INFO[area].selectionPrompt
+      ? listRoute?.key
+      : undefined;
   const split = useMemo(
     () => (listRouteKey && area ? { listRouteKey, area: AREA_INFO[area] } : null),
     [listRouteKey, area],

@@ -1,9 +1,14 @@
 import type { Feature } from '../../routes/screens';
+import { PipelineChartsScreen } from './charts/PipelineChartsScreen';
+import { OpportunitiesScreen } from './OpportunitiesScreen';
 import { OpportunityDetailScreen } from './OpportunityDetailScreen';
 import { OpportunityFormScreen } from './OpportunityFormScreen';
-import { OpportunityListScreen } from './OpportunityListScreen';
 
 export const opportunitiesFeature: Feature = {
-  screens: { OpportunityList: OpportunityListScreen, OpportunityDetail: OpportunityDetailScreen },
+  screens: {
+    OpportunityList: OpportunitiesScreen,
+    OpportunityDetail: OpportunityDetailScreen,
+    PipelineCharts: PipelineChartsScreen,
+  },
   sheets: { OpportunityForm: OpportunityFormScreen },
 };

@@ -2,7 +2,11 @@ import { OPEN_STAGES } from '../../domain/entities/opportunity';
 import { RecordListScreen } from '../../records/list/RecordListScreen';
 import type { ListPreset } from '../../records/list/useListFilter';
 import { OpportunityRow } from '../../records/rows/OpportunityRow';
-import type { ScreenProps } from '../../routes/screens';
+import { useNavigator } from '../../routes/NavigatorContext';
+import type { ListParameters } from '../../routes/recordParameters';
+import { useFormatter } from '../../ui/format/FormatterContext';
+import { buildPeriodPresets } from './charts/periods';
+import { useSelectView } from './opportunityView';
 import { CLOSED_SORTS } from './sorts';
 
 const PRESETS: [ListPreset, ...ListPreset[]] = [
@@ -12,15 +16,21 @@ const PRESETS: [ListPreset, ...ListPreset[]] = [
   { key: 'all', label: 'All' },
 ];
 
-export function OpportunityListScreen({ route }: ScreenProps<'OpportunityList'>) {
+export function OpportunityList({ parameters }: { parameters: ListParameters }) {
+  const { openScreen } = useNavigator();
+  const selectView = useSelectView(parameters);
   return (
     <RecordListScreen
       entityType="opportunity"
-      parameters={route.params}
+      parameters={parameters}
       Row={OpportunityRow}
       layout="grouped"
-      presets={PRESETS}
+      presets={[...PRESETS, ...buildPeriodPresets(useFormatter())]}
       filterFields={['stage', 'organizationId', 'contactId', 'currency']}
+      menuItems={[
+        { label: 'Show as board', onSelect: () => selectView('board') },
+        { label: 'Charts', onSelect: () => openScreen('PipelineCharts') },
+      ]}
       emptyMessage="Follow each deal from first contact to won, and see what your pipeline is worth."
     />
   );

@@ -1,0 +1,72 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import List from 'lucide-react-native/icons/list';
+import ListFilterIcon from 'lucide-react-native/icons/list-filter';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Stage } from '../../../domain/entities/opportunity';
+import { useNavigator } from '../../../routes/NavigatorContext';
+import type { ListParameters } from '../../../routes/recordParameters';
+import { HeaderButton } from '../../../ui/HeaderButton';
+import { Screen } from '../../../ui/Screen';
+import { SPLIT_BREAKPOINT } from '../../../ui/theme/metrics';
+import { useIsLargeText } from '../../../ui/theme/useTheme';
+import { useSelectView } from '../opportunityView';
+import { BoardColumns } from './BoardColumns';
+import { BoardPage } from './BoardPage';
+import { useBoard } from './useBoard';
+
+/** The opportunities by stage: columns in a wide window, and otherwise one stage per page. */
+export function Board({ parameters }: { parameters: ListParameters }) {
+  const { openScreen } = useNavigator();
+  const selectView = useSelectView(parameters);
+  const board = useBoard(parameters);
+  const isLargeText = useIsLargeText();
+  const hasColumns = useWindowDimensions().width >= SPLIT_BREAKPOINT && !isLargeText;
+  const [pageStage, setPageStage] = useState<Stage>('prospect');
+  const [isFilterBarOpen, setIsFilterBarOpen] = useState(false);
+
+  const actions = (
+    <>
+      <HeaderButton label="Show as list" glyph={List} onPress={() => selectView('list')} />
+      {hasColumns ? (
+        <HeaderButton
+          label="Charts"
+          glyph={ChartColumn}
+          onPress={() => openScreen('PipelineCharts')}
+        />
+      ) : (
+        <HeaderButton
+          label={isFilterBarOpen ? 'Hide filters' : 'Show filters'}
+          glyph={ListFilterIcon}
+          onPress={() => setIsFilterBarOpen(!isFilterBarOpen)}
+        />
+      )}
+      <HeaderButton
+        label="New opportunity"
+        glyph={Plus}
+        isProminent
+        onPress={() => board.addOpportunity(hasColumns ? 'prospect' : pageStage)}
+      />
+    </>
+  );
+
+  // A large title and the native search bar need one scroll view, and the columns have several.
+  if (hasColumns) {
+    return (
+      <Screen title="Opportunities" actions={actions}>
+        <BoardColumns board={board} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Opportunities" titleStyle="large" actions={actions} search={board.search}>
+      <BoardPage
+        board={board}
+        stage={pageStage}
+        hasFilterBar={isFilterBarOpen || board.listFilter.isFiltered}
+        onStageChange={setPageStage}
+      />
+    </Screen>
+  );
+}

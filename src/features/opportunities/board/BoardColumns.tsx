@@ -1,0 +1,202 @@
+import { useState, type Ref } from 'react';
+import { View, type ViewInstance } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+import type { LinkedRecord } from '../../../data/links';
+import { OPEN_STAGES, STAGE_LABELS, type Stage } from '../../../domain/entities/opportunity';
+import { FilterChips } from '../../../records/list/FilterChips';
+import { RecordList } from '../../../records/list/RecordList';
+import { STAGE_HUES } from '../../../records/stagePresentation';
+import { formatRecordCount } from '../../../records/useDeleteRecords';
+import { ErrorState } from '../../../ui/EmptyState';
+import { useFormatter } from '../../../ui/format/FormatterContext';
+import { SearchField } from '../../../ui/SearchField';
+import { Text } from '../../../ui/Text';
+import { CARD_RADIUS, MARGIN } from '../../../ui/theme/metrics';
+import type { Hue } from '../../../ui/theme/theme';
+import { CardSummary, OpportunityCard } from './OpportunityCard';
+import { BOARD_FILTER_FIELDS, type BoardState } from './useBoard';
+import { DragHandlersContext, useCardDrag, useDragHandlers } from './useCardDrag';
+
+const ACTIVATION_DISTANCE = 10;
+/** A vertical move of this length scrolls the column instead of dragging the card. */
+const SCROLL_DISTANCE = 16;
+const COLUMN_PADDING = 6;
+const PREVIEW_FRAME = {
+  position: 'absolute',
+  top: 0,
+  left: 0,
+  width: 212,
+  pointerEvents: 'none',
+} as const;
+
+function DraggableCard({ record }: { record: LinkedRecord<'opportunity'> }) {
+  const { startDrag, updateDrag, endDrag } = useDragHandlers();
+  const [isDragged, setIsDragged] = useState(false);
+  const gesture = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    failOffsetY: [-SCROLL_DISTANCE, SCROLL_DISTANCE],
+    onActivate: (event) => {
+      setIsDragged(true);
+      startDrag(record, event);
+    },
+    onUpdate: updateDrag,
+    onDeactivate: (event) => {
+      setIsDragged(false);
+      endDrag(record, event.canceled ? null : event);
+    },
+  });
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View style={isDragged && styles.draggedCard}>
+        <OpportunityCard opportunity={record} isCompact />
+      </View>
+    </GestureDetector>
+  );
+}
+
+interface ColumnProps {
+  board: BoardState;
+  stage: Stage;
+  isDropTarget: boolean;
+  ref: Ref<ViewInstance>;
+}
+
+function Column({ board, stage, isDropTarget, ref }: ColumnProps) {
+  const formatter = useFormatter();
+  const { count, amounts, weightedAmounts } = board.getSummary(stage);
+  const isLoaded = board.totals.data !== undefined;
+  const amountText = amounts.join(' · ');
+  const label = `${STAGE_LABELS[stage]}, ${formatRecordCount(formatter, 'opportunity', count)}, ${amountText}`;
+
+  const footer = (
+    <Text variant="footnote" color="secondaryText" isCentered style={styles.footer}>
+      {`${weightedAmounts.join(' · ')} weighted`}
+    </Text>
+  );
+  const emptyState = (
+    <View style={styles.emptyState}>
+      <Text variant="secondary" color="secondaryText" isCentered>
+        {board.isSearching || board.listFilter.isFiltered
+          ? 'No matches'
+          : 'Drag an opportunity here'}
+      </Text>
+    </View>
+  );
+
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      style={styles.column(isDropTarget ? STAGE_HUES[stage] : null)}
+    >
+      <View accessible role="heading" aria-label={label} style={styles.header}>
+        <View style={styles.rule(STAGE_HUES[stage])} />
+        <Text weight="semibold">
+          {STAGE_LABELS[stage]}
+          <Text color="secondaryText">{isLoaded && ` ${formatter.formatNumber(count)}`}</Text>
+        </Text>
+        <Text variant="secondary" color="secondaryText" isTabular>
+          {isLoaded ? amountText : ' '}
+        </Text>
+      </View>
+      <View style={styles.cards}>
+        <RecordList
+          {...board.getStageQuery(stage)}
+          Row={DraggableCard}
+          layout="separate"
+          footer={isLoaded && OPEN_STAGES.includes(stage) ? footer : undefined}
+          emptyState={emptyState}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** A column per open stage, and one shared by won and lost. Dropping a card on one moves it there. */
+export function BoardColumns({ board }: { board: BoardState }) {
+  const { boardRef, handlers, dragged, targetStage, previewStyle, registerColumn } = useCardDrag();
+  if (board.totals.error) return <ErrorState onRetry={board.totals.retry} />;
+
+  const renderColumn = (stage: Stage) => (
+    <Column
+      key={stage}
+      ref={(view) => registerColumn(stage, view)}
+      board={board}
+      stage={stage}
+      isDropTarget={stage === targetStage}
+    />
+  );
+
+  return (
+    <View ref={boardRef} collapsable={false} style={styles.board}>
+      <View style={styles.toolbar}>
+        <View style={styles.search}>
+          <SearchField {...board.search} />
+        </View>
+        <View style={styles.filters}>
+          <FilterChips listFilter={board.listFilter} fieldNames={BOARD_FILTER_FIELDS} />
+        </View>
+      </View>
+      <DragHandlersContext value={handlers}>
+        <View style={styles.columns}>
+          {OPEN_STAGES.map(renderColumn)}
+          <View style={styles.closedColumns}>
+            {renderColumn('won')}
+            {renderColumn('lost')}
+          </View>
+        </View>
+      </DragHandlersContext>
+      {dragged && (
+        <Animated.View aria-hidden style={[PREVIEW_FRAME, previewStyle]}>
+          <View style={styles.preview}>
+            <CardSummary opportunity={dragged} isStacked />
+          </View>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  board: { flex: 1, overflow: 'hidden' },
+  toolbar: { flexDirection: 'row', alignItems: 'center', paddingLeft: MARGIN, paddingVertical: 8 },
+  search: { width: 260 },
+  filters: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: MARGIN - COLUMN_PADDING },
+  closedColumns: { flex: 1, gap: 8 },
+  column: (dropHue: Hue | null) => ({
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: CARD_RADIUS,
+    backgroundColor: dropHue ? theme.tints[dropHue] : theme.colors.background,
+  }),
+  header: { paddingHorizontal: COLUMN_PADDING + 4, paddingTop: 12, paddingBottom: 2 },
+  rule: (hue: Hue) => ({
+    height: 4,
+    marginBottom: 8,
+    borderRadius: 2,
+    backgroundColor: theme.colors[hue],
+  }),
+  // A list insets its cards by the screen margin, which is too wide for a column.
+  cards: { flex: 1, marginHorizontal: COLUMN_PADDING - MARGIN },
+  footer: { paddingHorizontal: MARGIN },
+  emptyState: {
+    marginHorizontal: MARGIN,
+    paddingHorizontal: MARGIN,
+    paddingVertical: 32,
+    borderRadius: CARD_RADIUS,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: theme.colors.separator,
+  },
+  draggedCard: { opacity: 0.3 },
+  preview: {
+    paddingBottom: 14,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: theme.colors.surface,
+    boxShadow: '0 10px 30px rgba(0, 0, 0, 0.25)',
+  },
+}));

@@ -23,7 +23,7 @@ import { remindersFeature } from '../features/reminders/feature';
 import { searchFeature } from '../features/search/feature';
 import { settingsFeature } from '../features/settings/feature';
 import { syncFeature } from '../features/sync/feature';
-import { tagsFeature } from '../features/tags/feature';
+
 import { tasksFeature } from '../features/tasks/feature';
 import { widgetFeature } from '../features/widget/feature';
 import type { ComponentType } from 'react';
@@ -56,7 +56,7 @@ export const FEATURES: Feature[] = [
   searchFeature,
   settingsFeature,
   syncFeature,
-  tagsFeature,
+
   tasksFeature,
   widgetFeature,
 ];

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { use } from 'react';
+import { use, type ReactNode } from 'react';
 import type { LinkedRecord } from '../data/links';
 import type { EntityType } from '../domain/entityTypes';
 import { getRecordTitle } from '../domain/records';
@@ -9,8 +9,8 @@ import { useServices } from '../services/ServicesContext';
 import { Row, type RowProps } from '../ui/Row';
 import { ListPaneContext } from '../ui/Screen';
 import { SwipeActions, type SwipeAction } from '../ui/SwipeActions';
+import { SelectionContext, SelectionMark } from './list/Selection';
 import { useDeleteRecords } from './useDeleteRecords';
-import type { ReactNode } from 'react';
 
 /** The props of each entity's row component. */
 export interface EntityRowProps<Type extends EntityType> {
@@ -42,6 +42,7 @@ export function RecordRow<Type extends DetailType>({
   const { dialogs } = useServices();
   const deleteRecords = useDeleteRecords();
   const selectedId = use(ListPaneContext)?.selectedId;
+  const selection = use(SelectionContext);
   const title = getRecordTitle(entityType, record);
   const allActions: SwipeAction[] = [
     ...actions,
@@ -64,6 +65,20 @@ export function RecordRow<Type extends DetailType>({
       isDestructive: hue === 'red',
     }));
     runAction(await dialogs.showActionSheet({ title, actions: choices }));
+  }
+
+  if (selection) {
+    const isSelected = selection.ids.has(record.id);
+    return (
+      <Row
+        title={title}
+        {...rowProps}
+        leading={<SelectionMark isSelected={isSelected} />}
+        isHighlighted={isSelected}
+        touchableProps={{ role: 'checkbox', 'aria-checked': isSelected }}
+        onPress={() => selection.toggleId(record.id)}
+      />
+    );
   }
 
   return (

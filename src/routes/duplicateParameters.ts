@@ -1,3 +1,7 @@
+import type { MergeableType } from '../domain/duplicates';
+
 export type DuplicateParameters = {
-  Duplicates: undefined;
+  Duplicates: { entityType: MergeableType } | undefined;
+  /** The first of `ids` is kept. */
+  MergeRecords: { entityType: MergeableType; ids: [string, string] };
 };

@@ -43,6 +43,8 @@ export type RecordParameters = Record<`${RecordScreenName}List`, ListParameters>
       title: string;
       options: { value: string; label: string; detail?: string }[];
       selectedValue?: string | null;
+      /** Offers the typed text, up to this length, as a new option. */
+      maxNewOptionLength?: number;
     };
     DatePicker: { requestId: string; title: string; initialDate: string };
   };

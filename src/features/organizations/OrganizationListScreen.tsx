@@ -13,7 +13,12 @@ export function OrganizationListScreen({ route }: ScreenProps<'OrganizationList'
       layout="plain"
       alphabeticalSorts={['name']}
       filterFields={['industry']}
-      menuItems={[{ label: 'Find duplicates', onSelect: () => openScreen('Duplicates') }]}
+      menuItems={[
+        {
+          label: 'Find duplicates',
+          onSelect: () => openScreen('Duplicates', { entityType: 'organization' }),
+        },
+      ]}
       emptyMessage="Add the companies you work with, and see their people, deals and history together."
     />
   );

@@ -1,21 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
 import { foldText } from '../../domain/text';
 import { useCloseWithResult } from '../../routes/screenResults';
 import type { ScreenProps } from '../../routes/screens';
 import { EmptyState, NoResultsState } from '../../ui/EmptyState';
-import { RadioRow } from '../../ui/SettingRows';
+import { ActionRow, RadioRow } from '../../ui/SettingRows';
 import { SheetScreen } from '../../ui/SheetScreen';
 
 export function OptionPickerScreen({ route }: ScreenProps<'OptionPicker'>) {
-  const { title, options, selectedValue, requestId } = route.params;
+  const { title, options, selectedValue, maxNewOptionLength, requestId } = route.params;
   const closeWithResult = useCloseWithResult(requestId);
   const [searchText, setSearchText] = useState('');
   const foldedText = foldText(searchText.trim());
   const matches = options.filter(({ label, detail = '' }) =>
     foldText(`${label} ${detail}`).includes(foldedText),
   );
+  const newOption = searchText.trim().slice(0, maxNewOptionLength ?? 0);
+  const isNewOptionOffered =
+    newOption !== '' && options.every(({ label }) => foldText(label) !== foldText(newOption));
+  const emptyMessage = maxNewOptionLength
+    ? 'Type a name to create the first one.'
+    : `Values appear here once a record has “${title}” filled in.`;
   const emptyState = foldedText ? (
     <NoResultsState searchText={searchText} />
   ) : (
@@ -23,14 +30,18 @@ export function OptionPickerScreen({ route }: ScreenProps<'OptionPicker'>) {
       glyph={ListFilter}
       hue="gray"
       title="Nothing to choose yet"
-      message={`Values appear here once a record has “${title}” filled in.`}
+      message={emptyMessage}
     />
   );
   return (
     <SheetScreen
       title={title}
       background="surface"
-      search={{ placeholder: 'Search', text: searchText, onChangeText: setSearchText }}
+      search={{
+        placeholder: maxNewOptionLength ? 'Search or create' : 'Search',
+        text: searchText,
+        onChangeText: setSearchText,
+      }}
     >
       <FlashList
         data={matches}
@@ -43,7 +54,16 @@ export function OptionPickerScreen({ route }: ScreenProps<'OptionPicker'>) {
             onPress={() => closeWithResult(item.value)}
           />
         )}
-        ListEmptyComponent={emptyState}
+        ListHeaderComponent={
+          isNewOptionOffered ? (
+            <ActionRow
+              title={`Create “${newOption}”`}
+              glyph={CirclePlus}
+              onPress={() => closeWithResult(newOption)}
+            />
+          ) : null
+        }
+        ListEmptyComponent={isNewOptionOffered ? null : emptyState}
         maintainVisibleContentPosition={{ disabled: true }}
         contentInsetAdjustmentBehavior="automatic"
         automaticallyAdjustKeyboardInsets

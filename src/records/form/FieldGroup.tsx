@@ -61,12 +61,12 @@ function CustomFieldGroup() {
 }
 
 /**
- * Ends every form: the custom fields, then the rare fields `names` and the tags. The rare fields
+ * Ends every form: the custom fields, then the tags and the rare fields `names`. The rare fields
  * stay under "More" unless one has a value or an error.
  */
 export function MoreFields({ names, children }: Omit<FieldGroupProps, 'autoFocus'>) {
   const { getValues, formState } = useFormContext();
-  const allNames = [...names, 'tags'];
+  const allNames = ['tags', ...names];
   const [isExpanded, setIsExpanded] = useState(() =>
     allNames.some((name) => !isEmpty(getValues(name))),
   );

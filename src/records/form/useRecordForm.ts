@@ -9,7 +9,7 @@ import { commitChanges } from '../../data/commitChanges';
 import { getFormDrafts, setFormDraft } from '../../data/formDrafts';
 import { useDatabaseId, useStore } from '../../data/hooks/contexts';
 import { setFieldValue } from '../../domain/applyChange';
-import type { Change } from '../../domain/changes';
+import type { Change, UpdateChange } from '../../domain/changes';
 import type { RecordType } from '../../domain/entityTypes';
 import { getDefinition, type RecordOf } from '../../domain/records';
 import { validateRecord } from '../../domain/validation';
@@ -28,11 +28,17 @@ export interface SaveContext {
   values: FormValues;
 }
 
+export interface SaveDecision {
+  /** Commits this update of another record instead of the form's own change. */
+  replacement?: UpdateChange;
+  onSaved?(): void;
+}
+
 export interface RecordFormOptions {
   entityType: RecordType;
   parameters: FormParameters;
-  /** Runs after validation. Resolving with false keeps the form open without saving. */
-  confirmSave?(context: SaveContext): Promise<boolean>;
+  /** Runs after validation. Resolving with null keeps the form open without saving. */
+  confirmSave?(context: SaveContext): Promise<SaveDecision | null>;
   /** Returns changes to commit in the same transaction, such as a follow-up task. */
   buildExtraChanges?(context: SaveContext): Change[];
 }
@@ -127,15 +133,18 @@ export function useRecordForm(
   /** Resolves with whether the values were saved. */
   async function saveValues(values: FormValues): Promise<boolean> {
     const context = { recordId, isNew, values };
-    if (confirmSave && !(await confirmSave(context))) return false;
+    const decision = confirmSave ? await confirmSave(context) : {};
+    if (!decision) return false;
+    const change = decision.replacement ?? buildChange(values);
     const commit = await runCommand(() =>
-      commitChanges(store, [buildChange(values), ...(buildExtraChanges?.(context) ?? [])]),
+      commitChanges(store, [change, ...(buildExtraChanges?.(context) ?? [])]),
     );
     if (!commit) return false;
     removeDraft();
     markSaved();
-    closeWithResult(recordId);
+    closeWithResult(change.id);
     showToast({ message: `${upperFirst(getDefinition(entityType).singularLabel)} saved` });
+    decision.onSaved?.();
     return true;
   }
 

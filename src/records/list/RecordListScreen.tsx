@@ -23,6 +23,8 @@ import { useAddRecord } from '../useAddRecord';
 import { formatRecordCount } from '../useDeleteRecords';
 import { FilterChips } from './FilterChips';
 import { RecordList } from './RecordList';
+import { SelectionContext, useSelection } from './Selection';
+import { SelectionBar } from './SelectionBar';
 import { useListFilter, type ListFilterOptions } from './useListFilter';
 import type { RowGroup, RowPresentation } from './VirtualRows';
 
@@ -57,6 +59,7 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
   const listFilter = useListFilter(props);
   const { filter, sort } = listFilter;
   const [searchText, setSearchText] = useState('');
+  const { selection, setSelectedIds } = useSelection();
   const totalCount = useRecordCount({ entityType }).data;
   const { singularLabel, pluralLabel } = getDefinition(entityType);
   const { label: title, glyph, hue } = AREA_INFO[ENTITY_AREAS[entityType]];
@@ -68,13 +71,9 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
     void addRecord(entityType, linkValues);
   }
 
-  function exportRecords() {
+  function getVisibleFilter() {
     const searchConditions = searchText.trim() ? [buildSearchCondition(filter, searchText)] : [];
-    const currentFilter = {
-      ...filter,
-      conditions: [...(filter.conditions ?? []), ...searchConditions],
-    };
-    openScreen('Export', { entityType, filter: currentFilter });
+    return { ...filter, conditions: [...(filter.conditions ?? []), ...searchConditions] };
   }
 
   const actions = (
@@ -83,9 +82,13 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
         label="More actions"
         glyph={Ellipsis}
         items={[
+          { label: `Select ${pluralLabel}`, onSelect: () => setSelectedIds(new Set()) },
           ...menuItems,
           { label: 'Import…', onSelect: () => openScreen('Import', { entityType }) },
-          { label: 'Export…', onSelect: exportRecords },
+          {
+            label: 'Export…',
+            onSelect: () => openScreen('Export', { entityType, filter: getVisibleFilter() }),
+          },
         ]}
       />
       <HeaderMenu
@@ -150,24 +153,39 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
       title={title}
       titleStyle="large"
       background={layout === 'plain' ? 'surface' : 'background'}
-      actions={actions}
+      actions={
+        selection ? (
+          <HeaderButton label="Done" isProminent onPress={() => setSelectedIds(null)} />
+        ) : (
+          actions
+        )
+      }
       search={{ placeholder, text: searchText, onChangeText: setSearchText }}
     >
-      <RecordList<Type>
-        filter={filter}
-        sort={sort}
-        searchText={searchText}
-        Row={Row}
-        layout={layout}
-        isAlphabetical={alphabeticalSorts.includes(sort.key)}
-        getGroup={getGroup && ((record) => getGroup(record, sort))}
-        header={
-          totalCount === 0 ? undefined : (
-            <FilterChips listFilter={listFilter} fieldNames={filterFields} />
-          )
-        }
-        emptyState={renderEmptyState()}
-      />
+      <SelectionContext value={selection}>
+        <RecordList<Type>
+          filter={filter}
+          sort={sort}
+          searchText={searchText}
+          Row={Row}
+          layout={layout}
+          isAlphabetical={alphabeticalSorts.includes(sort.key)}
+          getGroup={getGroup && ((record) => getGroup(record, sort))}
+          header={
+            totalCount === 0 ? undefined : (
+              <FilterChips listFilter={listFilter} fieldNames={filterFields} />
+            )
+          }
+          emptyState={renderEmptyState()}
+        />
+      </SelectionContext>
+      {selection && (
+        <SelectionBar
+          filter={getVisibleFilter()}
+          selectedIds={selection.ids}
+          onChange={setSelectedIds}
+        />
+      )}
     </Screen>
   );
 }

@@ -50,18 +50,20 @@ export function useListFilter<Type extends RecordType>({
   const preset = presets.find(({ key }) => key === parameters?.preset) ?? presets[0];
   const sorts = preset.sorts ?? getDefinition(entityType).sorts;
 
-  const selectors: Selector[] = [];
+  const selector: Selector = { ...preset.selector };
   const conditions = [...(preset.conditions ?? [])];
   for (const [path, value] of Object.entries(values)) {
     const buildCondition = filterConditions[path];
     if (buildCondition) conditions.push(buildCondition(databaseId, String(value)));
-    else selectors.push(buildFieldSelector(path, value));
+    else if (path in selector)
+      selector.$and = [...(selector.$and ?? []), buildFieldSelector(path, value)];
+    else Object.assign(selector, buildFieldSelector(path, value));
   }
   const filter: RecordFilter<Type> = {
     entityType,
     databaseId,
     conditions,
-    selector: { ...preset.selector, ...(selectors.length > 0 && { $and: selectors }) },
+    selector,
   };
 
   return {

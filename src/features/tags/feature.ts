@@ -1,3 +1,0 @@
-import type { Feature } from '../../routes/screens';
-
-export const tagsFeature: Feature = {};

@@ -42,7 +42,7 @@ export function FirstStepsSection() {
       glyph: Download,
       hue: 'amber',
       title: 'Bring your contacts',
-      subtitle: 'From a file, another CRM or this device.',
+      subtitle: 'From a file or this device.',
       onPress: () => openScreen('Import'),
     },
     {

@@ -1,0 +1,98 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { openArea, press, renderApp, setWindow, TABLET_WINDOW } from '../../test/support/renderApp';
+
+async function renderWithTask(dueAt, now = '2027-01-12T09:41:00-08:00') {
+  const app = await renderApp({
+    arrange: async ({ createRecord }, { clock }) => {
+      clock.setNow(now);
+      await createRecord('task', { title: 'Call', dueAt });
+    },
+  });
+  await screen.findByRole('heading', { name: 'Due today' });
+  return app.services;
+}
+
+test('a store that cannot open offers Retry and keeps its data', async () => {
+  const app = await renderApp();
+  await screen.findByRole('button', { name: 'Sales, switch database' });
+  jest.spyOn(app.services.sqlDriver, 'open').mockRejectedValueOnce(new Error('disk I/O error'));
+  await app.restartApp();
+  await screen.findByRole('heading', { name: 'Your data couldn’t be opened' });
+
+  await press('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Sales, switch database' })).toBeOnTheScreen();
+});
+
+test('a phone has four areas and More in its tab bar', async () => {
+  await renderApp();
+
+  const tabs = await screen.findAllByRole('tab');
+
+  expect(tabs.map((tab) => within(tab).getByText(/./).props.children)).toEqual([
+    'Dashboard',
+    'Contacts',
+    'Tasks',
+    'Opportunities',
+    'More',
+  ]);
+});
+
+test('a tablet lists every area in its sidebar', async () => {
+  await renderApp({ window: TABLET_WINDOW });
+
+  expect(await screen.findAllByRole('tab')).toHaveLength(13);
+});
+
+test('widening the window shows the list beside the open record', async () => {
+  await renderApp({ database: 'sample' });
+  await openArea('Contacts');
+  await press(/^Priya Anand/);
+  await screen.findByRole('heading', { name: 'Priya Anand' });
+
+  await act(() => setWindow(TABLET_WINDOW));
+
+  expect(
+    await screen.findByRole('button', { name: /^Priya Anand/, selected: true }),
+  ).toBeOnTheScreen();
+});
+
+test("tomorrow's task becomes due at midnight", async () => {
+  const { clock } = await renderWithTask('2027-01-13', '2027-01-12T23:59:59.500-08:00');
+  await screen.findByText('Nothing due today');
+
+  clock.setNow('2027-01-13T00:00:00-08:00');
+
+  expect(await screen.findByRole('checkbox', { name: 'Complete Call' })).toBeOnTheScreen();
+});
+
+test("yesterday's task is overdue when the app returns to the foreground", async () => {
+  const { clock, lifecycle } = await renderWithTask('2027-01-12');
+
+  clock.setNow('2027-01-13T08:00:00-08:00');
+  await act(() => lifecycle.emit('foreground'));
+
+  expect(await screen.findByRole('button', { name: '1 overdue' })).toBeOnTheScreen();
+});
+
+test('a task in the last hour of a 25-hour day is due that day', async () => {
+  await renderWithTask('2027-11-07T23:30:00-08:00', '2027-11-07T00:10:00-07:00');
+
+  expect(await screen.findByRole('checkbox', { name: 'Complete Call' })).toBeOnTheScreen();
+});
+
+test('a task just after a 23-hour day is not due that day', async () => {
+  await renderWithTask('2027-03-15T00:30:00-07:00', '2027-03-14T00:10:00-08:00');
+
+  expect(await screen.findByText('Nothing due today')).toBeOnTheScreen();
+});
+
+test('a timed task becomes due today after a time-zone change', async () => {
+  const { lifecycle } = await renderWithTask('2027-01-13T09:00:00Z');
+  await screen.findByText('Nothing due today');
+
+  setTimeZone('Asia/Tokyo');
+  await act(() => lifecycle.emit('foreground'));
+
+  expect(await screen.findByRole('button', { name: /^Call, 6:00/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,82 @@
+import { expect, PHONE_VIEWPORT, TABLET_VIEWPORT, test } from '../support/previewApp';
+
+const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+const CONTACTS_PER_LETTER = 100;
+
+async function openLongContactList(app) {
+  await app.launchWithDatabase();
+  const contacts = LETTERS.flatMap((letter) =>
+    Array.from({ length: CONTACTS_PER_LETTER }, (_, index) => ({
+      firstName: 'Pat',
+      lastName: `${letter}${1000 + index}`,
+      title: 'Buyer',
+    })),
+  );
+  await app.callHook('createRecords', 'contact', contacts);
+  await app.openArea('Contacts');
+  await app.getControl(/^Pat A1000/).waitFor();
+}
+
+test('the letter index jumps to the first contact of a letter', async ({ app }) => {
+  await openLongContactList(app);
+
+  await app.getControl('Letter index', 'slider').getByText('T').click({ force: true });
+
+  await expect(app.getControl(/^Pat T1000/)).toBeInViewport();
+});
+
+test('a long list mounts only the rows near the viewport', async ({ app, page }) => {
+  await openLongContactList(app);
+
+  expect(await page.getByRole('button', { name: /^Pat / }).count()).toBeLessThan(40);
+});
+
+test('scrolling loads the rows beyond the first pages', async ({ app, page }) => {
+  await openLongContactList(app);
+  await page.mouse.move(150, 500);
+
+  await page.mouse.wheel(0, 63 * 150);
+
+  await expect(app.getControl(/^Pat B10/)).toBeVisible();
+});
+
+test('swiping a row reveals Delete, which asks first', async ({ app, page }) => {
+  await app.launchWithSampleData();
+  await app.openArea('Contacts');
+  const { y, height } = await app.getControl(/^Priya Anand/).boundingBox();
+
+  await page.mouse.move(340, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(150, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+  await page.locator('[aria-label="Delete"]').nth(1).click();
+
+  await expect(page.getByRole('alertdialog', { name: 'Delete “Priya Anand”?' })).toBeVisible();
+});
+
+test('resizing keeps the selection and a half-typed form', async ({ app, page }) => {
+  await app.launchWithSampleData();
+  await app.openArea('Contacts');
+  await app.press(/^Priya Anand/);
+  await app.press('Edit');
+  await app.fillIn('Job title', 'Operations dir');
+
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await expect(app.getControl('Job title', 'textbox')).toHaveValue('Operations dir');
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await app.press('Save');
+
+  await expect(page.getByText(/^Operations dir/).last()).toBeVisible();
+  await expect(app.getControl('Priya Anand', 'heading')).toBeVisible();
+});
+
+test('a half-written form is there after a reload', async ({ app, page }) => {
+  await app.launchWithDatabase();
+  await app.openArea('Contacts');
+  await app.press('Add contact');
+  await app.fillIn('First name', 'Maya');
+
+  await page.reload();
+
+  await expect(app.getControl('First name', 'textbox')).toHaveValue('Maya');
+});

@@ -16,6 +16,7 @@ import { validateRecord } from '../../domain/validation';
 import type { FormParameters } from '../../routes/recordParameters';
 import { useCloseWithResult } from '../../routes/screenResults';
 import { useServices } from '../../services/ServicesContext';
+import { commitEdit } from '../../sync/commitEdit';
 import { showToast } from '../../ui/Toast';
 import { useRunCommand } from '../useRunCommand';
 import { getEdits, normalizeValues, pickEntityValues, type FormValues } from './formValues';
@@ -135,14 +136,16 @@ export function useRecordForm(
     const context = { recordId, isNew, values };
     const decision = confirmSave ? await confirmSave(context) : {};
     if (!decision) return false;
-    const change = decision.replacement ?? buildChange(values);
+    const { replacement } = decision;
     const commit = await runCommand(() =>
-      commitChanges(store, [change, ...(buildExtraChanges?.(context) ?? [])]),
+      replacement
+        ? commitChanges(store, [replacement])
+        : commitEdit(store, buildChange(values), baseValues, buildExtraChanges?.(context)),
     );
     if (!commit) return false;
     removeDraft();
     markSaved();
-    closeWithResult(change.id);
+    closeWithResult(replacement?.id ?? recordId);
     showToast({ message: `${upperFirst(getDefinition(entityType).singularLabel)} saved` });
     decision.onSaved?.();
     return true;

@@ -1,5 +1,6 @@
 import type { EditorServices } from '../services/editorServices';
+import { WebViewRichText } from './WebViewRichText';
 
 export function createDeviceEditorServices(): EditorServices {
-  return {};
+  return { RichTextView: WebViewRichText };
 }

@@ -39,8 +39,13 @@ export function sanitizeHtml(html: string): string {
   return htmlFilter.process(html);
 }
 
-/** Returns the start of the text of `html` as one line. */
+/** Returns the first line of the text of `html`. */
 export function getHtmlPreview(html: string): string {
   const htmlStart = html.slice(0, PREVIEW_HTML_LENGTH).replace(/<[^>]*$/, '');
-  return convertHtmlToText(sanitizeHtml(htmlStart)).replace(/\s+/g, ' ');
+  return convertHtmlToText(sanitizeHtml(htmlStart.replace(/\s+/g, ' '))).split('\n')[0] ?? '';
+}
+
+/** Returns whether `html` has no text. An emptied editor still holds a paragraph. */
+export function isBlankHtml(html: string): boolean {
+  return convertHtmlToText(html) === '';
 }

@@ -1,1 +1,3 @@
-export type EditorServices = object;
+import type { RichTextViewComponent } from './richTextView';
+
+export type EditorServices = { RichTextView: RichTextViewComponent };

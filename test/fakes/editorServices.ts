@@ -1,6 +1,7 @@
 import type { EditorServices } from '../../src/services/editorServices';
 import type { FakeCoreServices } from './coreServices';
+import { FakeRichTextView } from './richTextView';
 
 export function createFakeEditorServices(_core: FakeCoreServices) {
-  return {} satisfies EditorServices;
+  return { RichTextView: FakeRichTextView } satisfies EditorServices;
 }

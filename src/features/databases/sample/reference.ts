@@ -12,7 +12,7 @@ const GLOSSARY = {
 export function addNotesAndGlossary({ addRecord }: SampleBuilder): void {
   const sales = addRecord('noteFolder', { name: 'Sales' });
   const scripts = addRecord('noteFolder', { name: 'Call scripts', parentId: sales });
-  const support = addRecord('noteFolder', { name: 'Support', sortIndex: 1 });
+  const support = addRecord('noteFolder', { name: 'Support' });
   addRecord('note', {
     folderId: sales,
     title: 'Territory plan',

@@ -1,0 +1,73 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDatabaseId } from '../../data/hooks/contexts';
+import { useRecordCount } from '../../data/hooks/useRecords';
+import { getHtmlPreview } from '../../domain/richText';
+import { RecordList } from '../../records/list/RecordList';
+import { RecordRow, type EntityRowProps } from '../../records/RecordRow';
+import { formatRecordCount } from '../../records/useDeleteRecords';
+import { AREA_INFO } from '../../routes/areas';
+import { useNavigator } from '../../routes/NavigatorContext';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { useFormatter } from '../../ui/format/FormatterContext';
+import { HeaderButton } from '../../ui/HeaderButton';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+
+function GlossaryTermRow({ record }: EntityRowProps<'glossaryTerm'>) {
+  const preview = getHtmlPreview(record.definitionHtml);
+  return (
+    <RecordRow
+      entityType="glossaryTerm"
+      record={record}
+      label={preview ? `${record.term}, ${preview}` : record.term}
+      title={<Text weight="semibold">{record.term}</Text>}
+      subtitle={preview}
+      lineCount={2}
+      accessory={<View style={styles.letterIndexGap} />}
+    />
+  );
+}
+
+export function GlossaryScreen() {
+  const databaseId = useDatabaseId();
+  const formatter = useFormatter();
+  const { openScreen } = useNavigator();
+  const termCount = useRecordCount({ entityType: 'glossaryTerm' }).data;
+  const [searchText, setSearchText] = useState('');
+  const { label, glyph, hue } = AREA_INFO.glossary;
+  const addTerm = () => openScreen('GlossaryTermForm', {});
+  const placeholder = `Search ${termCount ? formatRecordCount(formatter, 'glossaryTerm', termCount) : 'terms'}`;
+
+  return (
+    <Screen
+      title={label}
+      titleStyle="large"
+      background="surface"
+      actions={<HeaderButton label="New term" glyph={Plus} isProminent onPress={addTerm} />}
+      search={{ placeholder, text: searchText, onChangeText: setSearchText }}
+    >
+      <RecordList
+        filter={{ entityType: 'glossaryTerm', databaseId }}
+        searchText={searchText}
+        Row={GlossaryTermRow}
+        layout="plain"
+        isAlphabetical
+        emptyState={
+          <EmptyState
+            glyph={glyph}
+            hue={hue}
+            title="No terms yet"
+            message="Define the jargon, acronyms and product names of your trade."
+          >
+            <Button label="Add term" glyph={Plus} onPress={addTerm} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ letterIndexGap: { width: 4 } });

@@ -1,0 +1,87 @@
+import sumBy from 'lodash/sumBy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useDatabaseId } from '../../data/hooks/contexts';
+import { useLiveQuery } from '../../data/hooks/useLiveQuery';
+import { observeNoteOutline } from '../../data/notes';
+import { RecordList } from '../../records/list/RecordList';
+import { formatRecordCount } from '../../records/useDeleteRecords';
+import { AREA_INFO } from '../../routes/areas';
+import { Button } from '../../ui/Button';
+import { EmptyState, ErrorState } from '../../ui/EmptyState';
+import { useFormatter } from '../../ui/format/FormatterContext';
+import { HeaderButton, HeaderMenu } from '../../ui/HeaderButton';
+import { Screen } from '../../ui/Screen';
+import { NoteRow } from './NoteRow';
+import { NoteTree } from './NoteTree';
+import { useAddToFolder } from './useAddToFolder';
+import { useCollapsedFolders } from './useCollapsedFolders';
+
+export function NotesScreen() {
+  const databaseId = useDatabaseId();
+  const formatter = useFormatter();
+  const { addNote, addFolder } = useAddToFolder(null);
+  const { expandFolders, collapseFolders } = useCollapsedFolders();
+  const { data: outline, error, retry } = useLiveQuery(observeNoteOutline, databaseId);
+  const [searchText, setSearchText] = useState('');
+  const folderIds = outline?.folders.map(({ id }) => id) ?? [];
+  const noteCount = sumBy(outline?.noteGroups, ({ noteIds }) => noteIds.length);
+  const { label, glyph, hue } = AREA_INFO.notes;
+
+  const actions = (
+    <>
+      {folderIds.length > 0 && (
+        <HeaderMenu
+          label="More actions"
+          glyph={Ellipsis}
+          items={[
+            { label: 'Expand all folders', onSelect: () => expandFolders(folderIds) },
+            { label: 'Collapse all folders', onSelect: () => collapseFolders(folderIds) },
+          ]}
+        />
+      )}
+      <HeaderButton label="New folder" glyph={FolderPlus} onPress={addFolder} />
+      <HeaderButton label="New note" glyph={Plus} isProminent onPress={addNote} />
+    </>
+  );
+
+  function renderEmptyState() {
+    if (error) return <ErrorState onRetry={retry} />;
+    if (!outline) return null;
+    return (
+      <EmptyState
+        glyph={glyph}
+        hue={hue}
+        title="No notes yet"
+        message="Keep call scripts, checklists and plans here, in folders if you like."
+      >
+        <Button label="Add note" glyph={Plus} onPress={addNote} />
+      </EmptyState>
+    );
+  }
+
+  const placeholder = `Search ${noteCount ? formatRecordCount(formatter, 'note', noteCount) : 'notes'}`;
+  return (
+    <Screen
+      title={label}
+      titleStyle="large"
+      background="surface"
+      actions={actions}
+      search={{ placeholder, text: searchText, onChangeText: setSearchText }}
+    >
+      {searchText.trim() ? (
+        <RecordList
+          filter={{ entityType: 'note', databaseId }}
+          searchText={searchText}
+          Row={NoteRow}
+          layout="plain"
+          emptyState={null}
+        />
+      ) : (
+        <NoteTree outline={outline} emptyState={renderEmptyState()} />
+      )}
+    </Screen>
+  );
+}

@@ -4,6 +4,8 @@ import { isLocalOnly } from '../../sync/syncCondition';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { getRowLabel, RowContent } from '../../ui/Row';
 import { ActionRow } from '../../ui/SettingRows';
+import { showToast } from '../../ui/Toast';
+import { describeSyncStatus } from './describeSyncStatus';
 import { useSyncController, useSyncStatus } from './SyncContext';
 
 function FactRow(content: { title: string; trailing: string }) {
@@ -20,6 +22,13 @@ export function SyncDetailRows() {
   const controller = useSyncController();
   const { condition, lastSyncedAt, unsentCount } = useSyncStatus();
   const canSync = condition === null || !isLocalOnly(condition);
+
+  async function syncAndReport() {
+    await controller.syncNow();
+    const { label, glyph } = describeSyncStatus(controller.status.value);
+    showToast({ message: label, glyph });
+  }
+
   return (
     <>
       <FactRow
@@ -31,7 +40,7 @@ export function SyncDetailRows() {
         trailing={unsentCount > 0 ? formatNumber(unsentCount) : 'None'}
       />
       {canSync && (
-        <ActionRow title="Sync now" glyph={RefreshCw} onPress={() => void controller.syncNow()} />
+        <ActionRow title="Sync now" glyph={RefreshCw} onPress={() => void syncAndReport()} />
       )}
     </>
   );

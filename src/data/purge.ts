@@ -3,9 +3,9 @@ import pick from 'lodash/pick';
 import { ENTITY_TYPES, type EntityType } from '../domain/entityTypes';
 import type { AnyRecord } from '../domain/records';
 import { compactFile } from '../storage/compactFile';
-import { buildFieldSql } from '../storage/compileQuery';
+import { buildFieldSql, compileSelector } from '../storage/compileQuery';
 import { buildTableSql, selectDocuments } from '../storage/documentTable';
-import { buildValueList, sql, type SqlFragment } from '../storage/sql';
+import { sql, type SqlFragment } from '../storage/sql';
 import { getMetadata, setMetadata } from './metadata';
 import { clearChangeTags, enqueueRecords } from './outbox';
 import type { Store } from './store';
@@ -87,9 +87,14 @@ async function eraseDatabaseContents(
   options: { canReplaceCloudRecords: boolean },
 ): Promise<void> {
   if (databaseIds.length === 0) return;
-  const condition = sql`${buildFieldSql('databaseId')} IN ${buildValueList(databaseIds)}`;
-  for (const entityType of ENTITY_TYPES)
-    await eraseRecords(transaction, entityType, condition, options);
+  // Undeleted and soft-deleted records have separate indexes, so each needs its own query.
+  const conditions = [null, { $ne: null }].map((deletedAt) =>
+    compileSelector({ databaseId: { $in: databaseIds }, deletedAt }),
+  );
+  for (const entityType of ENTITY_TYPES) {
+    for (const condition of conditions)
+      await eraseRecords(transaction, entityType, condition, options);
+  }
 }
 
 /**

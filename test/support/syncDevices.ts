@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { commitChanges } from '../../src/data/commitChanges';
+import { buildDatabaseChange } from '../../src/data/databases';
 import { deleteRecords } from '../../src/data/deletion';
 import { findRecords } from '../../src/data/readRecords';
 import type { EntityType } from '../../src/domain/entityTypes';
@@ -8,7 +11,7 @@ import { createFakeClock } from '../fakes/clock';
 import { FakeCloudServer } from '../fakes/cloudServer';
 import { createFakeCloudStore } from '../fakes/cloudStore';
 import { createMemorySqlDriver } from '../fakes/sqlDriver';
-import { addDatabase, createDatabaseFixture, openTestStore } from './testStore';
+import { createDatabaseFixture, openTestStore } from './testStore';
 
 /**
  * Returns an iCloud account with two devices that have synced one database. RxDB allows one open
@@ -18,7 +21,7 @@ export async function createSyncedDevices() {
   const cloudClock = createFakeClock();
   const server = new FakeCloudServer('user-1', { clock: cloudClock });
   const clocks = [cloudClock];
-  let databaseId;
+  const databaseId = randomUUID();
   let openDevice;
 
   function addDevice() {
@@ -61,7 +64,7 @@ export async function createSyncedDevices() {
   async function syncAll() {
     for (const device of [phone, tablet, phone]) await device.sync();
   }
-  ({ databaseId } = await addDatabase(await phone.getStore()));
+  await commitChanges(await phone.getStore(), [buildDatabaseChange(databaseId, { name: 'Sales' })]);
   await syncAll();
 
   return {

@@ -1,6 +1,11 @@
 import type { TransferServices } from '../../src/services/transferServices';
 import type { PreviewCoreServices } from './coreServices';
+import { createPreviewDeviceContacts } from './deviceContacts';
+import { createPreviewFiles } from './files';
 
-export function createPreviewTransferServices(_core: PreviewCoreServices) {
-  return {} satisfies TransferServices;
+export function createPreviewTransferServices({ dialogs }: PreviewCoreServices) {
+  return {
+    files: createPreviewFiles(dialogs),
+    deviceContacts: createPreviewDeviceContacts(dialogs),
+  } satisfies TransferServices;
 }

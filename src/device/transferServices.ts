@@ -1,5 +1,7 @@
 import type { TransferServices } from '../services/transferServices';
+import { deviceContacts } from './deviceContacts';
+import { deviceFiles } from './files';
 
 export function createDeviceTransferServices(): TransferServices {
-  return {};
+  return { files: deviceFiles, deviceContacts };
 }

@@ -1,1 +1,7 @@
-export type TransferServices = object;
+import type { DeviceContacts } from './deviceContacts';
+import type { Files } from './files';
+
+export interface TransferServices {
+  files: Files;
+  deviceContacts: DeviceContacts;
+}

@@ -1,0 +1,28 @@
+import type { Store } from '../../data/store';
+import { createDatabaseName } from '../databaseName';
+import { createPhaseControl, type JobControl } from '../job';
+import { planJsonImport } from '../json/planJsonImport';
+import { readJson } from '../json/readJson';
+import { runImport } from '../runImport';
+import type { Backup } from './backupFiles';
+
+async function planRestore(store: Store, backup: Backup, nameSuffix: string, control: JobControl) {
+  const document = await readJson(await backup.file.readBytes(), control);
+  const newDatabase = {
+    ...document.database,
+    name: createDatabaseName(document.database.name ?? '', nameSuffix),
+  };
+  return planJsonImport(store, document, { databaseId: store.createId(), newDatabase }, control);
+}
+
+/** Imports `backup` as a new database whose name ends in `nameSuffix`, and returns its id. */
+export async function restoreBackup(
+  store: Store,
+  backup: Backup,
+  nameSuffix: string,
+  control: JobControl = {},
+): Promise<string> {
+  const plan = await planRestore(store, backup, nameSuffix, createPhaseControl(control, 0, 0.2));
+  await runImport(store, plan, createPhaseControl(control, 0.2, 1));
+  return plan.destination.databaseId;
+}

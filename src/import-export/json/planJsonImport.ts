@@ -1,0 +1,165 @@
+import pick from 'lodash/pick';
+import { getRecord } from '../../data/readRecords';
+import type { Store } from '../../data/store';
+import { isRecordType, type EntityType } from '../../domain/entityTypes';
+import { getDefinition, getLinkFields } from '../../domain/records';
+import { createPhaseControl, iterateBatches, type JobControl } from '../job';
+import { buildEdit } from '../planning/buildEdit';
+import { getIdentity } from '../planning/identity';
+import {
+  addCreation,
+  addUpdate,
+  createEmptyPlan,
+  type ImportDestination,
+  type ImportPlan,
+} from '../planning/importPlan';
+import { loadRecordIndex, type IndexEntry, type RecordIndex } from '../planning/recordIndex';
+import { CONTENT_TYPES, LINKED_TYPES, type ContentType } from './format';
+import type { JsonDocument, JsonRecord } from './readJson';
+
+interface PlannerContext {
+  store: Store;
+  plan: ImportPlan;
+  /** The id in the target database for each id in the file, by type. */
+  targetIds: Map<EntityType, Map<string, string>>;
+  indexes: Map<EntityType, RecordIndex>;
+}
+
+/** Orders `folders` so that each follows its parent. A folder in a cycle precedes its parent. */
+function sortParentsFirst(folders: JsonRecord[]): JsonRecord[] {
+  const foldersById = new Map(folders.map((folder) => [folder.id, folder]));
+  const sortedFolders = new Set<JsonRecord>();
+  for (const folder of folders) {
+    const lineage = new Set<JsonRecord>();
+    let ancestor: JsonRecord | undefined = folder;
+    while (ancestor && !sortedFolders.has(ancestor) && !lineage.has(ancestor)) {
+      lineage.add(ancestor);
+      ancestor =
+        typeof ancestor.parentId === 'string' ? foldersById.get(ancestor.parentId) : undefined;
+    }
+    for (const member of [...lineage].reverse()) sortedFolders.add(member);
+  }
+  return [...sortedFolders];
+}
+
+/** Returns the fields that `record` states, with each link as an id in the target database. */
+function buildValues(
+  { plan, targetIds, indexes }: PlannerContext,
+  entityType: ContentType,
+  record: JsonRecord,
+) {
+  const values: Record<string, unknown> = pick(
+    record,
+    Object.keys(getDefinition(entityType).fields),
+  );
+  for (const { fieldName, entityType: linkedType } of getLinkFields(entityType)) {
+    const fileId = values[fieldName];
+    if (typeof fileId !== 'string') continue;
+    values[fieldName] =
+      targetIds.get(linkedType)?.get(fileId) ??
+      indexes.get(linkedType)?.findById(fileId)[0]?.id ??
+      null;
+    if (values[fieldName] === null) plan.unresolvedLinkCount += 1;
+  }
+  return values;
+}
+
+/** Claims the records that match by id, before any record is matched by its content. */
+async function matchIds(
+  index: RecordIndex,
+  entityType: ContentType,
+  records: JsonRecord[],
+  control: JobControl,
+) {
+  const entries = new Map<JsonRecord, IndexEntry>();
+  for await (const batch of iterateBatches(records, control)) {
+    for (const record of batch) {
+      const identity = getIdentity(entityType, record);
+      const entry = [record.id, record.externalId]
+        .map((id) => (typeof id === 'string' ? index.matchId(id, identity) : undefined))
+        .find((candidate) => candidate && !candidate.isClaimed);
+      if (!entry) continue;
+      entry.isClaimed = true;
+      entries.set(record, entry);
+    }
+  }
+  return entries;
+}
+
+async function planRecords(
+  context: PlannerContext,
+  entityType: ContentType,
+  records: JsonRecord[],
+  control: JobControl,
+) {
+  const { store, plan } = context;
+  const { databaseId } = plan.destination;
+  const index = await loadRecordIndex(store, databaseId, entityType, control);
+  const targetIds = new Map<string, string>();
+  context.targetIds.set(entityType, targetIds);
+  if (LINKED_TYPES.has(entityType)) context.indexes.set(entityType, index);
+  const entriesByRecord = index.isEmpty()
+    ? undefined
+    : await matchIds(index, entityType, records, { signal: control.signal });
+
+  for await (const batch of iterateBatches(records, control)) {
+    for (const record of batch) {
+      const values = buildValues(context, entityType, record);
+      const externalId = (record.externalId ?? record.id) as string | undefined;
+      const entry =
+        entriesByRecord &&
+        (entriesByRecord.get(record) ??
+          index.matchUnclaimed(
+            getIdentity(entityType, { ...values, createdAt: record.createdAt }),
+            externalId,
+          ));
+      const stored = entry && (await getRecord(store, { entityType, databaseId, id: entry.id }));
+      const id = stored?.id ?? store.createId();
+      if (entry) entry.isClaimed = true;
+      if (LINKED_TYPES.has(entityType)) targetIds.set(record.id ?? record.path ?? id, id);
+
+      if (stored) addUpdate(plan, entityType, id, buildEdit(stored, values));
+      else {
+        if (isRecordType(entityType) && externalId) values.externalId = externalId;
+        addCreation(plan, entityType, id, values, pick(record, 'createdAt', 'updatedAt'));
+        plan.createdCount += 1;
+      }
+    }
+  }
+}
+
+/** Works out what importing `document` would create and update. It writes nothing. */
+export async function planJsonImport(
+  store: Store,
+  document: JsonDocument,
+  destination: ImportDestination,
+  control: JobControl = {},
+): Promise<ImportPlan> {
+  const context: PlannerContext = {
+    store,
+    plan: createEmptyPlan(destination),
+    targetIds: new Map(),
+    indexes: new Map(),
+  };
+  const totalCount = Math.max(
+    1,
+    Object.values(document.records).reduce((count, records) => count + records.length, 0),
+  );
+  let plannedCount = 0;
+  for (const entityType of CONTENT_TYPES) {
+    const records = document.records[entityType];
+    const phaseControl = createPhaseControl(
+      control,
+      plannedCount / totalCount,
+      (plannedCount + records.length) / totalCount,
+    );
+    await planRecords(
+      context,
+      entityType,
+      entityType === 'noteFolder' ? sortParentsFirst(records) : records,
+      phaseControl,
+    );
+    plannedCount += records.length;
+  }
+  return context.plan;
+}

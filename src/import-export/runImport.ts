@@ -1,0 +1,58 @@
+import { applyChanges } from '../data/commitChanges';
+import { buildDatabaseChange } from '../data/databases';
+import { deleteRecords } from '../data/deletion';
+import type { Store } from '../data/store';
+import { runTransaction, type Transaction } from '../data/transaction';
+import type { Change } from '../domain/changes';
+import { iterateBatches, type JobControl } from './job';
+import type { ImportDestination, ImportPlan } from './planning/importPlan';
+
+export interface CompletedImport {
+  destination: ImportDestination;
+  /** Empty for an import into a new database, whose Undo deletes that database. */
+  undoChanges: Change[];
+}
+
+/** One id for all batches, so that Recently Deleted restores an undone import as a whole. */
+function shareDeletionBatchId(transaction: Transaction): Transaction {
+  const deletionBatchId = transaction.createId();
+  return { ...transaction, createId: () => deletionBatchId };
+}
+
+/** Writes all of `plan` in one transaction. A cancellation, error or crash writes none of it. */
+export function runImport(
+  store: Store,
+  plan: ImportPlan,
+  control: JobControl = {},
+): Promise<CompletedImport> {
+  const { destination } = plan;
+  return runTransaction(store, async (baseTransaction) => {
+    const transaction = shareDeletionBatchId(baseTransaction);
+    if (destination.newDatabase)
+      await applyChanges(transaction, [
+        buildDatabaseChange(destination.databaseId, destination.newDatabase),
+      ]);
+    const undoBatches: Change[][] = [];
+    for await (const changes of iterateBatches(plan.changes, control)) {
+      const { undoChanges } = await applyChanges(transaction, changes);
+      if (!destination.newDatabase) undoBatches.push(undoChanges);
+    }
+    return { destination, undoChanges: undoBatches.reverse().flat() };
+  });
+}
+
+/** Deletes what the import created, and reverts each field that still holds the imported value. */
+export async function undoImport(
+  store: Store,
+  { destination: { databaseId, newDatabase }, undoChanges }: CompletedImport,
+  control: JobControl = {},
+): Promise<void> {
+  if (newDatabase) {
+    await deleteRecords(store, { entityType: 'database', databaseId, ids: [databaseId] });
+    return;
+  }
+  await runTransaction(store, async (transaction) => {
+    for await (const changes of iterateBatches(undoChanges, control))
+      await applyChanges(transaction, changes);
+  });
+}

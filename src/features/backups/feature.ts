@@ -1,3 +1,8 @@
 import type { Feature } from '../../routes/screens';
+import { BackupJob } from './BackupJob';
+import { BackupsScreen } from './BackupsScreen';
 
-export const backupsFeature: Feature = {};
+export const backupsFeature: Feature = {
+  screens: { Backups: BackupsScreen },
+  appJobs: [BackupJob],
+};

@@ -1,0 +1,69 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useDatabaseSelection } from '../../data/hooks/contexts';
+import { Button } from '../../ui/Button';
+import { useFormatter } from '../../ui/format/FormatterContext';
+import { IconTile } from '../../ui/IconTile';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Text } from '../../ui/Text';
+import { ActionBar } from './ActionBar';
+import type { ImportStep } from './importSteps';
+import { formatRecordCount, PlanSummary } from './PlanSummary';
+import { SkippedRows } from './SkippedRows';
+import { StepIndicator } from './StepIndicator';
+import type { ImportFlow } from './useImportFlow';
+
+interface ResultStepProps {
+  flow: ImportFlow;
+  result: Extract<ImportStep, { name: 'result' }>;
+  onClose(): void;
+}
+
+export function ResultStep({
+  flow,
+  result: { input, plan, completedImport },
+  onClose,
+}: ResultStepProps) {
+  const formatter = useFormatter();
+  const { database } = useDatabaseSelection();
+  const { newDatabase } = plan.destination;
+  const writeCount = plan.createdCount + plan.updatedCount;
+  return (
+    <>
+      <ScrollContent>
+        <StepIndicator currentLabel="Done" />
+        <View style={styles.headline}>
+          <IconTile glyph={Check} hue="green" size={72} shape="circle" />
+          <View role="alert" accessible style={styles.texts}>
+            <Text variant="section" weight="bold" isCentered>
+              {writeCount > 0
+                ? `${formatRecordCount(writeCount, input, formatter)} imported`
+                : 'Import complete'}
+            </Text>
+            <Text variant="secondary" color="secondaryText" isCentered>
+              {newDatabase
+                ? `Into the new database “${newDatabase.name}”`
+                : `Into “${database?.name}”`}
+            </Text>
+          </View>
+        </View>
+        <PlanSummary plan={plan} input={input} isDone />
+        {input.kind === 'table' && <SkippedRows flow={flow} input={input} plan={plan} isDone />}
+        <Button
+          label="Undo import"
+          variant="plain"
+          onPress={() => void flow.undoCompletedImport(completedImport)}
+        />
+      </ScrollContent>
+      <ActionBar>
+        <Button label={newDatabase ? 'Open database' : 'Done'} onPress={onClose} />
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { alignItems: 'center', gap: 16, paddingTop: 20, paddingBottom: 8 },
+  texts: { width: '100%', gap: 4 },
+});

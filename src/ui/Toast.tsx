@@ -10,13 +10,21 @@ import { Touchable } from './Touchable';
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 7000;
 
+interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
 export interface ToastRequest {
   message: string;
   glyph?: IconGlyph;
-  action?: { label: string; onPress(): void };
+  action?: ToastAction;
+  /** Shown before `action`. */
+  secondaryAction?: ToastAction;
 }
 
-function ToastView({ message, glyph = CircleCheck, action }: ToastRequest) {
+function ToastView({ message, glyph = CircleCheck, action, secondaryAction }: ToastRequest) {
+  const actions = [secondaryAction, action].filter((entry) => entry !== undefined);
   return (
     <View style={styles.container}>
       <View style={styles.toast}>
@@ -30,30 +38,40 @@ function ToastView({ message, glyph = CircleCheck, action }: ToastRequest) {
         >
           {message}
         </Text>
-        {action && (
-          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-            <Text variant="secondary" weight="bold" color="background">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        <View style={styles.actions}>
+          {actions.map(({ label, onPress }) => (
+            <Touchable key={label} label={label} onPress={onPress} style={styles.action}>
+              <Text variant="secondary" weight="bold" color="background">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
       </View>
     </View>
   );
 }
 
 /** Shows and announces a toast. It replaces the previous one. */
-export function showToast({ action, ...request }: ToastRequest): void {
-  const dismissingAction = action && {
-    label: action.label,
-    onPress: () => {
-      toast.dismiss(id);
-      action.onPress();
+export function showToast(request: ToastRequest): void {
+  const addDismissal = (action: ToastAction | undefined) =>
+    action && {
+      label: action.label,
+      onPress: () => {
+        toast.dismiss(id);
+        action.onPress();
+      },
+    };
+  const id = toast.custom(
+    <ToastView
+      {...request}
+      action={addDismissal(request.action)}
+      secondaryAction={addDismissal(request.secondaryAction)}
+    />,
+    {
+      duration: request.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
     },
-  };
-  const id = toast.custom(<ToastView {...request} action={dismissingAction} />, {
-    duration: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
-  });
+  );
   AccessibilityInfo.announceForAccessibility(request.message);
 }
 
@@ -65,12 +83,20 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    flexWrap: 'wrap',
+    columnGap: 12,
     paddingHorizontal: 18,
     borderRadius: 26,
     backgroundColor: theme.colors.text,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
   },
-  message: { flex: 1, paddingVertical: 12 },
+  message: { flex: 1, minWidth: 100 * theme.fontScale, paddingVertical: 12 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: 16,
+    marginLeft: 'auto',
+  },
   action: { justifyContent: 'center', alignItems: 'flex-end' },
 }));

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -17,12 +18,21 @@ interface DetailHeaderProps {
   subtitle?: string | null;
   /** Shown after `subtitle`, as a link. */
   organization?: Links['organization'];
+  /** Ends the subtitle in a wide window, and has its own line on a phone. */
+  note?: string;
   /** Badges under the subtitle. */
   children?: ReactNode;
 }
 
 /** Centered on a phone; beside its icon in a wide window. */
-export function DetailHeader({ icon, title, subtitle, organization, children }: DetailHeaderProps) {
+export function DetailHeader({
+  icon,
+  title,
+  subtitle,
+  organization,
+  note,
+  children,
+}: DetailHeaderProps) {
   const { openRecord } = useNavigator();
   const isCentered = !useIsWideWindow();
   return (
@@ -56,7 +66,17 @@ export function DetailHeader({ icon, title, subtitle, organization, children }: 
               </Text>
             </Touchable>
           )}
+          {note !== undefined && !isCentered && (
+            <Text variant="secondary" color="secondaryText" style={styles.shrink}>
+              {subtitle || organization ? `· ${note}` : upperFirst(note)}
+            </Text>
+          )}
         </View>
+        {note !== undefined && isCentered && (
+          <Text variant="footnote" color="secondaryText" isCentered>
+            {upperFirst(note)}
+          </Text>
+        )}
         {Boolean(children) && (
           <View style={[styles.line, styles.badges, isCentered && styles.centeredLine]}>
             {children}

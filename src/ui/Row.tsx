@@ -1,9 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Separator } from './Card';
 import { Icon } from './Icon';
+import { IsSwipedOpenContext } from './SwipeActions';
 import { Text } from './Text';
 import { MARGIN } from './theme/metrics';
 import type { ColorName } from './theme/theme';
@@ -101,12 +102,13 @@ export function getRowLabel({ title, subtitle, trailing }: RowContentProps): str
 
 /** A pressable row: a title, one line of context and at most one trailing fact. */
 export function Row({ label, isHighlighted, touchableProps, onPress, ...content }: RowProps) {
+  const isSwipedOpen = use(IsSwipedOpenContext);
   return (
     <Touchable
       {...touchableProps}
       label={label ?? getRowLabel(content)}
       feedback="highlight"
-      onPress={() => onPress()}
+      onPress={() => !isSwipedOpen && onPress()}
       style={isHighlighted && styles.highlighted}
     >
       <RowContent {...content} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { StyleSheet } from 'react-native-unistyles';
@@ -6,6 +6,9 @@ import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import type { Hue } from './theme/theme';
 import { Touchable } from './Touchable';
+
+/** True from the start of a swipe until the row closes. The release of a swipe is not a press. */
+export const IsSwipedOpenContext = createContext(false);
 
 export interface SwipeAction {
   label: string;
@@ -25,13 +28,16 @@ export function SwipeActions({
   actions: SwipeAction[];
   children: ReactNode;
 }) {
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <Swipeable
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
       friction={1.5}
       overshootRight={false}
       enableTrackpadTwoFingerGesture
       renderRightActions={(_progress, _translation, swipeable) => (
-        <View aria-hidden style={styles.actions}>
+        <View aria-hidden style={[styles.actions, !isOpen && styles.hidden]}>
           {actions.map((action) => (
             <Touchable
               key={action.label}
@@ -52,13 +58,18 @@ export function SwipeActions({
         </View>
       )}
     >
-      <View style={styles.row}>{children}</View>
+      <View style={styles.row}>
+        <IsSwipedOpenContext value={isOpen}>{children}</IsSwipedOpenContext>
+      </View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   actions: { flexDirection: 'row' },
+  // Behind a closed row, the actions would tint the rounded corners of its card.
+  hidden: { opacity: 0 },
+
   action: (hue: Hue) => ({
     width: 80,
     alignItems: 'center',

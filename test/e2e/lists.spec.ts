@@ -17,6 +17,14 @@ async function openLongContactList(app) {
   await app.getControl(/^Pat A1000/).waitFor();
 }
 
+async function scrollUntilVisible(page, distance, locator) {
+  await page.mouse.move(150, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, distance);
+    await expect(locator).toBeVisible({ timeout: 150 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+}
+
 test('the letter index jumps to the first contact of a letter', async ({ app }) => {
   await openLongContactList(app);
 
@@ -33,11 +41,10 @@ test('a long list mounts only the rows near the viewport', async ({ app, page })
 
 test('scrolling loads the rows beyond the first pages', async ({ app, page }) => {
   await openLongContactList(app);
-  await page.mouse.move(150, 500);
 
-  await page.mouse.wheel(0, 63 * 150);
+  await scrollUntilVisible(page, 500, app.getControl(/^Pat B10/));
 
-  await expect(app.getControl(/^Pat B10/)).toBeVisible();
+  await expect(app.getControl(/^Pat A1000/)).toBeHidden();
 });
 
 test('swiping a row reveals Delete, which asks first', async ({ app, page }) => {
@@ -79,4 +86,14 @@ test('a half-written form is there after a reload', async ({ app, page }) => {
   await page.reload();
 
   await expect(app.getControl('First name', 'textbox')).toHaveValue('Maya');
+});
+
+test('scrolling up after a jump reaches the rows of earlier letters', async ({ app, page }) => {
+  await openLongContactList(app);
+  await app.getControl('Letter index', 'slider').getByText('T').click({ force: true });
+  await app.getControl(/^Pat T1000/).waitFor();
+
+  await scrollUntilVisible(page, -500, app.getControl(/^Pat R109/));
+
+  await expect(app.getControl(/^Pat T1000/)).toBeHidden();
 });

@@ -1,3 +1,4 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useCustomFields } from '../../data/hooks/useRecords';
 import type { Links } from '../../data/links';
@@ -29,7 +30,7 @@ interface FieldDisplayProps {
 function FieldDisplay({ entityType, record, field, value }: FieldDisplayProps) {
   const formatter = useFormatter();
   const { openRecord, openScreen } = useNavigator();
-  const { callNumber } = usePhoneActions(entityType, record);
+  const { callNumber, messageNumber } = usePhoneActions(entityType, record);
   const openUrl = useOpenUrl();
   const copyText = useCopyText();
 
@@ -40,7 +41,20 @@ function FieldDisplay({ entityType, record, field, value }: FieldDisplayProps) {
       url: () => void openUrl(buildWebsiteUrl(text), text),
       serial: () => void copyText(label, text),
     };
-    return <ValueRow key={key} label={label} value={text} onPress={actions[format]} />;
+    const messageAction = {
+      label: `Message ${text}`,
+      glyph: MessageCircle,
+      onPress: () => void messageNumber(text),
+    };
+    return (
+      <ValueRow
+        key={key}
+        label={label}
+        value={text}
+        onPress={actions[format]}
+        secondaryAction={format === 'phone' ? messageAction : undefined}
+      />
+    );
   }
 
   switch (field.type) {

@@ -2,15 +2,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { of } from 'rxjs';
 import { useStore } from '../../data/hooks/contexts';
 import { useLiveQuery } from '../../data/hooks/useLiveQuery';
 import type { LinkedRecord } from '../../data/links';
-import { observeCount } from '../../data/liveQueries';
 import { countRecords } from '../../data/readRecords';
 import type { RecordFilter } from '../../data/recordQuery';
 import { observeSearch } from '../../data/search';
-import type { Store } from '../../data/store';
 import type { SortOption } from '../../domain/entityDefinition';
 import type { EntityType } from '../../domain/entityTypes';
 import { getDefinition, type AnyRecord } from '../../domain/records';
@@ -36,40 +33,42 @@ export interface RecordListProps<Type extends EntityType> extends RowPresentatio
   emptyState: ReactElement | null;
 }
 
-function observeIndexedCount(store: Store, filter: RecordFilter | null) {
-  return filter ? observeCount(store, filter) : of(0);
-}
-
 function BrowsedList<Type extends EntityType>({
   filter,
   sort,
   isAlphabetical,
   emptyState,
+  header,
   footer,
   ...rowsProps
 }: RecordListProps<Type>) {
   const store = useStore();
   const listRef = useRef<FlashListRef<number>>(null);
   const { data, error, retry, isCurrent, moveWindow } = useRecordWindow({ ...filter, sort });
-  const totalCount = useLiveQuery(observeIndexedCount, isAlphabetical ? filter : null).data ?? 0;
   const [jump, setJump] = useState<{ index: number } | null>(null);
   const sortField = (sort ?? getDefinition(filter.entityType).sorts[0]).fields[0] ?? 'sortKey';
 
-  // Scrolling waits for the target's rows, so that the list measures them instead of blanks.
+  // A jump restarts the list at the target's window, and scrolling up extends it again. FlashList
+  // estimates unmeasured rows, so it cannot scroll exactly across thousands of them.
+  const [startIndex, setStartIndex] = useState(0);
+  const { offset = 0, records = [] } = data ?? {};
+  const endIndex = offset + records.length;
+  if (offset < startIndex || (jump && offset > startIndex)) setStartIndex(offset);
+
+  const scrollIndex = jump && isCurrent ? Math.min(jump.index, endIndex - 1) - startIndex : null;
   useEffect(() => {
-    if (jump && isCurrent)
-      void listRef.current
-        ?.scrollToIndex({ index: jump.index })
-        .then(() => setJump((latest) => (latest === jump ? null : latest)));
-  }, [jump, isCurrent]);
+    if (scrollIndex === null) return;
+    void listRef.current
+      ?.scrollToIndex({ index: scrollIndex })
+      .then(() => setJump((latest) => (latest === jump ? null : latest)));
+  }, [jump, scrollIndex]);
 
   async function jumpToLetter(letter: string) {
     const boundary = letter === '#' ? NON_LETTER_SORT_PREFIX : letter.toLowerCase();
-    const precedingCount = await countRecords(store, {
+    const index = await countRecords(store, {
       ...filter,
       selector: { ...filter.selector, [sortField]: { $lt: boundary } },
     });
-    const index = Math.min(precedingCount, totalCount - 1);
     moveWindow(index);
     setJump({ index });
   }
@@ -77,22 +76,21 @@ function BrowsedList<Type extends EntityType>({
   const getLetterGroup = (record: LinkedRecord<Type>) => ({
     title: getIndexLetter(String((record as AnyRecord)[sortField])),
   });
-  const loadedEnd = data ? data.offset + data.records.length : 0;
-  const rowCount = !data || data.isAtEnd ? loadedEnd : Math.max(loadedEnd, totalCount);
-  const loadedFooter = data && (rowCount === 0 ? emptyState : footer);
+  const loadedFooter = data && (endIndex === 0 ? emptyState : footer);
   return (
     <View style={styles.container}>
       <VirtualRows
         {...rowsProps}
         {...(isAlphabetical && { getGroup: getLetterGroup })}
         ref={listRef}
-        rowCount={rowCount}
-        records={data?.records ?? []}
-        offset={data?.offset}
+        startIndex={startIndex}
+        records={records}
+        offset={offset}
+        header={startIndex === 0 ? header : undefined}
         footer={error ? <ErrorState onRetry={retry} /> : loadedFooter}
         onFirstVisibleIndexChange={jump ? undefined : moveWindow}
       />
-      {isAlphabetical && totalCount >= MIN_INDEXED_ROW_COUNT && (
+      {isAlphabetical && endIndex >= MIN_INDEXED_ROW_COUNT && (
         <LetterIndex onSelect={(letter) => void jumpToLetter(letter)} />
       )}
     </View>
@@ -128,7 +126,6 @@ function SearchedList<Type extends EntityType>({
       Row={Row}
       layout={layout}
       header={header}
-      rowCount={data?.length ?? 0}
       records={data ?? []}
       footer={renderFooter()}
     />

@@ -154,3 +154,15 @@ test('one Undo restores a deleted selection', async () => {
 
   await waitFor(async () => expect(await countContacts()).toBe(initialCount));
 });
+
+test('Select all covers the whole filter', async () => {
+  await openSampleList('Tasks');
+  await chooseMenuItem('More actions', 'Select tasks');
+
+  await press('Select all');
+  await screen.findByText('10 selected');
+  await press('Complete selected');
+
+  expect(await screen.findByText('10 tasks completed')).toBeOnTheScreen();
+  await expectRowToLeave(/^Send revised quote/);
+});

@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Share from 'lucide-react-native/icons/share';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -8,6 +9,7 @@ import { findRecordIds } from '../../data/readRecords';
 import { buildIdCondition } from '../../data/idCondition';
 import type { RecordFilter } from '../../data/recordQuery';
 import { addTag } from '../../data/tags';
+import { completeTasks } from '../../data/taskCommands';
 import type { RecordType } from '../../domain/entityTypes';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { useFormatter } from '../../ui/format/FormatterContext';
@@ -56,8 +58,14 @@ export function SelectionBar({ filter, selectedIds, onChange }: SelectionBarProp
   }
 
   // An action that resolves with a truthy value has finished, which ends multi-select mode.
+  const completeAction = {
+    label: 'Complete',
+    glyph: CircleCheck,
+    run: () => runCommand(() => completeTasks(store, databaseId, ids), `${countText} completed`),
+  };
   const actions = [
     { label: 'Tag', glyph: Tag, run: tagSelection },
+    ...(entityType === 'task' ? [completeAction] : []),
     {
       label: 'Export',
       glyph: Share,

@@ -72,8 +72,9 @@ const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 const CONTENT_STYLE = { paddingBottom: 24 };
 
 interface VirtualRowsProps<Type extends EntityType> extends RowPresentation<Type> {
-  rowCount: number;
-  /** The loaded records, which start at row `offset`. Any other row is a blank of typical height. */
+  /** The index of the first row. The rows from here to `offset` are blanks of typical height. */
+  startIndex?: number;
+  /** The loaded records, which start at row `offset` and end the list. */
   records: LinkedRecord<Type>[];
   offset?: number;
   header?: ReactElement;
@@ -88,7 +89,7 @@ export function VirtualRows<Type extends EntityType>({
   Row,
   layout,
   getGroup,
-  rowCount,
+  startIndex = 0,
   records,
   offset = 0,
   header,
@@ -96,9 +97,10 @@ export function VirtualRows<Type extends EntityType>({
   onFirstVisibleIndexChange,
   ref,
 }: VirtualRowsProps<Type>) {
-  const rowIndexes = useMemo(() => range(rowCount), [rowCount]);
+  const endIndex = offset + records.length;
+  const rowIndexes = useMemo(() => range(startIndex, endIndex, 1), [startIndex, endIndex]);
 
-  function renderItem({ index }: { index: number }) {
+  function renderItem({ item: index }: { item: number }) {
     const record = records[index - offset];
     if (!record) return <View style={styles.placeholder} />;
     const group = getGroup?.(record) ?? null;
@@ -127,7 +129,7 @@ export function VirtualRows<Type extends EntityType>({
       ListFooterComponent={footer}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems: [firstItem] }) =>
-        typeof firstItem?.index === 'number' && onFirstVisibleIndexChange?.(firstItem.index)
+        firstItem && onFirstVisibleIndexChange?.(firstItem.item)
       }
       refreshControl={useRefreshControl()}
       contentContainerStyle={CONTENT_STYLE}

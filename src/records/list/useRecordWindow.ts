@@ -22,7 +22,6 @@ function observeWindow<Type extends EntityType>(store: Store, query: RecordQuery
     map((records) => ({
       records,
       offset: query.offset ?? 0,
-      isAtEnd: records.length < query.limit,
     })),
   );
 }

@@ -56,7 +56,12 @@ test('swiping a row reveals Delete, which asks first', async ({ app, page }) => 
   await page.mouse.down();
   await page.mouse.move(150, y + height / 2, { steps: 12 });
   await page.mouse.up();
-  await page.locator('[aria-label="Delete"]').nth(1).click();
+  // Swipe actions are hidden from assistive technology, so this one has no role to query.
+  await app
+    .getControl(/^Priya Anand/)
+    .locator('xpath=ancestor::*[.//*[@aria-label="Delete"]][1]')
+    .getByLabel('Delete')
+    .click();
 
   await expect(page.getByRole('alertdialog', { name: 'Delete “Priya Anand”?' })).toBeVisible();
 });

@@ -13,7 +13,7 @@ import type { EntityType } from '../../domain/entityTypes';
 import { getDefinition, type AnyRecord } from '../../domain/records';
 import { getIndexLetter, NON_LETTER_SORT_PREFIX } from '../../domain/text';
 import { ErrorState, NoResultsState } from '../../ui/EmptyState';
-import { LetterIndex } from '../../ui/LetterIndex';
+import { LETTER_INDEX_WIDTH, LetterIndex } from '../../ui/LetterIndex';
 import { Text } from '../../ui/Text';
 import { useRecordWindow } from './useRecordWindow';
 import { VirtualRows, type RowPresentation } from './VirtualRows';
@@ -76,6 +76,7 @@ function BrowsedList<Type extends EntityType>({
   const getLetterGroup = (record: LinkedRecord<Type>) => ({
     title: getIndexLetter(String((record as AnyRecord)[sortField])),
   });
+  const hasLetterIndex = isAlphabetical && endIndex >= MIN_INDEXED_ROW_COUNT;
   const loadedFooter = data && (endIndex === 0 ? emptyState : footer);
   return (
     <View style={styles.container}>
@@ -86,13 +87,12 @@ function BrowsedList<Type extends EntityType>({
         startIndex={startIndex}
         records={records}
         offset={offset}
+        trailingInset={hasLetterIndex ? LETTER_INDEX_WIDTH : 0}
         header={startIndex === 0 ? header : undefined}
         footer={error ? <ErrorState onRetry={retry} /> : loadedFooter}
         onFirstVisibleIndexChange={jump ? undefined : moveWindow}
       />
-      {isAlphabetical && endIndex >= MIN_INDEXED_ROW_COUNT && (
-        <LetterIndex onSelect={(letter) => void jumpToLetter(letter)} />
-      )}
+      {hasLetterIndex && <LetterIndex onSelect={(letter) => void jumpToLetter(letter)} />}
     </View>
   );
 }

@@ -29,6 +29,7 @@ export interface RowPresentation<Type extends EntityType> {
 
 interface ItemProps<Type extends EntityType> extends Pick<RowPresentation<Type>, 'Row' | 'layout'> {
   record: LinkedRecord<Type>;
+  trailingInset: number;
   heading: RowGroup | null;
   isFirst: boolean;
   isLast: boolean;
@@ -38,6 +39,7 @@ function Item<Type extends EntityType>({
   Row,
   layout,
   record,
+  trailingInset,
   heading,
   isFirst,
   isLast,
@@ -52,7 +54,7 @@ function Item<Type extends EntityType>({
         </View>
       )}
       {layout === 'plain' ? (
-        <View style={styles.clipped}>
+        <View style={styles.clipped(trailingInset)}>
           <View style={isLast && styles.lastRow}>{row}</View>
         </View>
       ) : (
@@ -77,6 +79,8 @@ interface VirtualRowsProps<Type extends EntityType> extends RowPresentation<Type
   /** The loaded records, which start at row `offset` and end the list. */
   records: LinkedRecord<Type>[];
   offset?: number;
+  /** Keeps the rows clear of a control along the trailing edge. */
+  trailingInset?: number;
   header?: ReactElement;
   /** Follows the rows. It is where an empty list explains itself. */
   footer?: ReactElement | null;
@@ -92,6 +96,7 @@ export function VirtualRows<Type extends EntityType>({
   startIndex = 0,
   records,
   offset = 0,
+  trailingInset = 0,
   header,
   footer,
   onFirstVisibleIndexChange,
@@ -111,6 +116,7 @@ export function VirtualRows<Type extends EntityType>({
       <MemoizedItem
         Row={Row}
         layout={layout}
+        trailingInset={trailingInset}
         record={record}
         heading={isFirst ? group : null}
         isFirst={isFirst}
@@ -146,7 +152,7 @@ const styles = StyleSheet.create({
   header: { paddingBottom: 8 },
   lastItem: { paddingBottom: 12 },
   inset: { paddingHorizontal: MARGIN },
-  clipped: { overflow: 'hidden' },
+  clipped: (trailingInset: number) => ({ overflow: 'hidden', marginRight: trailingInset }),
   lastRow: { marginBottom: -1 },
   placeholder: { height: 63 },
 });

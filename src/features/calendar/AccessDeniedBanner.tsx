@@ -1,0 +1,17 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useServices } from '../../services/ServicesContext';
+import { Banner } from '../../ui/Banner';
+
+/** `consequence` is one sentence that says what the screen cannot do. */
+export function AccessDeniedBanner({ consequence }: { consequence: string }) {
+  const { calendar } = useServices();
+  return (
+    <Banner
+      glyph={CalendarOff}
+      hue="amber"
+      title="Calendar access is off"
+      message={`${consequence} To change that, choose Full Access under Calendars in Settings.`}
+      action={{ label: 'Open Settings', onPress: () => void calendar.openSettings() }}
+    />
+  );
+}

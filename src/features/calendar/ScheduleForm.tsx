@@ -1,0 +1,164 @@
+import { useNavigation } from '@react-navigation/native';
+import isEmpty from 'lodash/isEmpty';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useRef, useState } from 'react';
+import { useRecord } from '../../data/hooks/useRecords';
+import { useStoredValue } from '../../data/hooks/useStoredValue';
+import { getLocalDate } from '../../domain/dates';
+import { getContactName } from '../../domain/entities/contact';
+import type { RecordOf } from '../../domain/records';
+import { validateRecord } from '../../domain/validation';
+import { ContactPickerRow } from '../../records/ContactPickerRow';
+import { useDiscardGuard } from '../../records/form/useDiscardGuard';
+import { useServices } from '../../services/ServicesContext';
+import { Card } from '../../ui/Card';
+import { RowContent } from '../../ui/Row';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Group } from '../../ui/Section';
+import { MenuRow } from '../../ui/SettingRows';
+import { SheetScreen } from '../../ui/SheetScreen';
+import { TextField } from '../../ui/TextField';
+import { showToast } from '../../ui/Toast';
+import { buildCalendarMenuItems } from './CalendarChooser';
+import { STORED_CALENDAR_ID, useCalendarQuery } from './calendarQueries';
+import { ScheduleNotice } from './ScheduleNotice';
+import { SameDayEvents, TimeRows } from './ScheduleRows';
+import {
+  getInitialValues,
+  getScheduleContext,
+  getTargetCalendar,
+  type ScheduleValues,
+} from './scheduleValues';
+import { useSaveSchedule, type EventFailure } from './useSaveSchedule';
+
+const FAILURE_MESSAGES: Record<EventFailure, string> = {
+  denied: 'Task saved with no event. Calendar access is off.',
+  noWritableCalendar: 'Only the task was saved. The calendar is read-only.',
+  rejected: 'The calendar didn’t accept the event. Open the task and choose Schedule to try again.',
+};
+
+interface ScheduleFormProps {
+  /** The task to schedule. Without it, saving creates one. */
+  task: RecordOf<'task'> | null;
+  contactId: string | null;
+}
+
+export function ScheduleForm({ task, contactId: initialContactId }: ScheduleFormProps) {
+  const navigation = useNavigation();
+  const { clock, dialogs } = useServices();
+  const saveSchedule = useSaveSchedule();
+  const [openedAt] = useState(() => clock.getNow());
+  const [edits, setEdits] = useState<Partial<ScheduleValues>>({});
+  const [contactId, setContactId] = useState(initialContactId);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isSavingRef = useRef(false);
+  const markSaved = useDiscardGuard(!isEmpty(edits) || contactId !== initialContactId);
+  const { data: contact = null, isCurrent: isContactLoaded } = useRecord('contact', contactId);
+  const { data: context, hasError } = useCalendarQuery(
+    getScheduleContext,
+    task,
+    task?.dueAt ?? openedAt.toISOString(),
+  );
+
+  const event = context?.event ?? null;
+  const values: ScheduleValues = {
+    ...getInitialValues(task, event, openedAt),
+    ...(contact && { title: `Meeting with ${getContactName(contact)}` }),
+    calendarId: useStoredValue(STORED_CALENDAR_ID),
+    ...edits,
+  };
+  const target = context && getTargetCalendar(context, values.calendarId);
+  const titleError = validateRecord(
+    'task',
+    { title: values.title },
+    { isNew: true, customFields: [] },
+  ).title;
+  // A calendar that cannot be read still lets the user save the task.
+  const isLoaded = context !== undefined || hasError;
+  const editValues = (edit: Partial<ScheduleValues>) => setEdits({ ...edits, ...edit });
+
+  async function save() {
+    setIsSubmitted(true);
+    if (titleError || !isLoaded || !isContactLoaded || isSavingRef.current) return;
+    isSavingRef.current = true;
+    const result = await saveSchedule({ values, task, contact });
+    isSavingRef.current = result !== null;
+    if (!result) return;
+    markSaved();
+    if (navigation.isFocused()) navigation.goBack();
+
+    if ('eventId' in result)
+      showToast({ message: `Scheduled in ${result.calendarTitle}`, glyph: CalendarCheck });
+    else if (result.failure === 'rejected')
+      void dialogs.showAlert({
+        title: 'Only the task was saved',
+        message: FAILURE_MESSAGES.rejected,
+      });
+    else showToast({ message: FAILURE_MESSAGES[result.failure], glyph: CalendarOff });
+  }
+
+  const footer = task
+    ? 'The task becomes due at this time. If you move it later, its event follows.'
+    : 'This also adds a task. If you move the task later, its event follows.';
+  return (
+    <SheetScreen
+      title={event ? 'Reschedule' : 'Schedule'}
+      confirm={{ label: 'Save', onPress: () => void save() }}
+    >
+      <ScrollContent>
+        {context && <ScheduleNotice context={context} preferredId={values.calendarId} />}
+        {isLoaded && (
+          <>
+            <Card>
+              <TextField
+                label="Title"
+                value={values.title}
+                onChangeText={(title) => editValues({ title })}
+                error={isSubmitted ? titleError : undefined}
+                autoFocus={!task && !initialContactId}
+                enterKeyHint="done"
+              />
+              {context?.permission !== 'denied' && (
+                <TextField
+                  label="Location"
+                  placeholder="Place or video link"
+                  value={values.location}
+                  onChangeText={(location) => editValues({ location })}
+                  enterKeyHint="done"
+                />
+              )}
+              {!task && (
+                <ContactPickerRow label="Contact" contact={contact} onChange={setContactId} />
+              )}
+            </Card>
+            <Group footer={target && footer}>
+              <Card>
+                <TimeRows values={values} onEdit={editValues} />
+                {target && event && <RowContent title="Calendar" trailing={target.title} />}
+                {target && !event && (
+                  <MenuRow
+                    title="Calendar"
+                    value={target.title}
+                    items={buildCalendarMenuItems(
+                      context.calendars.filter(({ isWritable }) => isWritable),
+                      target.id,
+                      (calendarId) => editValues({ calendarId }),
+                    )}
+                  />
+                )}
+              </Card>
+            </Group>
+          </>
+        )}
+        {context?.permission === 'granted' && (
+          <SameDayEvents
+            date={getLocalDate(values.start)}
+            calendars={context.calendars}
+            omittedEvent={event}
+          />
+        )}
+      </ScrollContent>
+    </SheetScreen>
+  );
+}

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useDatabaseSelection } from '../../data/hooks/contexts';
+import { usePreferences } from '../../data/hooks/usePreferences';
+import { updatePreferences } from '../../data/preferences';
+import type { Preferences } from '../../domain/preferences';
+import { showWriteError } from '../../records/useRunCommand';
+import { useServices } from '../../services/ServicesContext';
+import type { WidgetSize } from '../../services/widget';
+import { Card } from '../../ui/Card';
+import { ErrorState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Group } from '../../ui/Section';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { RadioRow, SwitchRow } from '../../ui/SettingRows';
+import { CARD_RADIUS } from '../../ui/theme/metrics';
+import { useWidgetTimeline } from './useWidgetTimeline';
+import { WidgetPreview } from './WidgetPreview';
+
+const SIZE_OPTIONS = [
+  { value: 'small', label: 'Small' },
+  { value: 'medium', label: 'Medium' },
+  { value: 'large', label: 'Large' },
+] as const;
+
+export function WidgetSettingsScreen() {
+  const { keyValueStore, dialogs } = useServices();
+  const { databases, database: openDatabase } = useDatabaseSelection();
+  const { widgetDatabaseId, widgetIncludesOverdue } = usePreferences();
+  const { entries, error, retry } = useWidgetTimeline();
+  const [size, setSize] = useState<WidgetSize>('medium');
+  const content = entries?.[0]?.content;
+
+  function editPreferences(edit: Partial<Preferences>) {
+    try {
+      updatePreferences(keyValueStore, edit);
+    } catch (writeError) {
+      void showWriteError(dialogs, writeError);
+    }
+  }
+
+  return (
+    <Screen title="Widget">
+      <ScrollContent>
+        <Group footer="To add it, touch and hold the Home Screen, tap Edit, then Add Widget, and choose Solo CRM.">
+          <View style={styles.stage}>
+            {Boolean(error) && <ErrorState onRetry={retry} />}
+            {content && <WidgetPreview content={content} size={size} />}
+          </View>
+          <SegmentedControl<WidgetSize>
+            label="Preview size"
+            options={SIZE_OPTIONS}
+            value={size}
+            onChange={setSize}
+          />
+        </Group>
+        <Group title="Content">
+          <Card>
+            <SwitchRow
+              title="Include overdue tasks"
+              value={widgetIncludesOverdue}
+              onChange={(isOn) => editPreferences({ widgetIncludesOverdue: isOn })}
+            />
+          </Card>
+        </Group>
+        <Group title="Database">
+          <Card>
+            <RadioRow
+              title="Last opened"
+              subtitle={openDatabase && `Currently ${openDatabase.name}`}
+              isSelected={!databases.some(({ id }) => id === widgetDatabaseId)}
+              onPress={() => editPreferences({ widgetDatabaseId: null })}
+            />
+            {databases.map(({ id, name }) => (
+              <RadioRow
+                key={id}
+                title={name}
+                isSelected={id === widgetDatabaseId}
+                onPress={() => editPreferences({ widgetDatabaseId: id })}
+              />
+            ))}
+          </Card>
+        </Group>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  stage: {
+    minHeight: 206,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 24,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: theme.tints.accent,
+  },
+}));

@@ -40,3 +40,13 @@ test('a list shows the new name of a linked record', async () => {
   const page = await waitForPage(([contact]) => contact.links.organization.name !== 'Northwind');
   expect(page.map(({ links }) => links.organization.name)).toEqual(['Halden', 'Halden']);
 });
+
+test('a list shows the new target of a changed link', async () => {
+  const { createRecord, firstPage, updateRecord, waitForPage } = await openContactList();
+  const { id: organizationId } = await createRecord('organization', { name: 'Halden' });
+
+  await updateRecord('contact', firstPage[0].id, { organizationId });
+
+  const page = await waitForPage(([contact]) => contact.organizationId === organizationId);
+  expect(page.map(({ links }) => links.organization.name)).toEqual(['Halden', 'Northwind']);
+});

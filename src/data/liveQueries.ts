@@ -12,7 +12,7 @@ import {
   take,
 } from 'rxjs';
 import type { EntityType } from '../domain/entityTypes';
-import type { AnyRecord, RecordOf } from '../domain/records';
+import { getLinkFields, type AnyRecord, type RecordOf } from '../domain/records';
 import { splitFacets } from './facets';
 import { attachLinks, getLinkedTypes, type LinkedRecord } from './links';
 import { countRecords, findRecords, getRecord, type RecordReference } from './readRecords';
@@ -105,21 +105,28 @@ export function observeRecords<Type extends EntityType>(
   );
 }
 
-function getRevisionKey(record: AnyRecord): string {
-  return `${record.id} ${String(record._rev)}`;
-}
-
-/** Returns an `attachLinks` that reuses each unchanged record of its previous result. */
+/** Returns an `attachLinks` that reuses the unchanged records and links of its previous result. */
 function createLinker<Type extends EntityType>(store: Store, entityType: Type) {
-  let previousByKey = new Map<string, LinkedRecord<Type>>();
+  const linkNames = getLinkFields(entityType).map((link) => link.fieldName);
+  const hasSameLinks = (left: AnyRecord, right: AnyRecord) =>
+    linkNames.every((name) => left[name] === right[name]);
+  const hasSameRevision = (left: AnyRecord, right: AnyRecord) => left._rev === right._rev;
+  let previousById = new Map<string, LinkedRecord<Type>>();
+
   return async (records: RecordOf<Type>[]) => {
-    const linkedByKey = new Map(previousByKey);
-    const changedRecords = records.filter((record) => !linkedByKey.has(getRevisionKey(record)));
-    for (const record of await attachLinks(store, entityType, changedRecords))
-      linkedByKey.set(getRevisionKey(record), record);
-    const result = records.flatMap((record) => linkedByKey.get(getRevisionKey(record)) ?? []);
-    previousByKey = new Map(result.map((record) => [getRevisionKey(record), record]));
-    return result;
+    const linkedById = new Map<string, LinkedRecord<Type>>();
+    for (const record of records) {
+      const previous = previousById.get(record.id);
+      if (!previous) continue;
+      if (hasSameRevision(previous, record)) linkedById.set(record.id, previous);
+      else if (hasSameLinks(previous, record))
+        linkedById.set(record.id, Object.assign({}, record, { links: previous.links }));
+    }
+    const unlinkedRecords = records.filter((record) => !linkedById.has(record.id));
+    for (const record of await attachLinks(store, entityType, unlinkedRecords))
+      linkedById.set(record.id, record);
+    previousById = linkedById;
+    return records.flatMap((record) => linkedById.get(record.id) ?? []);
   };
 }
 

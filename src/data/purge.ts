@@ -128,6 +128,5 @@ export async function purgeContentsOfCloudPurgedDatabases(store: Store): Promise
 /** Rewrites the SQLite file if content was erased since the last call. */
 export async function compactAfterPurge(store: Store): Promise<void> {
   if ((await getMetadata(store.sql, NEEDS_COMPACTION_KEY)) === null) return;
-  await compactFile(store.sql);
-  await setMetadata(store.sql, NEEDS_COMPACTION_KEY, null);
+  if (await compactFile(store.sql)) await setMetadata(store.sql, NEEDS_COMPACTION_KEY, null);
 }

@@ -13,7 +13,7 @@ export const STORE_FILE_NAME = 'solo-crm.sqlite';
 export interface StoreDependencies {
   sqlDriver: SqlDriver;
   clock: Clock;
-  /** Returns a random UUID. */
+  /** Returns a new UUID. */
   createId(): string;
 }
 

@@ -1,7 +1,7 @@
 import { createRevision, now as getWriteTime } from 'rxdb/plugins/core';
 import type { EntityType } from '../domain/entityTypes';
 import { getUntypedDefinition, type AnyRecord } from '../domain/records';
-import { createSearchDocument } from '../domain/searchDocument';
+import { createSearchDocument, hasSameSearchValues } from '../domain/searchDocument';
 import { putDocuments } from '../storage/documentTable';
 import { deleteSearchEntries, putSearchEntries, type SearchEntry } from '../storage/searchIndex';
 import type { SqlExecutor, SqlTransaction } from '../storage/sqlDatabase';
@@ -49,11 +49,13 @@ async function updateSearchIndex(
   const entries: SearchEntry[] = [];
   const removedIds: string[] = [];
   for (const { record, previous } of writes) {
+    const wasVisible = previous !== null && isVisible(previous);
     if (isVisible(record)) {
+      if (wasVisible && hasSameSearchValues(entityType, record, previous)) continue;
       const { title, body } = createSearchDocument(entityType, record);
       const facets = getFacets(record);
       entries.push({ id: record.id, scope: record.databaseId, title, body, facets });
-    } else if (previous && isVisible(previous)) removedIds.push(record.id);
+    } else if (wasVisible) removedIds.push(record.id);
   }
   await putSearchEntries(executor, entityType, entries);
   await deleteSearchEntries(executor, entityType, removedIds);
@@ -67,12 +69,24 @@ function createEvent(
   const previousDocumentData = (previous ?? undefined) as StoredDocument | undefined;
   const isTombstone = record._deleted === true;
   const derivedFields = isTombstone ? {} : getUntypedDefinition(entityType).deriveFields(record);
-  const documentData: StoredDocument = Object.assign({}, record, derivedFields, {
+  // SQLite scans a document's keys in order, so those that every index reads come first.
+  const leadingKeys = {
     _deleted: isTombstone,
-    _rev: createRevision(store.revisionToken, previousDocumentData),
-    _meta: { lwt: getWriteTime() },
-    _attachments: {},
-  });
+    deletedAt: record.deletedAt,
+    databaseId: record.databaseId,
+  };
+  const documentData: StoredDocument = Object.assign(
+    leadingKeys,
+    derivedFields,
+    record,
+    derivedFields,
+    {
+      _deleted: isTombstone,
+      _rev: createRevision(store.revisionToken, previousDocumentData),
+      _meta: { lwt: getWriteTime() },
+      _attachments: {},
+    },
+  );
   const writeOperation = previous ? 'UPDATE' : 'INSERT';
   return {
     operation: isTombstone ? 'DELETE' : writeOperation,

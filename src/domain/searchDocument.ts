@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import memoize from 'lodash/memoize';
 import type { EntityType } from './entityTypes';
 import type { FieldDescriptor } from './fields';
@@ -43,6 +44,23 @@ const getIndexedFields = memoize((entityType: EntityType) => {
     isIdentifier: isIdentifierField(field),
   }));
 });
+
+/** Returns whether two versions of a record have the same entry in the search index. */
+export function hasSameSearchValues(
+  entityType: EntityType,
+  left: AnyRecord,
+  right: AnyRecord,
+): boolean {
+  return (
+    left.databaseId === right.databaseId &&
+    isEqual(left.custom, right.custom) &&
+    getIndexedFields(entityType).every(
+      ({ name, field }) =>
+        left[name] === right[name] ||
+        isEqual(getSearchableTexts(field, left[name]), getSearchableTexts(field, right[name])),
+    )
+  );
+}
 
 /** Returns the index text of the title fields and of all other fields. */
 export function createSearchDocument(

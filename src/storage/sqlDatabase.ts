@@ -20,15 +20,21 @@ export interface SqlDatabase extends SqlExecutor {
    * so it must use its `transaction` argument: a query on the database would deadlock.
    */
   runTransaction<Result>(work: (transaction: SqlTransaction) => Promise<Result>): Promise<Result>;
+  /** Gives `work` sole use of the connection, for statements that a transaction does not allow. */
+  runExclusive<Result>(work: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
-/** `journal_size_limit` shrinks the write-ahead log again after a bulk write. */
+/**
+ * `journal_size_limit` shrinks the write-ahead log again after a bulk write. `temp_store` is the
+ * default of expo-sqlite's build; elsewhere each batch would write a statement journal to disk.
+ */
 export const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -32000;
   PRAGMA journal_size_limit = 16000000;
+  PRAGMA temp_store = MEMORY;
 `;
 
 /** Configures `connection` and serializes all access to it. */
@@ -62,6 +68,7 @@ export async function createSqlDatabase(connection: SqlConnection): Promise<SqlD
   return {
     query: (statement) => mutex.runExclusive(() => query(statement)),
     runTransaction: (work) => mutex.runExclusive(() => commitWork(work)),
+    runExclusive: (work) => mutex.runExclusive(() => work(connection)),
     close: () => mutex.runExclusive(() => connection.close()),
   };
 }

@@ -1,8 +1,11 @@
-import { v4 as createUuid } from 'uuid';
+import { createIdGenerator } from '../../src/services/idGenerator';
+
+const FIRST_ID_TIME = Date.parse('2026-01-01T00:00:00Z');
 
 /** Returns random-value functions whose sequence depends only on `seed` (Mulberry32). */
 export function createRandom(seed: number) {
   let state = seed;
+  let idTime = FIRST_ID_TIME;
 
   function getFraction(): number {
     state = (state + 0x6d2b79f5) | 0;
@@ -28,7 +31,10 @@ export function createRandom(seed: number) {
     /** Returns the result of `createValue` with `probability`, and otherwise null. */
     createOptional: <Value>(probability: number, createValue: () => Value) =>
       getFraction() < probability ? createValue() : null,
-    createId: () => createUuid({ random: new Uint8Array(16).map(() => getInteger(256)) }),
+    /** Returns ids as the app creates them, one millisecond apart. */
+    createId: createIdGenerator((bytes) => bytes.map(() => getInteger(256)), {
+      getNow: () => new Date((idTime += 1)),
+    }),
   };
 }
 

@@ -16,7 +16,7 @@ import type { ReadableFile } from '../src/services/files';
 
 const DEFAULT_CURRENCY = 'USD';
 
-async function planImport(
+export async function planImport(
   store: Store,
   file: ReadableFile,
   recordType: RecordType,

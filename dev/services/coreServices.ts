@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { systemClock } from '../../src/services/clock';
+import { createIdGenerator } from '../../src/services/idGenerator';
 import { createKeyValueStore } from '../../src/services/keyValueStore';
 import type { CoreServices } from '../../src/services/services';
 import { createDialogQueue } from '../../test/fakes/dialogs';
@@ -31,7 +32,7 @@ export function createPreviewCoreServices() {
     sqlDriver: createPreviewSqlDriver(),
     keyValueStore: createKeyValueStore(localStorage),
     clock: systemClock,
-    createId: (): string => crypto.randomUUID(),
+    createId: createIdGenerator((bytes) => crypto.getRandomValues(bytes), systemClock),
     // A browser does not report the region's currency.
     locale: {
       languageTag,

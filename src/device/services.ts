@@ -1,7 +1,8 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Storage } from 'expo-sqlite/kv-store';
 import { systemClock } from '../services/clock';
+import { createIdGenerator } from '../services/idGenerator';
 import { createKeyValueStore } from '../services/keyValueStore';
 import type { Services } from '../services/services';
 import { deviceDialogs } from './dialogs';
@@ -34,7 +35,7 @@ export function createDeviceServices(): Services {
       removeItem: (key) => Storage.removeItemSync(key),
     }),
     clock: systemClock,
-    createId: randomUUID,
+    createId: createIdGenerator(getRandomValues, systemClock),
     locale: getDeviceLocale(),
     haptics: deviceHaptics,
     lifecycle: deviceLifecycle,

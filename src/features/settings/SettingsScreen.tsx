@@ -7,6 +7,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Palette from 'lucide-react-native/icons/palette';
 import PanelsTopLeft from 'lucide-react-native/icons/panels-top-left';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import { View } from 'react-native';
@@ -45,6 +46,12 @@ function PersonalizationGroup() {
           hue="indigo"
           trailing={hiddenAreaCount === 0 ? 'All shown' : `${hiddenAreaCount} hidden`}
           onPress={() => openScreen('AreaSettings')}
+        />
+        <NavigationRow
+          title="Custom fields"
+          glyph={TextCursorInput}
+          hue="teal"
+          onPress={() => openScreen('CustomFieldTypes')}
         />
         <NavigationRow
           title="Reminders"

@@ -1,0 +1,103 @@
+import { Keyboard } from 'react-native';
+import { useCustomFields } from '../../data/hooks/useRecords';
+import type { LinkedRecord } from '../../data/links';
+import { getRecordTitle } from '../../domain/records';
+import {
+  getUnmatchedTokens,
+  highlightMatches,
+  type TextSegment,
+} from '../../domain/searchHighlight';
+import { tokenizeQuery } from '../../domain/searchTokens';
+import { RecordIcon } from '../../records/RecordIcon';
+import type { DetailType } from '../../routes/entityRoutes';
+import { useNavigator } from '../../routes/NavigatorContext';
+import { Badge } from '../../ui/Badge';
+import { useFormatter } from '../../ui/format/FormatterContext';
+import { IconTile } from '../../ui/IconTile';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import type { TextVariant } from '../../ui/theme/theme';
+import { useIsLargeText } from '../../ui/theme/useTheme';
+import { findExcerpt } from './findExcerpt';
+import { summarizeRecord } from './summarizeRecord';
+
+function HighlightedText({ segments, variant }: { segments: TextSegment[]; variant: TextVariant }) {
+  return segments.map(({ text, isMatch }, index) =>
+    isMatch ? (
+      <Text key={index} variant={variant} color="accent" weight="semibold">
+        {text}
+      </Text>
+    ) : (
+      text
+    ),
+  );
+}
+
+interface SearchResultRowProps {
+  entityType: DetailType;
+  record: LinkedRecord<DetailType>;
+  /** The text to highlight. */
+  searchText?: string;
+}
+
+export function SearchResultRow({ entityType, record, searchText = '' }: SearchResultRowProps) {
+  const { openRecord } = useNavigator();
+  const isLargeText = useIsLargeText();
+  const customFields = useCustomFields(entityType).data;
+  const { context, fact, icon } = summarizeRecord(useFormatter(), entityType, record);
+  const title = getRecordTitle(entityType, record);
+  const tokens = tokenizeQuery(searchText);
+  const excerpt = findExcerpt({
+    entityType,
+    record,
+    customFields: customFields ?? [],
+    context,
+    tokens: getUnmatchedTokens(title, tokens),
+  });
+  const excerptPrefix = excerpt.label ? `${excerpt.label}: ` : '';
+
+  function renderFact() {
+    if (fact?.hue) return <Badge text={fact.text} hue={fact.hue} />;
+    return (
+      fact && (
+        <Text variant="footnote" color="secondaryText" isTabular>
+          {fact.text}
+        </Text>
+      )
+    );
+  }
+
+  function openResult() {
+    Keyboard.dismiss();
+    openRecord(entityType, record.id);
+  }
+
+  return (
+    <Row
+      label={[title, excerptPrefix + excerpt.text, fact?.text].filter(Boolean).join(', ')}
+      leading={
+        !isLargeText &&
+        (icon ? (
+          <IconTile {...icon} />
+        ) : (
+          <RecordIcon entityType={entityType} id={record.id} title={title} />
+        ))
+      }
+      title={<HighlightedText segments={highlightMatches(title, tokens)} variant="body" />}
+      subtitle={
+        excerpt.text !== '' && (
+          <>
+            {excerptPrefix}
+            <HighlightedText
+              segments={highlightMatches(excerpt.text, tokens, excerpt.mode)}
+              variant="secondary"
+            />
+          </>
+        )
+      }
+      trailing={renderFact()}
+      hasChevron={!fact}
+      onPress={openResult}
+    />
+  );
+}

@@ -18,7 +18,7 @@ interface DetailHeaderProps {
   subtitle?: string | null;
   /** Shown after `subtitle`, as a link. */
   organization?: Links['organization'];
-  /** Ends the subtitle in a wide window, and has its own line on a phone. */
+  /** A smaller line under the subtitle. */
   note?: string;
   /** Badges under the subtitle. */
   children?: ReactNode;
@@ -66,14 +66,9 @@ export function DetailHeader({
               </Text>
             </Touchable>
           )}
-          {note !== undefined && !isCentered && (
-            <Text variant="secondary" color="secondaryText" style={styles.shrink}>
-              {subtitle || organization ? `· ${note}` : upperFirst(note)}
-            </Text>
-          )}
         </View>
-        {note !== undefined && isCentered && (
-          <Text variant="footnote" color="secondaryText" isCentered>
+        {note !== undefined && (
+          <Text variant="footnote" color="secondaryText" isCentered={isCentered}>
             {upperFirst(note)}
           </Text>
         )}

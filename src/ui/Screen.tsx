@@ -1,4 +1,4 @@
-import { useNavigation, type ParamListBase } from '@react-navigation/native';
+import { useNavigation, useRoute, type ParamListBase } from '@react-navigation/native';
 import type {
   NativeStackHeaderItem,
   NativeStackNavigationOptions,
@@ -15,6 +15,9 @@ import { useTheme } from './theme/useTheme';
 
 /** Set inside the list pane of a split view. `selectedId` is the record in the detail pane. */
 export const ListPaneContext = createContext<{ selectedId: string | null } | null>(null);
+
+/** The key of the first route in a split view's detail pane. It has no back button. */
+export const DetailRootKeyContext = createContext<string | undefined>(undefined);
 
 interface HeaderProps {
   title: string;
@@ -50,25 +53,30 @@ function NativeHeader({
 }: HeaderProps) {
   const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
   const { colors } = useTheme();
+  const isDetailRoot = use(DetailRootKeyContext) === useRoute().key;
   useLayoutEffect(() => {
     const options: NativeStackNavigationOptions = {
       title,
       headerTitle: titleStyle === 'hidden' ? '' : title,
       headerLargeTitleEnabled: titleStyle === 'large',
       contentStyle: { backgroundColor: colors[background] },
+      // On iOS 26, a background color hides a large title.
+      headerStyle: titleStyle === 'large' ? undefined : { backgroundColor: colors[background] },
+      headerBackVisible: isDetailRoot ? false : undefined,
       unstable_headerLeftItems: buildHeaderItems(leading),
       unstable_headerRightItems: buildHeaderItems(actions),
       headerSearchBarOptions: search && {
         placeholder: search.placeholder,
         placement: 'stacked',
         hideWhenScrolling: false,
+        hideNavigationBar: false,
         autoCapitalize: 'none',
         onChangeText: (event) => search.onChangeText(event.nativeEvent.text),
         onCancelButtonPress: () => search.onChangeText(''),
       },
     };
     navigation.setOptions(options);
-  }, [navigation, title, titleStyle, leading, actions, search, background, colors]);
+  }, [navigation, title, titleStyle, leading, actions, search, background, colors, isDetailRoot]);
   return null;
 }
 

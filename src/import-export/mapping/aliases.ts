@@ -74,6 +74,8 @@ const CUSTOMER_LINKS: AliasTable = {
 
 const ACTIVITY_LINKS: AliasTable = {
   ...CUSTOMER_LINKS,
+  'contact.name': `${CUSTOMER_LINKS['contact.name']}, lead, name, required attendees, attendees,
+    participants, teilnehmer, erforderliche teilnehmer, asistentes`,
   'opportunity.name': `opportunity, opportunity name, deal, deal name, deal title, associated deal,
     potential name, verkaufschance, opportunité, affaire, oportunidad, negocio`,
   'opportunity.id': 'opportunity id, deal id, deal name id, associated deal ids',
@@ -185,7 +187,7 @@ export const HEADER_ALIASES: Record<RecordType, AliasTable> = {
     ...COMMON,
   },
   asset: {
-    name: `asset name, name, asset, product, equipment, device, item, title, model, bezeichnung, gerät, produkt,
+    name: `asset name, name, asset, product name, product, equipment, device, item, title, model, bezeichnung, gerät, produkt,
       anlage, artikel, nom, désignation, équipement, matériel, appareil, actif, produit, nom de l'actif,
       nom du produit, nombre, nombre del activo, nombre del producto, activo, equipo, producto`,
     serial: `serial number, serial, serial no, sn, seriennummer, seriennr, numéro de série, n° de série,

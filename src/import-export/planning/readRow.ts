@@ -35,6 +35,9 @@ const COMBINED_TARGETS = new Set([
   'outcome',
   VALUE_LABEL,
 ]);
+/** Columns that can name several records, separated by semicolons. */
+const LIST_HEADER =
+  /^associated|^(contacts|companies|participants|asistentes)$|attendees|teilnehmer/i;
 const DERIVED_SUBJECT_LENGTH = 80;
 
 /** Products export each kind of activity to its own file, whose headers show the kind. */
@@ -56,8 +59,7 @@ function listCells({ cells }: TableRow, columns: Column[]): Cell[] {
 /** A record links to one record of each type. Further names in the cell go to the notes. */
 function readLinkCell(draft: RowDraft, { column, text }: Cell): void {
   const [kind, part] = column.target.split('.') as [LinkKind, keyof LinkReference];
-  const isList =
-    part === 'id' || part === 'email' || /^associated|^(contacts|companies)$/i.test(column.header);
+  const isList = part === 'id' || part === 'email' || LIST_HEADER.test(column.header);
   const firstItem = (isList ? text.split(';')[0]?.trim() : text) ?? '';
   if (firstItem !== text && part !== 'id') draft.noteParagraphs.push(`${column.header}: ${text}`);
   if (part !== 'name' && isMissingValue(firstItem)) return;
@@ -108,6 +110,13 @@ function completeOpportunity({ values }: RowDraft, cells: Cell[], defaultCurrenc
     /[$€£¥]|\b[A-Z]{3}\b/.exec(amountCell.column.header)?.[0];
   const currency = unit && findCurrency(unit, defaultCurrency);
   if (currency) values.currency = currency;
+}
+
+/** An end time implies the first of `endStatuses`. A reopened record has none. */
+function reconcileEndTime({ values }: RowDraft, fieldName: string, endStatuses: unknown[]): void {
+  if (!values[fieldName]) return;
+  values.status ??= endStatuses[0];
+  if (!endStatuses.includes(values.status)) delete values[fieldName];
 }
 
 /** A card with only a company describes the organization itself. */
@@ -190,8 +199,8 @@ export function createRowReader(options: RowReaderOptions): (row: TableRow) => R
     if (recordType === 'contact') return completeContact(draft, cells);
     if (recordType === 'opportunity') completeOpportunity(draft, cells, defaultCurrency);
     if (recordType === 'history') completeHistory(draft);
-    if (draft.values.completedAt) draft.values.status ??= 'done';
-    if (draft.values.resolvedAt) draft.values.status ??= 'closed';
+    if (recordType === 'task') reconcileEndTime(draft, 'completedAt', ['done']);
+    if (recordType === 'case') reconcileEndTime(draft, 'resolvedAt', ['closed', 'resolved']);
     return draft;
   };
 }

@@ -19,7 +19,7 @@ const DETAIL_LABELS = new Map([
 ]);
 /** Properties that have a field, or that hold only data for the exporting program. */
 const NOT_FOR_NOTES =
-  /^(n|fn|org|title|email|tel|adr|label|note|categories|uid|version|prodid|rev|photo|logo|sound|key|kind|class|source|fburl|sort-string|x-ab(label|adr|uid|showas)|x-(ms|fc|apple|image|addressing|addressbookserver|shared|etag|id|irmc|android|evolution).*|vnd-.*)$/;
+  /^(n|fn|org|title|email|tel|adr|label|note|categories|uid|version|prodid|rev|photo|logo|sound|key|kind|class|source|fburl|sort-string|x-ab(label|adr|uid|showas)|x-(ms|fc|fcencoded|apple|image(type|hash)|addressing|addressbookserver|shared|etag|id|irmc|android|evolution)(-.*)?|vnd-.*)$/;
 const UNINFORMATIVE_TYPES = ['internet', 'voice', 'postal', 'parcel', 'dom', 'intl'];
 
 function getLabel(property: VCardProperty, properties: VCardProperty[]): string {

@@ -81,7 +81,7 @@ function removeFooter(rows: TableRow[], columnCount: number): TableRow[] {
 }
 
 function isDecorationRow(cells: string[], headerCells: string[]): boolean {
-  const isRule = cells.every((cell) => /^([-=_*]{3,})?$/.test(cell));
+  const isRule = cells.every((cell) => /^([-=_*`]{3,})?$/.test(cell));
   const isRepeatedHeader =
     headerCells.length > 1 && headerCells.every((header, index) => header === cells[index]);
   return (

@@ -1,0 +1,46 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { openArea, press, renderApp } from '../../../test/support/renderApp';
+
+const addContact = (database) => database.createRecord('contact', { firstName: 'Sam' });
+
+async function openBackups() {
+  await openArea('Settings');
+  await press(/^Backups/);
+}
+
+test('the app makes a backup after launch', async () => {
+  const { services } = await renderApp({ arrange: addContact });
+
+  await waitFor(async () =>
+    expect(await services.files.listFiles('backups')).toMatchObject([
+      { name: expect.stringMatching(/\.json$/) },
+    ]),
+  );
+});
+
+test('an empty database has no backups yet', async () => {
+  await renderApp();
+
+  await openBackups();
+
+  expect(await screen.findByRole('heading', { name: 'No backups yet' })).toBeOnTheScreen();
+});
+
+test('a restored backup opens as a new database', async () => {
+  await renderApp({ arrange: addContact });
+  await openBackups();
+
+  await press(/^Restore Sales from Today/);
+  await press('Restore');
+
+  expect(await screen.findByRole('button', { name: /^Sales \(Jan 12\)/ })).toBeOnTheScreen();
+});
+
+test('a backup that fails is reported', async () => {
+  const { services } = await renderApp({ arrange: addContact });
+  services.files.setDiskFull(true);
+
+  await openBackups();
+
+  expect(await screen.findByText('Today’s backup couldn’t be made')).toBeOnTheScreen();
+});

@@ -1,26 +1,13 @@
-import Big from 'big.js';
 import mapValues from 'lodash/mapValues';
 import type { Observable } from 'rxjs';
 import { addDaysToDate, type IsoDate } from '../domain/dates';
 import { PRIORITY_RANKS, type CasePriority } from '../domain/entities/case';
-import { STAGE_LABELS, type Stage } from '../domain/entities/opportunity';
-import { getFractionDigits } from '../domain/money';
 import { sql } from '../storage/sql';
 import { observeRead } from './liveQueries';
-import { getPipelineRows, SPLIT_BASE } from './pipelineTotalsTable';
+import { getStageTotals, type StageTotal } from './opportunityTotals';
 import { buildSourceSql } from './recordQuery';
 import type { Store } from './store';
 import type { Reader } from './transaction';
-
-export interface PipelineTotal {
-  stage: Stage;
-  currency: string;
-  count: number;
-  /** An exact decimal string. */
-  amount: string;
-  /** The sum of amount × probability / 100, as an exact, unrounded decimal string. */
-  weightedAmount: string;
-}
 
 export type OpenCaseCounts = Record<CasePriority, number>;
 
@@ -29,36 +16,9 @@ export interface DueTaskCounts {
   todayCount: number;
 }
 
-function formatSplitSum(high: number, low: number, fractionDigits: number): string {
-  const minorUnits = BigInt(high) * BigInt(SPLIT_BASE) + BigInt(low);
-  return new Big(`${minorUnits}e-${fractionDigits}`).toFixed();
-}
-
 /** Returns one total per stage and currency that has an opportunity, in stage order. */
-export async function getPipelineTotals(
-  reader: Reader,
-  databaseId: string,
-): Promise<PipelineTotal[]> {
-  const rows = await getPipelineRows(reader.sql, databaseId);
-  const totals = rows.map((row) => {
-    const fractionDigits = getFractionDigits(row.currency);
-    return {
-      stage: row.stage,
-      currency: row.currency,
-      count: row.count,
-      amount: formatSplitSum(row.amountHigh, row.amountLow, fractionDigits),
-      weightedAmount: formatSplitSum(row.weightedHigh, row.weightedLow, fractionDigits + 2),
-    };
-  });
-  const stages = Object.keys(STAGE_LABELS);
-  return totals.sort((left, right) => stages.indexOf(left.stage) - stages.indexOf(right.stage));
-}
-
-export function observePipelineTotals(
-  store: Store,
-  databaseId: string,
-): Observable<PipelineTotal[]> {
-  return observeRead(store, ['opportunity'], () => getPipelineTotals(store, databaseId));
+export function getPipelineTotals(reader: Reader, databaseId: string): Promise<StageTotal[]> {
+  return getStageTotals(reader, { entityType: 'opportunity', databaseId });
 }
 
 /** Returns the number of new and working cases of each priority. */

@@ -132,6 +132,7 @@ export const opportunityDefinition = defineEntity(
       ['closeDateSortKey'],
       ['currency', 'amountMinorUnits'],
       ['stage', 'closeDateSortKey'],
+      ['stage', 'closedAt'],
       ['stage', 'currency', 'amountMinorUnits', 'probability'],
       ['organizationId', 'closeDateSortKey'],
       ['contactId', 'closeDateSortKey'],

@@ -76,7 +76,7 @@ export function useListFilter<Type extends RecordType>({
     isFiltered: preset !== presets[0] || Object.keys(values).length > 0,
     selectPreset: (key: string) => navigation.setParams({ preset: key }),
     selectSort: (sortKey: string) => navigation.setParams({ sortKey }),
-    clearFilters: () => navigation.setParams({ preset: undefined, filters: undefined }),
+    clearFilters: () => navigation.setParams({ preset: presets[0].key, filters: undefined }),
     /** A `value` of null removes the filter on `path`. */
     setFilterValue(path: string, value: FilterValues[string] | null) {
       const { [path]: _removed, ...otherValues } = values;

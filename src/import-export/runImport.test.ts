@@ -70,3 +70,16 @@ test('a JSON import removes scripts from a note', async () => {
 
   expect(await listRecords(database, 'note')).toMatchObject([{ contentHtml: '<p>Hi</p>' }]);
 });
+
+test('JSON from an unrelated database keeps the notes of a contact that it matches', async () => {
+  const database = await openTestDatabase();
+  const contact = { firstName: 'Sam', email: 'sam@a.example' };
+  await database.createRecord('contact', { ...contact, notes: 'Mine' });
+
+  await importFile(
+    database,
+    JSON.stringify({ formatVersion: 1, contacts: [{ ...contact, notes: 'Theirs' }] }),
+  );
+
+  expect(await listRecords(database, 'contact')).toMatchObject([{ notes: 'Mine\n\nTheirs' }]);
+});

@@ -72,7 +72,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
   const databaseId = useDatabaseId();
   const { database } = useDatabaseSelection();
   const { files } = useServices();
-  const { today, formatCount, formatNumber } = useFormatter();
+  const { today, formatCount } = useFormatter();
   const { progress, runJob } = useJob();
   const [fileType, setFileType] = useState<SharedFileType>(listType ? 'csv' : 'json');
   const [csvType, setCsvType] = useState<RecordType>(listType ?? 'contact');
@@ -156,13 +156,13 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
             <Card>
               <RadioRow
                 title="Current filter"
-                trailing={formatNumber(filteredCount ?? 0)}
+                subtitle={formatCount(filteredCount ?? 0, singularLabel, pluralLabel)}
                 isSelected={usesListFilter}
                 onPress={() => setPrefersListFilter(true)}
               />
               <RadioRow
                 title={`All ${pluralLabel}`}
-                trailing={formatNumber(totalCount ?? 0)}
+                subtitle={formatCount(totalCount ?? 0, singularLabel, pluralLabel)}
                 isSelected={!usesListFilter}
                 onPress={() => setPrefersListFilter(false)}
               />

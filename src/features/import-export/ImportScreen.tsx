@@ -39,7 +39,8 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   }
 
   function renderLeadingButton() {
-    if (progress || step.name === 'result') return undefined;
+    if (progress || step.name === 'result')
+      return <HeaderButton label="Close" onPress={closeSheet} />;
     if (step.name === 'source') return <HeaderButton label="Cancel" onPress={closeSheet} />;
     return <HeaderButton label="Previous step" glyph={ChevronLeft} onPress={flow.goBack} />;
   }

@@ -49,11 +49,22 @@ export function SourceStep({ flow, refusal, offersDeviceContacts }: SourceStepPr
       ) : (
         <Introduction />
       )}
+      {details.length > 0 && (
+        <Group title="What’s wrong in the file">
+          <Card isPadded>
+            {details.map((detail, index) => (
+              <Text key={index} variant="secondary" selectable>
+                {detail}
+              </Text>
+            ))}
+          </Card>
+        </Group>
+      )}
       <Group footer="You see a preview before anything is saved. Moving from another CRM? Start with organizations, then contacts, then the rest.">
         <Card>
           <Row
             title="Choose a file"
-            subtitle="CSV, Excel, vCard or Solo CRM JSON"
+            subtitle="CSV, Excel, vCard or JSON"
             lineCount={2}
             leading={<IconTile glyph={FileUp} hue="accent" />}
             hasChevron
@@ -71,17 +82,6 @@ export function SourceStep({ flow, refusal, offersDeviceContacts }: SourceStepPr
           )}
         </Card>
       </Group>
-      {details.length > 0 && (
-        <Group title="What’s wrong in the file">
-          <Card isPadded>
-            {details.map((detail, index) => (
-              <Text key={index} variant="secondary" selectable>
-                {detail}
-              </Text>
-            ))}
-          </Card>
-        </Group>
-      )}
     </ScrollContent>
   );
 }

@@ -4,7 +4,7 @@ import type { Store } from '../../data/store';
 import { isRecordType, type EntityType } from '../../domain/entityTypes';
 import { getDefinition, getLinkFields } from '../../domain/records';
 import { createPhaseControl, iterateBatches, type JobControl } from '../job';
-import { buildEdit } from '../planning/buildEdit';
+import { buildEdit, mergeCollections } from '../planning/buildEdit';
 import { getIdentity } from '../planning/identity';
 import {
   addCreation,
@@ -118,8 +118,12 @@ async function planRecords(
       if (entry) entry.isClaimed = true;
       if (LINKED_TYPES.has(entityType)) targetIds.set(record.id ?? record.path ?? id, id);
 
-      if (stored) addUpdate(plan, entityType, id, buildEdit(stored, values));
-      else {
+      if (stored) {
+        // Without a matching id, the file knows nothing of the stored notes and lists, so they stay.
+        const keepsStoredValues = isRecordType(entityType) && !entriesByRecord?.has(record);
+        const incoming = keepsStoredValues ? mergeCollections(entityType, stored, values) : values;
+        addUpdate(plan, entityType, id, buildEdit(stored, incoming));
+      } else {
         if (isRecordType(entityType) && externalId) values.externalId = externalId;
         addCreation(plan, entityType, id, values, pick(record, 'createdAt', 'updatedAt'));
         plan.createdCount += 1;

@@ -5,7 +5,7 @@ import { createCustomKey, getCustomPath } from '../../domain/customFields';
 import type { EntityType, RecordType } from '../../domain/entityTypes';
 import { getLinkFields } from '../../domain/records';
 import { RowError } from '../errors';
-import { createPhaseControl, iterateBatches, type JobControl } from '../job';
+import { iterateBatches, type JobControl } from '../job';
 import { analyzeColumns } from '../mapping/analyzeColumns';
 import type { ImportMapping } from '../mapping/importMapping';
 import { getNewFieldLabel } from '../mapping/suggestMapping';
@@ -74,9 +74,24 @@ async function loadIndexes(
   return indexes;
 }
 
-function skipRow(plan: ImportPlan, row: TableRow, error: unknown): void {
-  if (!(error instanceof RowError)) throw error;
-  plan.skippedRows.push({ row, reason: error.message });
+/** Claims each record whose id a row has, so that an earlier row cannot match it by name. */
+async function claimIds(
+  context: PlannerContext,
+  rows: TableRow[],
+  readRow: (row: TableRow) => RowDraft,
+  control: JobControl,
+): Promise<void> {
+  for await (const batch of iterateBatches(rows, control)) {
+    for (const row of batch) {
+      try {
+        const entry = matchDraftId(context, readRow(row));
+        if (entry) entry.isClaimed = true;
+      } catch (error) {
+        // The planning pass reports the row.
+        if (!(error instanceof RowError)) throw error;
+      }
+    }
+  }
 }
 
 /** Works out what importing `request.table` would create, update and skip. It writes nothing. */
@@ -110,36 +125,27 @@ export async function planTableImport(
     },
   };
 
-  // Ids are matched first, so that an earlier row cannot take by name a record that a later row has the id of.
-  const drafts: { row: TableRow; draft: RowDraft }[] = [];
-  for await (const rows of iterateBatches(table.rows, createPhaseControl(control, 0, 0.4))) {
-    for (const row of rows) {
-      try {
-        const draft = readRow(row);
-        const entry = matchDraftId(context, draft);
-        if (entry) entry.isClaimed = true;
-        drafts.push({ row, draft });
-      } catch (error) {
-        skipRow(plan, row, error);
-      }
-    }
-  }
+  const hasIdColumn = columns.some(({ target }) => target === 'id' || target === 'externalId');
+  if (hasIdColumn && !context.indexes.get(recordType)?.isEmpty())
+    await claimIds(context, table.rows, readRow, { signal: control.signal });
 
   const usedCustomKeys = new Set<string>();
-  for await (const batch of iterateBatches(drafts, createPhaseControl(control, 0.4, 1))) {
-    for (const { row, draft } of batch) {
+  for await (const rows of iterateBatches(table.rows, control)) {
+    for (const row of rows) {
+      let draft: RowDraft | undefined;
       try {
+        draft = readRow(row);
         await planRow(context, draft);
         for (const key of Object.keys(draft.custom)) usedCustomKeys.add(key);
       } catch (error) {
-        skipRow(plan, row, error);
-        if (draft.values.email && !draft.values.firstName && !draft.values.lastName)
-          plan.emailOnlyRowCount += 1;
+        if (!(error instanceof RowError)) throw error;
+        plan.skippedRows.push({ row, reason: error.message });
+        const { email, firstName, lastName } = draft?.values ?? {};
+        if (email && !firstName && !lastName) plan.emailOnlyRowCount += 1;
       }
     }
   }
   for (const field of newFields)
     if (usedCustomKeys.has(field.key)) addCreation(plan, 'customField', store.createId(), field);
-  plan.skippedRows.sort((left, right) => left.row.rowNumber - right.row.rowNumber);
   return plan;
 }

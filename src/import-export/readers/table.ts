@@ -81,11 +81,11 @@ function removeFooter(rows: TableRow[], columnCount: number): TableRow[] {
 }
 
 function isDecorationRow(cells: string[], headerCells: string[]): boolean {
-  const isRule = cells.every((cell) => /^([-=_*`]{3,})?$/.test(cell));
+  const isRuleOrUnits = cells.every((cell) => /^[-=_*`$€£%]*$/.test(cell));
   const isRepeatedHeader =
     headerCells.length > 1 && headerCells.every((header, index) => header === cells[index]);
   return (
-    isRule ||
+    isRuleOrUnits ||
     isRepeatedHeader ||
     /^(subtotal|zwischensumme|sous-total)$/i.test(cells.find(Boolean) ?? '')
   );

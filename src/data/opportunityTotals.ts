@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import isEmpty from 'lodash/isEmpty';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
@@ -7,6 +8,7 @@ import { STAGE_LABELS, type Stage } from '../domain/entities/opportunity';
 import { getFractionDigits } from '../domain/money';
 import { sql } from '../storage/sql';
 import { observeRead } from './liveQueries';
+import { getPipelineRows, SPLIT_BASE, type PipelineRow } from './pipelineTotalsTable';
 import { buildSourceSql, getFilterDependencies, type RecordFilter } from './recordQuery';
 import type { Store } from './store';
 import type { Reader } from './transaction';
@@ -25,26 +27,12 @@ export interface StageTotal extends MoneyTotal {
   stage: Stage;
 }
 
-/** Minor units are summed as a quotient and a remainder of this, so no sum exceeds 2^53. */
-const SPLIT_BASE = 100_000_000;
-
-interface TotalRow extends Pick<StageTotal, 'stage' | 'currency' | 'count'> {
-  amountHigh: number;
-  amountLow: number;
-  weightedHigh: number;
-  weightedLow: number;
-}
-
 function formatSplitSum(high: number, low: number, fractionDigits: number): string {
   return new Big(high).times(SPLIT_BASE).plus(low).times(`1e-${fractionDigits}`).toFixed();
 }
 
-/** Returns one total per stage and currency among the opportunities of `filter`, in stage order. */
-export async function getStageTotals(
-  reader: Reader,
-  filter: RecordFilter<'opportunity'>,
-): Promise<StageTotal[]> {
-  const rows = await reader.sql.query<TotalRow>(sql`
+function aggregateRows(reader: Reader, filter: RecordFilter): Promise<PipelineRow[]> {
+  return reader.sql.query(sql`
     SELECT stage, currency, count(*) AS count, sum(high) AS amountHigh, sum(low) AS amountLow,
       sum(high * probability) AS weightedHigh, sum(low * probability) AS weightedLow
     FROM (
@@ -54,6 +42,20 @@ export async function getStageTotals(
         (data ->> '$.amountMinorUnits') % ${SPLIT_BASE} AS low
       ${buildSourceSql(filter)}
     ) GROUP BY stage, currency`);
+}
+
+/**
+ * Returns one total per stage and currency among the opportunities of `filter`, in stage order.
+ * Without a selector or condition it reads the maintained totals, and no opportunity.
+ */
+export async function getStageTotals(
+  reader: Reader,
+  filter: RecordFilter<'opportunity'>,
+): Promise<StageTotal[]> {
+  const isWholeDatabase = isEmpty(filter.selector) && isEmpty(filter.conditions);
+  const rows = await (isWholeDatabase
+    ? getPipelineRows(reader.sql, filter.databaseId)
+    : aggregateRows(reader, filter));
   const totals = rows.map((row) => {
     const fractionDigits = getFractionDigits(row.currency);
     return {

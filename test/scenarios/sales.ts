@@ -40,7 +40,7 @@ export const scenarios: Scenarios = {
     await openSampleArea(app, 'Opportunities');
     await app.press(/^Closed/, 'radio');
   },
-  'opportunity-board-menu': async (app) => {
+  'opportunity-board-moved': async (app) => {
     await openProposalPage(app);
     await app.press('Show filters');
     await app.chooseMenuItem('Move or delete Lab benches', 'Move to Won');

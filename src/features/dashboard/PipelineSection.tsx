@@ -43,7 +43,12 @@ function CurrencyPipeline({ totals, currency, isOnlyCurrency }: CurrencyPipeline
   const weightedText = formatter.formatMoney(total.weightedAmount, currency);
   const caption = `weighted of ${formatter.formatMoney(total.amount, currency)}`;
 
-  const bars = OPEN_STAGES.map((stage): Bar => {
+  // Several currencies would fill the Dashboard with empty bars.
+  const stages = OPEN_STAGES.filter(
+    (stage) =>
+      isOnlyCurrency || totals.some((item) => item.stage === stage && item.currency === currency),
+  );
+  const bars = stages.map((stage): Bar => {
     const { count, amount } = sumTotals(
       totals.filter((stageTotal) => stageTotal.stage === stage),
       currency,
@@ -84,17 +89,14 @@ export function PipelineSection() {
   const { locale } = useServices();
   const { formatNumber } = useFormatter();
   const addRecord = useAddRecord();
-  const {
-    data: totals,
-    error,
-    retry,
-  } = useLiveQuery(observeStageTotals, {
+  const { data, error, retry } = useLiveQuery(observeStageTotals, {
     entityType: 'opportunity',
     databaseId: useDatabaseId(),
-    selector: { stage: { $in: OPEN_STAGES } },
   });
   if (error) return <ErrorState onRetry={retry} />;
-  if (!totals) return null;
+  if (!data) return null;
+
+  const totals = data.filter((total) => OPEN_STAGES.includes(total.stage));
 
   if (totals.length === 0) {
     return (
@@ -143,6 +145,6 @@ export function PipelineSection() {
 }
 
 const styles = StyleSheet.create({
-  pipeline: { paddingHorizontal: MARGIN, paddingTop: 10, paddingBottom: 6 },
+  pipeline: { paddingHorizontal: MARGIN, paddingTop: 10, paddingBottom: 8 },
   total: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
 });

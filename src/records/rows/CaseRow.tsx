@@ -12,6 +12,8 @@ import {
 import { describeOwner } from '../describeOwner';
 import { RecordRow, type EntityRowProps } from '../RecordRow';
 
+const ICON_SIZE = 32;
+
 export function CaseRow({ record: supportCase, omittedTypes }: EntityRowProps<'case'>) {
   const formatter = useFormatter();
   const { subject, status, priority, isOpen, links } = supportCase;
@@ -32,7 +34,8 @@ export function CaseRow({ record: supportCase, omittedTypes }: EntityRowProps<'c
       ]
         .filter(Boolean)
         .join(', ')}
-      leading={<IconTile {...getCaseIcon(supportCase)} />}
+      leading={<IconTile {...getCaseIcon(supportCase)} size={ICON_SIZE} />}
+      leadingWidth={ICON_SIZE}
       subtitle={joinParts(CASE_STATUS_LABELS[status], isOpen && age, owner)}
       trailing={
         hasBadge && (

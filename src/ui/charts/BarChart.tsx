@@ -63,7 +63,7 @@ const styles = StyleSheet.create((theme) => {
   const track = {
     height: BAR_HEIGHT,
     borderRadius: BAR_HEIGHT / 2,
-    backgroundColor: theme.colors.background,
+    backgroundColor: theme.colors.fill,
   };
   return {
     bar: { justifyContent: 'center', gap: 4, paddingVertical: 6 },

@@ -12,7 +12,10 @@ import { estimateTextWidth, getBarPercentage, type Bar } from './bars';
 const PLOT_HEIGHT = 120;
 const VALUE_FONT_SIZE = 11;
 
-/** Columns for a series over time. It becomes a `BarChart` when the texts do not fit side by side. */
+/**
+ * Columns for a series over time. It becomes a `BarChart` when the texts do not fit side by side,
+ * and renders nothing when every value is zero.
+ */
 export function ColumnChart({ bars }: { bars: Bar[] }) {
   const [width, setWidth] = useState(Infinity);
   const fontSize = VALUE_FONT_SIZE * useTheme().fontScale * useWindowDimensions().fontScale;
@@ -21,6 +24,8 @@ export function ColumnChart({ bars }: { bars: Bar[] }) {
     fontSize,
   );
   const columnWidth = width / bars.length;
+
+  if (bars.every((bar) => bar.value === 0)) return null;
 
   function renderColumn(bar: Bar) {
     return (

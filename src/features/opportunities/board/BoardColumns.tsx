@@ -1,4 +1,5 @@
-import { useState, type Ref } from 'react';
+import range from 'lodash/range';
+import { useEffect, useEffectEvent, useState, type Ref } from 'react';
 import { View, type ViewInstance } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -7,7 +8,7 @@ import type { LinkedRecord } from '../../../data/links';
 import { OPEN_STAGES, STAGE_LABELS, type Stage } from '../../../domain/entities/opportunity';
 import { FilterChips } from '../../../records/list/FilterChips';
 import { RecordList } from '../../../records/list/RecordList';
-import { STAGE_HUES } from '../../../records/stagePresentation';
+import { STAGE_HUES, STAGES } from '../../../records/stagePresentation';
 import { formatRecordCount } from '../../../records/useDeleteRecords';
 import { ErrorState } from '../../../ui/EmptyState';
 import { useFormatter } from '../../../ui/format/FormatterContext';
@@ -23,6 +24,7 @@ const ACTIVATION_DISTANCE = 10;
 /** A vertical move of this length scrolls the column instead of dragging the card. */
 const SCROLL_DISTANCE = 16;
 const COLUMN_PADDING = 6;
+const NO_BREAK_SPACE = '\u00A0';
 const PREVIEW_FRAME = {
   position: 'absolute',
   top: 0,
@@ -34,6 +36,10 @@ const PREVIEW_FRAME = {
 function DraggableCard({ record }: { record: LinkedRecord<'opportunity'> }) {
   const { startDrag, updateDrag, endDrag } = useDragHandlers();
   const [isDragged, setIsDragged] = useState(false);
+  const cancelDrag = useEffectEvent(() => isDragged && endDrag(record, null));
+  // Sync can remove a card during its drag, and then the gesture never ends.
+  useEffect(() => () => void cancelDrag(), []);
+
   const gesture = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
@@ -68,8 +74,9 @@ function Column({ board, stage, isDropTarget, ref }: ColumnProps) {
   const formatter = useFormatter();
   const { count, amounts, weightedAmounts } = board.getSummary(stage);
   const isLoaded = board.totals.data !== undefined;
-  const amountText = amounts.join(' · ');
-  const label = `${STAGE_LABELS[stage]}, ${formatRecordCount(formatter, 'opportunity', count)}, ${amountText}`;
+  // Every header has as many lines as the tallest, so that the first cards line up.
+  const lineCount = Math.max(...STAGES.map((other) => board.getSummary(other).amounts.length));
+  const label = `${STAGE_LABELS[stage]}, ${formatRecordCount(formatter, 'opportunity', count)}, ${amounts.join(', ')}`;
 
   const footer = (
     <Text variant="footnote" color="secondaryText" isCentered style={styles.footer}>
@@ -98,9 +105,11 @@ function Column({ board, stage, isDropTarget, ref }: ColumnProps) {
           {STAGE_LABELS[stage]}
           <Text color="secondaryText">{isLoaded && ` ${formatter.formatNumber(count)}`}</Text>
         </Text>
-        <Text variant="secondary" color="secondaryText" isTabular>
-          {isLoaded ? amountText : ' '}
-        </Text>
+        {range(lineCount).map((index) => (
+          <Text key={index} variant="secondary" color="secondaryText" isTabular>
+            {(isLoaded && amounts[index]) || NO_BREAK_SPACE}
+          </Text>
+        ))}
       </View>
       <View style={styles.cards}>
         <RecordList

@@ -120,7 +120,7 @@ export function BoardPage({
       message={
         listFilter.isFiltered
           ? 'Nothing at this stage fits these filters.'
-          : 'Move an opportunity here from its menu, or add one.'
+          : 'Move an opportunity here, or add one.'
       }
     >
       <Button label="Add opportunity" glyph={Plus} onPress={() => board.addOpportunity(stage)} />

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Observable } from 'rxjs';
 import { useLiveQuery } from '../../../data/hooks/useLiveQuery';
@@ -15,9 +16,12 @@ import { useNavigator } from '../../../routes/NavigatorContext';
 import { Badge } from '../../../ui/Badge';
 import type { Formatter } from '../../../ui/format/formatter';
 import { useFormatter } from '../../../ui/format/FormatterContext';
-import type { IconGlyph } from '../../../ui/Icon';
+import { Icon, type IconGlyph } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
 import type { Hue } from '../../../ui/theme/theme';
 import { Touchable } from '../../../ui/Touchable';
+
+const NO_TASK = { text: 'Add a next step', hue: 'amber', glyph: Plus } as const;
 
 /** Emits the open task of `opportunityId` that is due first, or null if it has none. */
 function observeNextTask(
@@ -43,37 +47,64 @@ function describeTask(
   return { text: joinParts(title, formatter.formatDay(dueAt)), hue: 'gray', glyph: CircleCheck };
 }
 
+interface NextTaskBadgeProps {
+  opportunity: LinkedRecord<'opportunity'>;
+  /** Wraps the text where a badge would cut off the due day. */
+  isMultiline?: boolean;
+}
+
 /** Opens the next task of `opportunity`, or adds one if it has none. */
-export function NextTaskBadge({ opportunity }: { opportunity: LinkedRecord<'opportunity'> }) {
+export function NextTaskBadge({ opportunity, isMultiline }: NextTaskBadgeProps) {
   const { openScreen, openRecord } = useNavigator();
   const formatter = useFormatter();
   const { data: task } = useLiveQuery(observeNextTask, opportunity.databaseId, opportunity.id);
   if (task === undefined) return null;
 
-  if (task === null) {
-    const initialValues = getLinkValues('opportunity', opportunity);
-    return (
-      <Touchable
-        label={`Add a next step for ${opportunity.name}`}
-        onPress={() => openScreen('TaskForm', { initialValues })}
-        style={styles.target}
-      >
-        <Badge text="Add a next step" hue="amber" glyph={Plus} />
-      </Touchable>
-    );
+  const { text, hue, glyph } = task ? describeTask(formatter, task) : NO_TASK;
+
+  function openTask() {
+    if (task) openRecord('task', task.id);
+    else openScreen('TaskForm', { initialValues: getLinkValues('opportunity', opportunity) });
   }
-  const badge = describeTask(formatter, task);
+
   return (
     <Touchable
-      label={`Next step: ${badge.text}`}
-      onPress={() => openRecord('task', task.id)}
+      label={task ? `Next step: ${text}` : `${text} for ${opportunity.name}`}
+      onPress={openTask}
       style={styles.target}
     >
-      <Badge {...badge} />
+      {isMultiline ? (
+        <View style={styles.block(hue)}>
+          <Icon glyph={glyph} color={hue} size={13} />
+          <Text
+            variant="footnote"
+            weight="semibold"
+            color={hue}
+            numberOfLines={3}
+            style={styles.text}
+          >
+            {text}
+          </Text>
+        </View>
+      ) : (
+        <Badge text={text} hue={hue} glyph={glyph} />
+      )}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   target: { maxWidth: '100%', justifyContent: 'center', alignItems: 'flex-start' },
-});
+  block: (hue: Hue) => ({
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginVertical: 8,
+    paddingHorizontal: 8,
+    paddingVertical: 5,
+    borderRadius: 10,
+    backgroundColor: theme.tints[hue],
+  }),
+  text: { flex: 1 },
+}));

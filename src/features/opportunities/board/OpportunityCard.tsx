@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { LinkedRecord, Links } from '../../../data/links';
 import { getContactName } from '../../../domain/entities/contact';
 import { OPEN_STAGES, STAGE_LABELS } from '../../../domain/entities/opportunity';
+import { joinParts } from '../../../domain/text';
 import { describeOwner } from '../../../records/describeOwner';
 import { RecordIcon } from '../../../records/RecordIcon';
 import { getClosingDate, isPastCloseDate, STAGES } from '../../../records/stagePresentation';
@@ -52,11 +53,13 @@ function describeCard(formatter: Formatter, opportunity: Opportunity) {
   const isLate = isPastCloseDate(opportunity, formatter.today);
   const date = getClosingDate(opportunity);
   const dateText = date && formatter.formatDay(date);
-  const openVerb = isLate ? 'Was to close' : 'Closes';
+  const openDateLabel = dateText
+    ? `${isLate ? 'Was to close' : 'Closes'} ${dateText}`
+    : 'No close date';
   return {
     isLate,
     dateText,
-    dateLabel: dateText && `${isOpen ? openVerb : STAGE_LABELS[stage]} ${dateText}`,
+    dateLabel: isOpen ? openDateLabel : joinParts(STAGE_LABELS[stage], dateText),
     owner: describeOwner(opportunity.links),
     amount: formatter.formatMoney(opportunity.amount, opportunity.currency),
     probability: isOpen ? `${probability}%` : null,
@@ -139,7 +142,7 @@ export function OpportunityCard({
       </Touchable>
       {hasNextTask && isStacked && (
         <View style={styles.taskLine}>
-          <NextTaskBadge opportunity={opportunity} />
+          <NextTaskBadge opportunity={opportunity} isMultiline />
         </View>
       )}
       <View style={styles.footer}>
@@ -192,9 +195,8 @@ const styles = StyleSheet.create({
   },
   taskLine: {
     minHeight: TOUCH_TARGET,
-    alignItems: 'flex-start',
     paddingHorizontal: MARGIN,
-    marginBottom: -10,
+    marginBottom: -8,
   },
   footer: { flexDirection: 'row', alignItems: 'center', paddingLeft: MARGIN, paddingBottom: 4 },
   inlineTask: { flex: 1, alignItems: 'flex-start', paddingRight: 8 },

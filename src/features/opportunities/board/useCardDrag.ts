@@ -9,7 +9,7 @@ import { useMoveToStage } from '../useMoveToStage';
 
 type Opportunity = LinkedRecord<'opportunity'>;
 
-/** What a card's gesture calls. Its identity is stable, so that a drag does not render the cards. */
+/** What a card's gesture calls. */
 interface DragHandlers {
   startDrag(opportunity: Opportunity, event: PanGestureActiveEvent): void;
   updateDrag(event: PanGestureActiveEvent): void;

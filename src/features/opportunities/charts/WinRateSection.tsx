@@ -39,7 +39,7 @@ export function WinRateSection({ currency, monthCount }: { currency: string; mon
     <ChartSection title="Win rate" query={{ isLoading: !isCurrent, error, retry }}>
       {closedCount === 0 ? (
         <RowContent
-          title={`Nothing was won or lost in the last ${monthCount} months`}
+          title="Nothing won or lost in this period"
           titleColor="secondaryText"
           lineCount={2}
         />

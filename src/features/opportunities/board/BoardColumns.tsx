@@ -36,6 +36,8 @@ const PREVIEW_FRAME = {
 function DraggableCard({ record }: { record: LinkedRecord<'opportunity'> }) {
   const { startDrag, updateDrag, endDrag } = useDragHandlers();
   const [isDragged, setIsDragged] = useState(false);
+  // Each drop remounts the card, so that the press that began the drag does not complete.
+  const [dropCount, setDropCount] = useState(0);
   const cancelDrag = useEffectEvent(() => isDragged && endDrag(record, null));
   // Sync can remove a card during its drag, and then the gesture never ends.
   useEffect(() => () => void cancelDrag(), []);
@@ -51,13 +53,14 @@ function DraggableCard({ record }: { record: LinkedRecord<'opportunity'> }) {
     onUpdate: updateDrag,
     onDeactivate: (event) => {
       setIsDragged(false);
+      setDropCount((count) => count + 1);
       endDrag(record, event.canceled ? null : event);
     },
   });
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View style={isDragged && styles.draggedCard}>
-        <OpportunityCard opportunity={record} isCompact />
+        <OpportunityCard key={dropCount} opportunity={record} isCompact />
       </View>
     </GestureDetector>
   );

@@ -19,8 +19,10 @@ import { Text } from '../../../ui/Text';
 import { MARGIN } from '../../../ui/theme/metrics';
 import { OpportunityCard } from './OpportunityCard';
 import { BOARD_FILTER_FIELDS, type BoardState } from './useBoard';
+import { useIsSpaceLimited } from './useIsSpaceLimited';
 
 const CLOSED_STAGES: Stage[] = ['won', 'lost'];
+const CLOSED_OPTION = { value: 'won', label: 'Closed', detail: 'Won, lost' } as const;
 
 interface StageSelectorProps {
   board: BoardState;
@@ -28,10 +30,11 @@ interface StageSelectorProps {
   onStageChange(stage: Stage): void;
 }
 
-/** Won and lost share one segment, so that the amounts fit a phone. */
+/** Won and lost share one segment to fit a single line, unless the segments wrap anyway. */
 function StageSelector({ board, stage, onStageChange }: StageSelectorProps) {
   const { formatNumber } = useFormatter();
-  const isOpen = OPEN_STAGES.includes(stage);
+  const isSpaceLimited = useIsSpaceLimited();
+  const isInClosedSegment = !isSpaceLimited && CLOSED_STAGES.includes(stage);
 
   function buildOption(value: Stage) {
     const { count, amounts } = board.getSummary(value);
@@ -49,12 +52,12 @@ function StageSelector({ board, stage, onStageChange }: StageSelectorProps) {
         label="Stage"
         options={[
           ...OPEN_STAGES.map(buildOption),
-          { value: 'won', label: 'Closed', detail: 'Won, lost' },
+          ...(isSpaceLimited ? CLOSED_STAGES.map(buildOption) : [CLOSED_OPTION]),
         ]}
-        value={isOpen ? stage : 'won'}
+        value={isInClosedSegment ? CLOSED_OPTION.value : stage}
         onChange={onStageChange}
       />
-      {!isOpen && (
+      {isInClosedSegment && (
         <SegmentedControl
           label="Outcome"
           options={CLOSED_STAGES.map(buildOption)}

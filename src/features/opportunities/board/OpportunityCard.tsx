@@ -22,10 +22,10 @@ import { IconTile } from '../../../ui/IconTile';
 import { Menu } from '../../../ui/Menu';
 import { Text } from '../../../ui/Text';
 import { MARGIN, TOUCH_TARGET } from '../../../ui/theme/metrics';
-import { useIsLargeText } from '../../../ui/theme/useTheme';
 import { Touchable } from '../../../ui/Touchable';
 import { useMoveToStage } from '../useMoveToStage';
 import { NextTaskBadge } from './NextTaskBadge';
+import { useIsSpaceLimited } from './useIsSpaceLimited';
 
 type Opportunity = LinkedRecord<'opportunity'>;
 
@@ -119,7 +119,7 @@ export function OpportunityCard({
   const { openRecord } = useNavigator();
   const isEntityVisible = useIsEntityVisible();
   const actions = useCardActions(opportunity);
-  const isStacked = useIsLargeText() || isCompact;
+  const isStacked = useIsSpaceLimited() || isCompact;
   const { owner, amount, probability, dateText, dateLabel, isLate } = describeCard(
     useFormatter(),
     opportunity,

@@ -42,9 +42,13 @@ test('the segments of any text join to that text', () => {
 });
 
 test('an excerpt of a long text starts a few words before the match', () => {
-  const text = `${'Filler sentence. '.repeat(100)}Please use the north\ngate.`;
+  const text = `${'Filler sentence. '.repeat(100)}Please use the north gate.`;
 
   expect(createExcerpt(text, ['north'])).toBe('…use the north gate.');
+});
+
+test('an excerpt separates the lines of its text', () => {
+  expect(createExcerpt('Pier 14\n\nSeattle', ['seattle'])).toBe('Pier 14 · Seattle');
 });
 
 test('a text without a match has no excerpt', () => {

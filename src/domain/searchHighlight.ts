@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 import { tokenizeQuery, tokenizeText } from './searchTokens';
+import { joinParts } from './text';
 
 /** A character with its combining marks. */
 const CHARACTER = /\P{M}\p{M}*/gu;
@@ -104,7 +105,7 @@ function findFirstMatchIndex(
   return null;
 }
 
-/** Returns one line of `text` that has its first match near the start, or null without a match. */
+/** Returns part of `text` on one line, with its first match near the start. Null without a match. */
 export function createExcerpt(
   text: string,
   tokens: readonly string[],
@@ -118,5 +119,6 @@ export function createExcerpt(
     matchIndex <= MAX_VISIBLE_OFFSET
       ? textBefore
       : `…${textBefore.slice(-LEADING_CONTEXT_LENGTH).replace(/^\S*\s*/, '')}`;
-  return (context + text.slice(matchIndex, matchIndex + MAX_EXCERPT_LENGTH)).replace(/\s+/g, ' ');
+  const excerpt = context + text.slice(matchIndex, matchIndex + MAX_EXCERPT_LENGTH);
+  return joinParts(...excerpt.split('\n').map((line) => line.trim()));
 }

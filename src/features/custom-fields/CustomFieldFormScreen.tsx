@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import {
   createCustomField,
   updateCustomField,
@@ -29,7 +30,9 @@ import {
   validateChoices,
   validateLabel,
 } from './customFieldInput';
+import { ErrorScrollTarget } from './ErrorScrollTarget';
 import { FieldTypePicker } from './FieldTypePicker';
+import type { CustomFieldType } from './fieldTypes';
 import { useDeleteCustomField } from './useDeleteCustomField';
 
 interface OpenFormProps {
@@ -49,7 +52,8 @@ function OpenForm({ recordType, id, customFields }: OpenFormProps) {
   const [savedField] = useState(() => customFields.find((customField) => customField.id === id));
   const [initialInput] = useState(() => createCustomFieldInput(savedField));
   const [input, setInput] = useState(initialInput);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
+  const isSavingRef = useRef(false);
 
   const settings = getCustomFieldSettings(input);
   const edit: Partial<CustomFieldSettings> = getEdits(
@@ -62,20 +66,28 @@ function OpenForm({ recordType, id, customFields }: OpenFormProps) {
   const labelError = validateLabel(settings.label, 'label' in edit ? otherLabels : []);
   const choicesError = validateChoices(settings.choices);
 
+  function selectType(type: CustomFieldType) {
+    // The keyboard would cover the choices, which appear below the types.
+    Keyboard.dismiss();
+    setInput({ ...input, type });
+  }
+
   function closeForm() {
     markSaved();
     if (navigation.isFocused()) navigation.goBack();
   }
 
   async function saveField() {
-    setIsSubmitted(true);
-    if (labelError || choicesError) return;
+    setSubmitCount(submitCount + 1);
+    if (labelError || choicesError || isSavingRef.current) return;
+    isSavingRef.current = true;
     const commit = await runCommand(() =>
       savedField
         ? updateCustomField(store, savedField, edit, getRenamedChoices(input))
         : createCustomField(store, { id, databaseId, recordType }, settings),
     );
     if (commit) closeForm();
+    else isSavingRef.current = false;
   }
 
   return (
@@ -84,33 +96,40 @@ function OpenForm({ recordType, id, customFields }: OpenFormProps) {
       confirm={{ label: 'Save', onPress: () => void saveField() }}
     >
       <ScrollContent>
-        <Card>
-          <TextField
-            label="Name"
-            placeholder="Region, Birthday, Lead source…"
-            value={input.label}
-            onChangeText={(label) => setInput({ ...input, label })}
-            error={isSubmitted ? labelError : undefined}
-            autoFocus={!savedField}
-            enterKeyHint="done"
-          />
-          <SwitchRow
-            title="Required"
-            value={input.required}
-            onChange={(required) => setInput({ ...input, required })}
-          />
-        </Card>
+        <ErrorScrollTarget submitCount={submitCount} hasFirstError={Boolean(labelError)}>
+          <Card>
+            <TextField
+              label="Name"
+              placeholder="Region, Birthday, Lead source…"
+              value={input.label}
+              onChangeText={(label) => setInput({ ...input, label })}
+              error={submitCount > 0 ? labelError : undefined}
+              autoFocus={!savedField}
+              enterKeyHint="done"
+            />
+            <SwitchRow
+              title="Required"
+              value={input.required}
+              onChange={(required) => setInput({ ...input, required })}
+            />
+          </Card>
+        </ErrorScrollTarget>
         <FieldTypePicker
           value={input.type}
           isFixed={savedField !== undefined}
-          onChange={(type) => setInput({ ...input, type })}
+          onChange={selectType}
         />
         {input.type === 'choice' && (
-          <ChoicesEditor
-            choices={input.choices}
-            error={isSubmitted ? choicesError : undefined}
-            onChange={(choices) => setInput({ ...input, choices })}
-          />
+          <ErrorScrollTarget
+            submitCount={submitCount}
+            hasFirstError={!labelError && Boolean(choicesError)}
+          >
+            <ChoicesEditor
+              choices={input.choices}
+              error={submitCount > 0 ? choicesError : undefined}
+              onChange={(choices) => setInput({ ...input, choices })}
+            />
+          </ErrorScrollTarget>
         )}
         {savedField && (
           <Card>

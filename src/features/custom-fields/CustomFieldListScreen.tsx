@@ -74,7 +74,7 @@ export function CustomFieldListScreen({ route }: ScreenProps<'CustomFieldList'>)
             glyph={TextCursorInput}
             hue="teal"
             title="No custom fields yet"
-            message={`Keep anything else you need on your ${pluralLabel}: text, a number, a date, a yes or no, or a choice.`}
+            message={`Add your own details to ${pluralLabel}, such as a region, a score or a renewal date.`}
           >
             <Button label="Add field" glyph={Plus} onPress={openNewField} />
           </EmptyState>

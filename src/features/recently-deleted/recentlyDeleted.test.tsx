@@ -35,6 +35,24 @@ test('a row says what its batch holds', async () => {
   expect(await screen.findByText('Organization with 2 contacts, 1 task')).toBeOnTheScreen();
 });
 
+test('a deleted database names two record types and sums the rest', async () => {
+  await renderApp({
+    arrange: async (database) => {
+      await database.createRecord('contact', { firstName: 'Maya' });
+      await database.createRecord('task', { title: 'Quote' });
+      await database.createRecord('note', { title: 'Plan' });
+      await database.createRecord('glossaryTerm', { term: 'RMA' });
+      await deleteDatabase(database);
+    },
+  });
+
+  await press('Restore a deleted database');
+
+  expect(
+    await screen.findByText('Database with 1 contact, 1 task, 2 other records'),
+  ).toBeOnTheScreen();
+});
+
 test.each([
   [0, '30 days left'],
   [29.5, '1 day left'],

@@ -42,7 +42,7 @@ function RecentRecords() {
         glyph={Search}
         hue="accent"
         title="Find anything"
-        message="Search by name, company, part of a phone number or serial, or any word you wrote."
+        message="Search by name, organization, part of a phone number or serial, or any word you wrote."
       />
     );
   return (

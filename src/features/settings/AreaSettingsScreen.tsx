@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useWindowDimensions } from 'react-native';
 import { usePreferences, useVisibleAreas } from '../../data/hooks/usePreferences';
 import { AREAS, getOrderedAreas, getVisibleAreas, type Area } from '../../domain/preferences';
 import { AREA_INFO, getTabAreas } from '../../routes/areas';
@@ -15,13 +16,16 @@ import { useIsLargeText, useIsWideWindow } from '../../ui/theme/useTheme';
 import { useUpdatePreferences } from './useUpdatePreferences';
 
 const ICON_SIZE = 32;
+/** In a narrower window, the icon gives its space to the label. */
+const MIN_WIDTH_WITH_ICON = 375;
 
 function AreaRow({ area }: { area: Area }) {
   const { hiddenAreas } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const visibleAreas = useVisibleAreas();
   const hasSidebar = useIsWideWindow();
-  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const hasIcon = !useIsLargeText() && width >= MIN_WIDTH_WITH_ICON;
   const { label, glyph, hue } = AREA_INFO[area];
   const isVisible = visibleAreas.includes(area);
   const hasTab = !hasSidebar && getTabAreas(visibleAreas).includes(area);
@@ -37,7 +41,7 @@ function AreaRow({ area }: { area: Area }) {
       titleColor={isVisible ? 'text' : 'secondaryText'}
       titleAccessory={hasTab && <Badge text="Tab" hue="accent" />}
       lineCount={1}
-      {...(!isLargeText && {
+      {...(hasIcon && {
         leading: <IconTile glyph={glyph} hue={isVisible ? hue : 'gray'} size={ICON_SIZE} />,
         leadingWidth: ICON_SIZE,
       })}

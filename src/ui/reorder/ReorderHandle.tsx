@@ -1,4 +1,4 @@
-import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
+import MenuIcon from 'lucide-react-native/icons/menu';
 import { useState } from 'react';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
@@ -66,7 +66,7 @@ export function ReorderHandle({
         onPress={() => void showMoves()}
         style={styles.handle}
       >
-        <Icon glyph={GripHorizontal} color="secondaryText" />
+        <Icon glyph={MenuIcon} color="secondaryText" />
       </Touchable>
     </GestureDetector>
   );

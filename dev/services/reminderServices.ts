@@ -1,6 +1,7 @@
 import type { ReminderServices } from '../../src/services/reminderServices';
 import type { PreviewCoreServices } from './coreServices';
+import { createPreviewNotifications } from './notifications';
 
-export function createPreviewReminderServices(_core: PreviewCoreServices) {
-  return {} satisfies ReminderServices;
+export function createPreviewReminderServices(core: PreviewCoreServices) {
+  return { notifications: createPreviewNotifications(core) } satisfies ReminderServices;
 }

@@ -1,5 +1,6 @@
 import type { ReminderServices } from '../services/reminderServices';
+import { deviceNotifications } from './notifications';
 
 export function createDeviceReminderServices(): ReminderServices {
-  return {};
+  return { notifications: deviceNotifications };
 }

@@ -1,1 +1,3 @@
-export type ReminderServices = object;
+import type { Notifications } from './notifications';
+
+export type ReminderServices = { notifications: Notifications };

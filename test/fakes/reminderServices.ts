@@ -1,6 +1,7 @@
 import type { ReminderServices } from '../../src/services/reminderServices';
 import type { FakeCoreServices } from './coreServices';
+import { createFakeNotifications } from './notifications';
 
-export function createFakeReminderServices(_core: FakeCoreServices) {
-  return {} satisfies ReminderServices;
+export function createFakeReminderServices(core: FakeCoreServices) {
+  return { notifications: createFakeNotifications(core.clock) } satisfies ReminderServices;
 }

@@ -81,7 +81,7 @@ async function findOutdatedRetractionIds(reader: Reader, databaseId: string): Pr
       ON predecessor.id = ${buildFieldSql('deletionBatchId', 'successor')}
     WHERE ${buildFieldSql('_deleted', 'successor')} = 0
       AND ${buildFieldSql('databaseId', 'successor')} = ${databaseId}
-      AND ${buildFieldSql('deletedAt', 'successor')} > ''
+      AND ${buildFieldSql('deletedAt', 'successor')} IS NOT NULL
       AND ${buildScopeSql('predecessor', databaseId)}
       AND ${buildFieldSql('status', 'predecessor')} = 'done'
       AND ${buildFieldSql('fieldTimestamps.status', 'predecessor')}

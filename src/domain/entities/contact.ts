@@ -50,6 +50,12 @@ export const contactDefinition = defineEntity(
       { key: 'firstName', label: 'First name', fields: ['firstNameSortKey'], direction: 'asc' },
       SORT_BY_NEWEST,
     ],
-    indexes: [['sortKey'], ['firstNameSortKey'], ['createdAt'], ['organizationId', 'sortKey']],
+    indexes: [
+      ['sortKey'],
+      ['firstNameSortKey'],
+      ['createdAt'],
+      ['organizationId', 'sortKey'],
+      ['followUpIntervalDays', 'createdAt'],
+    ],
   },
 );

@@ -15,18 +15,41 @@ import {
   RelatedOpportunities,
   RelatedTasks,
 } from '../../records/detail/relatedSections';
+import { ValueRow } from '../../records/detail/ValueRow';
+import { formatInterval, useLastContactText } from '../../records/keepInTouch';
 import { getLinkValues } from '../../records/linkValues';
 import { RecordIcon } from '../../records/RecordIcon';
-import { usePhoneActions } from '../../records/usePhoneActions';
+import { getContactPhone, usePhoneActions } from '../../records/usePhoneActions';
 import { useNavigator } from '../../routes/NavigatorContext';
 import type { ScreenProps } from '../../routes/screens';
 import { ActionTiles } from '../../ui/ActionTiles';
+
+function ContactHeader({ contact }: { contact: LinkedRecord<'contact'> }) {
+  const lastContactText = useLastContactText(contact.id) ?? undefined;
+  const isHistoryVisible = useVisibleAreas().includes('history');
+  return (
+    <DetailHeader
+      icon={
+        <RecordIcon
+          entityType="contact"
+          id={contact.id}
+          title={getContactName(contact)}
+          size={DETAIL_ICON_SIZE}
+        />
+      }
+      title={getContactName(contact)}
+      subtitle={contact.title}
+      organization={contact.links.organization}
+      note={isHistoryVisible ? lastContactText : undefined}
+    />
+  );
+}
 
 function ContactActions({ contact }: { contact: LinkedRecord<'contact'> }) {
   const { openScreen } = useNavigator();
   const visibleAreas = useVisibleAreas();
   const { callNumber } = usePhoneActions('contact', contact);
-  const phone = contact.phone ?? contact.additionalPhones[0]?.value;
+  const phone = getContactPhone(contact);
   const hasEmail = contact.email !== null || contact.additionalEmails.length > 0;
   return (
     <ActionTiles
@@ -37,7 +60,7 @@ function ContactActions({ contact }: { contact: LinkedRecord<'contact'> }) {
           onPress: () =>
             openScreen('HistoryForm', { initialValues: getLinkValues('contact', contact) }),
         },
-        phone !== undefined && {
+        phone !== null && {
           label: 'Call',
           glyph: Phone,
           onPress: () => void callNumber(phone),
@@ -62,25 +85,20 @@ export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>) {
     <RecordDetail entityType="contact" id={route.params.id}>
       {(contact) => (
         <>
-          <DetailHeader
-            icon={
-              <RecordIcon
-                entityType="contact"
-                id={contact.id}
-                title={getContactName(contact)}
-                size={DETAIL_ICON_SIZE}
-              />
-            }
-            title={getContactName(contact)}
-            subtitle={contact.title}
-            organization={contact.links.organization}
-          />
+          <ContactHeader contact={contact} />
           <ContactActions contact={contact} />
           <FieldList
             entityType="contact"
             record={contact}
             names={['phone', 'additionalPhones', 'email', 'additionalEmails', 'address', 'notes']}
-          />
+          >
+            {contact.followUpIntervalDays !== null && (
+              <ValueRow
+                label="Keep in touch"
+                value={formatInterval(contact.followUpIntervalDays)}
+              />
+            )}
+          </FieldList>
           <RelatedTasks parentType="contact" parent={contact} />
           <RelatedHistory parentType="contact" parent={contact} />
           <RelatedOpportunities parentType="contact" parent={contact} />

@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../routes/screens';
 import { Icon } from '../../ui/Icon';
 import { Menu } from '../../ui/Menu';
 import { RowContent } from '../../ui/Row';
+import { KeepInTouchInput } from './KeepInTouchInput';
 
 const ADD_LABEL = 'Add email or phone';
 
@@ -40,6 +41,7 @@ export function ContactFormScreen({ route }: ScreenProps<'ContactForm'>) {
       <FieldGroup names={['email', 'additionalEmails', 'phone', 'additionalPhones']}>
         <AddEmailOrPhoneRow />
       </FieldGroup>
+      <KeepInTouchInput />
       <MoreFields names={['address', 'notes']} />
     </RecordForm>
   );

@@ -9,6 +9,7 @@ import { MAX_TEXT_LENGTH } from '../../domain/fields';
 import { validateRecord } from '../../domain/validation';
 import { useDiscardGuard } from '../../records/form/useDiscardGuard';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
+import { useReminderPermission } from '../../records/useReminderPermission';
 import { useRunCommand } from '../../records/useRunCommand';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Button } from '../../ui/Button';
@@ -29,6 +30,7 @@ function QuickTaskSheet() {
   const navigation = useNavigation();
   const { openScreen } = useNavigator();
   const runCommand = useRunCommand();
+  const { requestPermissionIfNeeded } = useReminderPermission();
   const customFields = useCustomFields('task').data ?? [];
   const quickTask = useQuickTask();
   const hasText = quickTask.text.trim() !== '';
@@ -56,7 +58,9 @@ function QuickTaskSheet() {
     const change = buildCreateChange('task', { id: store.createId(), databaseId }, values);
     const commit = await runCommand(() => commitChanges(store, [change]), 'Task added');
     isSavingRef.current = commit !== null;
-    if (commit) closeSheet();
+    if (!commit) return;
+    closeSheet();
+    await requestPermissionIfNeeded(values.dueAt);
   }
 
   return (
@@ -67,8 +71,8 @@ function QuickTaskSheet() {
       <ScrollContent>
         <Card>
           <TextField
-            label="New task"
-            placeholder="Call Maya fri 2pm"
+            label="Task"
+            placeholder="Try “Call Maya fri 2pm”"
             value={quickTask.text}
             maxLength={MAX_TEXT_LENGTH}
             autoFocus
@@ -96,7 +100,7 @@ function QuickTaskSheet() {
         {hasText ? (
           <Button label="More details" variant="plain" onPress={() => void openTaskForm()} />
         ) : (
-          <RecordTypeGrid title="Or add something else" />
+          <RecordTypeGrid title="Or start from a form" />
         )}
       </ScrollContent>
     </SheetScreen>

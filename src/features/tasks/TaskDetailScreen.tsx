@@ -1,26 +1,54 @@
+import lowerFirst from 'lodash/lowerFirst';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useVisibleAreas } from '../../data/hooks/usePreferences';
 import type { LinkedRecord } from '../../data/links';
 import { TASK_PRIORITY_LABELS } from '../../domain/entities/task';
+import { FREQUENCY_LABELS } from '../../domain/recurrence';
 import { DETAIL_ICON_SIZE, DetailHeader } from '../../records/detail/DetailHeader';
 import { FieldList } from '../../records/detail/FieldList';
 import { RecordDetail } from '../../records/detail/RecordDetail';
+import { ValueRow } from '../../records/detail/ValueRow';
+import { NotificationPermissionBanner } from '../../records/NotificationPermissionBanner';
 import { isTaskOverdue } from '../../records/rows/TaskRow';
+import { getContactPhone, usePhoneActions } from '../../records/usePhoneActions';
+import { useReminderPermission } from '../../records/useReminderPermission';
 import { useTaskActions } from '../../records/useTaskActions';
 import { useNavigator } from '../../routes/NavigatorContext';
 import type { ScreenProps } from '../../routes/screens';
 import { ActionTiles } from '../../ui/ActionTiles';
 import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
+import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { IconTile } from '../../ui/IconTile';
+
+/** Returns the phone number of the task's contact, or else of its organization. */
+function getCustomerPhone({ links }: LinkedRecord<'task'>): string | null {
+  return getContactPhone(links.contact) ?? links.organization?.phone ?? null;
+}
+
+/** "Due today, 11:30 AM" or "Due Jan 29, 2027". */
+function describeDueDate(formatter: Formatter, dueAt: string | null): string {
+  if (dueAt === null) return 'No due date';
+  const text = formatter.formatDayAndTime(dueAt);
+  const isNamedDay = Math.abs(formatter.getDaysFromToday(dueAt)) <= 1;
+  return `Due ${isNamedDay ? lowerFirst(text) : text}`;
+}
 
 function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
   const { openScreen } = useNavigator();
   const formatter = useFormatter();
   const visibleAreas = useVisibleAreas();
-  const { toggleTask } = useTaskActions();
+  const { toggleTask, snoozeTask } = useTaskActions();
+  const { callNumber, messageNumber } = usePhoneActions('task', task);
+  const { needsReminder } = useReminderPermission();
+  const phone = getCustomerPhone(task);
   const isOpen = task.status === 'open';
   return (
     <>
@@ -34,7 +62,7 @@ function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
           />
         }
         title={task.title}
-        subtitle={task.dueAt ? `Due ${formatter.formatDayAndTime(task.dueAt)}` : 'No due date'}
+        subtitle={describeDueDate(formatter, task.dueAt)}
       >
         {!isOpen && <Badge text="Done" hue="green" />}
         {isTaskOverdue(task, formatter.today) && <Badge text="Overdue" hue="red" />}
@@ -44,6 +72,9 @@ function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
             hue={task.priority === 'high' ? 'amber' : 'gray'}
           />
         )}
+        {task.recurrence && (
+          <Badge text={FREQUENCY_LABELS[task.recurrence.frequency]} glyph={Repeat} hue="gray" />
+        )}
       </DetailHeader>
       <ActionTiles
         actions={[
@@ -52,6 +83,8 @@ function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
             glyph: isOpen ? CircleCheck : RotateCcw,
             onPress: () => void toggleTask(task),
           },
+          isOpen && { label: 'Snooze', glyph: AlarmClock, onPress: () => void snoozeTask(task) },
+          phone !== null && { label: 'Call', glyph: Phone, onPress: () => void callNumber(phone) },
           isOpen &&
             visibleAreas.includes('calendar') && {
               label: 'Schedule',
@@ -60,6 +93,21 @@ function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
             },
         ]}
       />
+      {isOpen && needsReminder(task.dueAt) && <NotificationPermissionBanner />}
+      {phone !== null && (
+        <Card>
+          <ValueRow
+            label="Phone"
+            value={phone}
+            onPress={() => void callNumber(phone)}
+            secondaryAction={{
+              label: `Message ${phone}`,
+              glyph: MessageCircle,
+              onPress: () => void messageNumber(phone),
+            }}
+          />
+        </Card>
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { getLocalDate, type IsoDate } from '../../domain/dates';
 import { RecordListScreen } from '../../records/list/RecordListScreen';
 import type { ListPreset } from '../../records/list/useListFilter';
 import type { RowGroup } from '../../records/list/VirtualRows';
+import type { EntityRowProps } from '../../records/RecordRow';
 import { TaskRow } from '../../records/rows/TaskRow';
 import type { ScreenProps } from '../../routes/screens';
 import { useFormatter } from '../../ui/format/FormatterContext';
@@ -40,13 +41,18 @@ function getDueGroup(dueAt: string | null, today: IsoDate): RowGroup {
   return { title: dueDate === today ? 'Today' : 'Upcoming' };
 }
 
+function GroupedTaskRow({ record }: EntityRowProps<'task'>) {
+  return <TaskRow record={record} isTodayImplied />;
+}
+
 export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
   const { today } = useFormatter();
+  const isGroupedByDueDate = (route.params?.sortKey ?? 'due') === 'due';
   return (
     <RecordListScreen
       entityType="task"
       parameters={route.params}
-      Row={TaskRow}
+      Row={isGroupedByDueDate ? GroupedTaskRow : TaskRow}
       layout="grouped"
       presets={buildPresets(today)}
       getGroup={(task, sort) => (sort.key === 'due' ? getDueGroup(task.dueAt, today) : null)}

@@ -1,11 +1,16 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { getLocalDate, isDateOnly } from '../../domain/dates';
 import type { ValuesOf } from '../../domain/records';
+import { FREQUENCY_LABELS } from '../../domain/recurrence';
 import { Badge } from '../../ui/Badge';
 import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { describeCustomer } from '../linkValues';
 import { RecordRow, type EntityRowProps } from '../RecordRow';
+import { useTaskActions } from '../useTaskActions';
 import { CHECKBOX_SIZE, TaskCheckbox } from './TaskCheckbox';
 
 export function isTaskOverdue(task: ValuesOf<'task'>, today: string): boolean {
@@ -30,6 +35,7 @@ export function TaskRow({
   isTodayImplied = false,
 }: EntityRowProps<'task'> & { isTodayImplied?: boolean }) {
   const formatter = useFormatter();
+  const { snoozeTask } = useTaskActions();
   const isOverdue = isTaskOverdue(task, formatter.today);
   const isHighPriority = task.priority === 'high' && task.status === 'open';
   const dateText = getDateText(formatter, task, isTodayImplied);
@@ -44,13 +50,31 @@ export function TaskRow({
         subtitle,
         isOverdue && 'Overdue',
         dateText,
+        task.recurrence && FREQUENCY_LABELS[task.recurrence.frequency],
       ]
         .filter(Boolean)
         .join(', ')}
+      actions={
+        task.status === 'open'
+          ? [
+              {
+                label: 'Snooze',
+                glyph: AlarmClock,
+                hue: 'amber',
+                onPress: () => void snoozeTask(task),
+              },
+            ]
+          : []
+      }
       leadingWidth={CHECKBOX_SIZE}
       overlay={<TaskCheckbox key={task.status} task={task} />}
       titleColor={task.status === 'done' ? 'secondaryText' : 'text'}
-      titleAccessory={isHighPriority && <Badge text="High" hue="amber" />}
+      titleAccessory={
+        <>
+          {task.recurrence && <Icon glyph={Repeat} size={14} color="secondaryText" />}
+          {isHighPriority && <Badge text="High" hue="amber" />}
+        </>
+      }
       subtitle={subtitle}
       trailing={
         dateText && (

@@ -17,7 +17,7 @@ import { NavigatorContext, useNavigator } from '../routes/NavigatorContext';
 import type { ListParameters } from '../routes/recordParameters';
 import type { ScreenName } from '../routes/screens';
 import { EmptyState } from '../ui/EmptyState';
-import { ListPaneContext, Screen } from '../ui/Screen';
+import { DetailRootKeyContext, ListPaneContext, Screen } from '../ui/Screen';
 import { SPLIT_BREAKPOINT } from '../ui/theme/metrics';
 import { buildNavigator, isSheet } from './createNavigator';
 import { STACK_SCREENS, type RouteComponent } from './features';
@@ -123,7 +123,11 @@ export function SplitView({ state, descriptors, children }: SplitViewProps) {
         />
       ) : null}
       <View style={styles.stack}>
-        <SplitContext value={split}>{children}</SplitContext>
+        <SplitContext value={split}>
+          <DetailRootKeyContext value={listRouteKey && state.routes[listIndex + 1]?.key}>
+            {children}
+          </DetailRootKeyContext>
+        </SplitContext>
       </View>
     </View>
   );

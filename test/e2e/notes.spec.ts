@@ -1,6 +1,11 @@
 import { createServer } from 'node:http';
 import { getRichText, openNote } from '../scenarios/notes';
-import { test as previewTest, expect, type PreviewApp } from '../support/previewApp';
+import {
+  test as previewTest,
+  expect,
+  testOnPhoneAndTablet,
+  type PreviewApp,
+} from '../support/previewApp';
 
 /** Adds a server on localhost that records the path of each request. */
 const test = previewTest.extend({
@@ -141,3 +146,34 @@ test('a link that was added in the editor opens in another app', async ({ app, p
   await expect(app.getControl('Return to Solo CRM')).toBeVisible();
   await expect(page.getByText('https://example.com/prices')).toBeVisible();
 });
+
+testOnPhoneAndTablet(
+  'acceptance 9: a hidden Glossary leaves navigation, and returns with its terms',
+  async (app) => {
+    async function toggleGlossary() {
+      await app.openArea('Settings');
+      await app.press(/^Areas/);
+      await app.press('Glossary', 'switch');
+    }
+    await app.launchWithDatabase();
+    await app.openArea('Glossary');
+    await app.press('Add term');
+    await app.fillIn('Term', 'Churn');
+    await getRichText(app, 'Definition').pressSequentially('Customers who leave');
+    await app.press('Save');
+    await app.getControl('Churn, Customers who leave').waitFor();
+
+    await toggleGlossary();
+    await app.page.reload();
+    const findAreaControl = (label: string) =>
+      app.getControl(label, 'tab').or(app.getControl(label));
+    await app.getControl('Dashboard', 'heading').waitFor();
+    if (await app.getControl('More', 'tab').isVisible()) await app.press('More', 'tab');
+    await expect(findAreaControl('Notes')).toBeVisible();
+    await expect(findAreaControl('Glossary')).toBeHidden();
+
+    await toggleGlossary();
+    await app.openArea('Glossary');
+    await expect(app.getControl('Churn, Customers who leave')).toBeVisible();
+  },
+);

@@ -1,12 +1,9 @@
-import mapKeys from 'lodash/mapKeys';
-import mapValues from 'lodash/mapValues';
+import pick from 'lodash/pick';
 import { applyChanges, RecordNotFoundError } from '../../data/commitChanges';
 import { deleteRecords } from '../../data/deletion';
 import { getRecord, getStoredRecords, type RecordReference } from '../../data/readRecords';
 import type { Store } from '../../data/store';
 import { runTransaction } from '../../data/transaction';
-import type { Change } from '../../domain/changes';
-import { getUntypedDefinition } from '../../domain/records';
 import { isBlankHtml } from '../../domain/richText';
 import { buildConflictedCopyChange } from '../../sync/conflictedCopy';
 
@@ -44,23 +41,15 @@ function isBlankDraft({ title, html }: Draft): boolean {
   return title.trim() === '' && isBlankHtml(html);
 }
 
-/** Returns `edits` as the schema stores them: trimmed and sanitized. */
-function parseEdits(entityType: EditorType, edits: Partial<Draft>): Partial<Draft> {
-  const { fields } = getUntypedDefinition(entityType);
-  return mapValues(edits, (value, key) =>
-    String(fields[DRAFT_FIELDS[entityType][key as keyof Draft]]?.schema.parse(value)),
-  );
-}
-
 interface SaveResult {
-  /** The edits as stored. It is empty while a new record is blank, and therefore not created. */
+  /** The edits as stored: trimmed and sanitized. It is empty if a blank new record was not created. */
   savedEdits: Partial<Draft>;
   hasConflictedCopy: boolean;
 }
 
 /**
  * Stores `edits`, which the user made on top of `base`. If an edited field has changed since
- * `base`, the stored version is kept as a conflicted copy in the same transaction.
+ * `base`, the replaced version is kept as a conflicted copy in the same transaction.
  */
 export function saveDraft(
   store: Store,
@@ -68,31 +57,35 @@ export function saveDraft(
   base: Draft,
   edits: Partial<Draft>,
 ): Promise<SaveResult> {
+  const fieldNames = DRAFT_FIELDS[entityType];
+  const editedKeys = getDraftKeys(edits);
+  const values = Object.fromEntries(editedKeys.map((key) => [fieldNames[key], edits[key]]));
+
   return runTransaction(store, async (transaction) => {
-    const fieldNames = DRAFT_FIELDS[entityType];
-    const savedEdits = parseEdits(entityType, edits);
-    const values = mapKeys(savedEdits, (_value, key) => fieldNames[key as keyof Draft]);
     // A record that was deleted meanwhile still gets the edits, so that a restore has them.
-    const [stored] = await getStoredRecords(transaction, entityType, [id]);
+    const [previous] = await getStoredRecords(transaction, entityType, [id]);
+    const isNew = !previous && newValues !== undefined;
+    if (isNew && isBlankDraft({ ...base, ...edits }))
+      return { savedEdits: {}, hasConflictedCopy: false };
 
-    if (!stored) {
-      if (!newValues) throw new RecordNotFoundError(entityType, id);
-      if (isBlankDraft({ ...base, ...edits })) return { savedEdits: {}, hasConflictedCopy: false };
-      await applyChanges(transaction, [
-        { kind: 'create', entityType, databaseId, id, values: { ...newValues, ...values } },
-      ]);
-      return { savedEdits, hasConflictedCopy: false };
-    }
+    await applyChanges(transaction, [
+      isNew
+        ? { kind: 'create', entityType, databaseId, id, values: { ...newValues, ...values } }
+        : { kind: 'update', entityType, id, edit: values },
+    ]);
+    const [saved] = await getStoredRecords(transaction, entityType, [id]);
+    if (!saved) throw new RecordNotFoundError(entityType, id);
+    const savedEdits = pick(getDraft(entityType, saved), editedKeys);
+    if (!previous) return { savedEdits, hasConflictedCopy: false };
 
-    const storedDraft = getDraft(entityType, stored);
-    const hasConflict = getDraftKeys(edits).some(
-      (key) => storedDraft[key] !== base[key] && storedDraft[key] !== savedEdits[key],
+    const previousDraft = getDraft(entityType, previous);
+    const hasConflict = editedKeys.some(
+      (key) => previousDraft[key] !== base[key] && previousDraft[key] !== savedEdits[key],
     );
     const copy = hasConflict
-      ? buildConflictedCopyChange(entityType, stored, fieldNames.html)
+      ? buildConflictedCopyChange(entityType, previous, fieldNames.html)
       : null;
-    const update: Change = { kind: 'update', entityType, id, edit: values };
-    await applyChanges(transaction, copy ? [copy, update] : [update]);
+    if (copy) await applyChanges(transaction, [copy]);
     return { savedEdits, hasConflictedCopy: copy !== null };
   });
 }

@@ -2,6 +2,16 @@ import { useEditorBridge } from '@10play/tentap-editor';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { WebViewRichText } from './WebViewRichText';
 
+// tentap calls `postMessage` on mount, which the shared WebView mock lacks.
+jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ postMessage: jest.fn() }), []);
+    return createElement('WebView', props);
+  }
+  return { WebView };
+});
+
 function Editor({ onMessage, onChange }) {
   const editor = useEditorBridge({ onChange });
   return (

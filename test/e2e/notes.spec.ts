@@ -147,6 +147,19 @@ test('a link that was added in the editor opens in another app', async ({ app, p
   await expect(page.getByText('https://example.com/prices')).toBeVisible();
 });
 
+test('a tree of 3,000 notes scrolls to its last note', async ({ app, page }) => {
+  await app.launchWithDatabase();
+  const notes = Array.from({ length: 3000 }, (_, index) => ({ title: `Note ${1000 + index}` }));
+  await app.callHook('createRecords', 'note', notes);
+  await app.openArea('Notes');
+  await app.getControl(/^Note 1003/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(app.getControl(/^Note 3999/)).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});
+
 testOnPhoneAndTablet(
   'acceptance 9: a hidden Glossary leaves navigation, and returns with its terms',
   async (app) => {

@@ -126,5 +126,3 @@ export function createAutosaver(store: Store, target: EditorTarget) {
     },
   };
 }
-
-export type Autosaver = ReturnType<typeof createAutosaver>;

@@ -83,7 +83,7 @@ export function EditorToolbar({ editor, onOpenLink, onDone }: EditorToolbarProps
 }
 
 const styles = StyleSheet.create((theme) => ({
-  container: { width: '100%', maxWidth: 648, alignSelf: 'center', gap: 6, padding: 8 },
+  container: { width: '100%', maxWidth: 656, alignSelf: 'center', gap: 6, padding: 8 },
   surface: {
     overflow: 'hidden',
     padding: 2,
@@ -93,6 +93,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.background,
   },
   bar: { flexDirection: 'row', alignItems: 'center' },
-  divider: { width: 1, height: 24, backgroundColor: theme.colors.separator },
+  divider: { width: 1, height: 28, marginRight: 8, backgroundColor: theme.colors.separator },
   linkUrl: { flex: 1, paddingLeft: MARGIN },
 }));

@@ -1,20 +1,26 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { getContactName } from '../domain/entities/contact';
 import type { RecordOf } from '../domain/records';
+import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { RecordIcon } from './RecordIcon';
 import { usePickers } from './usePickers';
 
 interface ContactPickerRowProps {
+  /** The contact's role, which starts the accessibility label. */
   label: string;
   contact: RecordOf<'contact'> | null;
-  hasError?: boolean;
+  /** One line under the contact's name. */
+  detail?: string;
+  hasSeparator?: boolean;
   onChange(contactId: string | null): void;
 }
 
 /** Shows a contact and opens the contact picker, in a sheet that is not a record form. */
-export function ContactPickerRow({ label, contact, hasError, onChange }: ContactPickerRowProps) {
+export function ContactPickerRow(props: ContactPickerRowProps) {
+  const { label, contact, detail, hasSeparator, onChange } = props;
   const { pickRecord } = usePickers();
-  const name = contact && getContactName(contact);
+  const title = contact ? getContactName(contact) : 'Choose a contact';
 
   async function pickContact() {
     const id = await pickRecord({
@@ -27,15 +33,19 @@ export function ContactPickerRow({ label, contact, hasError, onChange }: Contact
 
   return (
     <Row
-      title={label}
-      titleColor={hasError ? 'red' : 'text'}
-      trailing={name ?? 'Choose…'}
-      label={`${label}, ${name ?? 'choose a contact'}`}
-      accessory={
-        contact && <RecordIcon entityType="contact" id={contact.id} title={name ?? ''} size={26} />
+      title={title}
+      titleColor={contact ? 'text' : 'accent'}
+      subtitle={detail}
+      label={[label, title, detail].filter(Boolean).join(', ')}
+      leading={
+        contact ? (
+          <RecordIcon entityType="contact" id={contact.id} title={title} />
+        ) : (
+          <IconTile glyph={UserRoundPlus} hue="accent" shape="circle" />
+        )
       }
       hasChevron
-      hasSeparator={!hasError}
+      hasSeparator={hasSeparator}
       onPress={() => void pickContact()}
     />
   );

@@ -41,21 +41,15 @@ export function EventRow({ item, color, task, onPress }: EventRowProps) {
     event.location,
   );
   const taskStatus = task?.status === 'done' ? 'Completed task' : 'Task';
-  const label = [
-    title,
-    times.join(' to '),
-    subtitle,
-    event.isRecurring && 'Repeats',
-    task && taskStatus,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  const traits = joinParts(event.isRecurring && 'Repeats', task && taskStatus);
+  const label = [title, times.join(' to '), subtitle, traits].filter(Boolean).join(', ');
 
   const content = {
     title,
-    subtitle,
+    // Icons do not grow with the text, so large text spells them out.
+    subtitle: isLargeText ? joinParts(subtitle, traits) : subtitle,
     leadingWidth: BAR_WIDTH,
-    titleAccessory: (
+    titleAccessory: !isLargeText && (
       <>
         {task && (
           <Icon glyph={CircleCheck} size={15} color={task.status === 'done' ? 'green' : 'accent'} />

@@ -76,6 +76,7 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
   ).title;
   // A calendar that cannot be read still lets the user save the task.
   const isLoaded = context !== undefined || hasError;
+  const canHaveEvent = context?.permission !== 'denied';
   const editValues = (edit: Partial<ScheduleValues>) => setEdits({ ...edits, ...edit });
 
   async function save() {
@@ -99,8 +100,8 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
   }
 
   const footer = task
-    ? 'The task becomes due at this time. If you move it later, its event follows.'
-    : 'This also adds a task. If you move the task later, its event follows.';
+    ? 'The task becomes due at this time. Move the task, and the event follows.'
+    : 'Also adds a task. Move it, and the event follows.';
   return (
     <SheetScreen
       title={event ? 'Reschedule' : 'Schedule'}
@@ -113,13 +114,14 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
             <Card>
               <TextField
                 label="Title"
+                placeholder="Meeting, call or visit"
                 value={values.title}
                 onChangeText={(title) => editValues({ title })}
                 error={isSubmitted ? titleError : undefined}
                 autoFocus={!task && !initialContactId}
                 enterKeyHint="done"
               />
-              {context?.permission !== 'denied' && (
+              {canHaveEvent && (
                 <TextField
                   label="Location"
                   placeholder="Place or video link"
@@ -129,12 +131,17 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
                 />
               )}
               {!task && (
-                <ContactPickerRow label="Contact" contact={contact} onChange={setContactId} />
+                <ContactPickerRow
+                  label="Contact"
+                  detail={contact?.links.organization?.name}
+                  contact={contact}
+                  onChange={setContactId}
+                />
               )}
             </Card>
             <Group footer={target && footer}>
               <Card>
-                <TimeRows values={values} onEdit={editValues} />
+                <TimeRows values={values} hasDuration={canHaveEvent} onEdit={editValues} />
                 {target && event && <RowContent title="Calendar" trailing={target.title} />}
                 {target && !event && (
                   <MenuRow

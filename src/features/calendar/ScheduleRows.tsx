@@ -24,9 +24,12 @@ function formatDuration(durationMinutes: number): string {
 
 export function TimeRows({
   values: { start, durationMinutes },
+  hasDuration,
   onEdit,
 }: {
   values: ScheduleValues;
+  /** False when only a task is saved, which has no length. */
+  hasDuration: boolean;
   onEdit(edit: Partial<ScheduleValues>): void;
 }) {
   const { clock } = useServices();
@@ -50,7 +53,7 @@ export function TimeRows({
         />
         <Separator />
       </View>
-      {!isAllDay && (
+      {hasDuration && !isAllDay && (
         <MenuRow
           title="Length"
           value={formatDuration(durationMinutes)}

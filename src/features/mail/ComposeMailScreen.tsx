@@ -13,6 +13,7 @@ import { getLinkValues } from '../../records/linkValues';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useCopyText } from '../../records/useOpenUrl';
 import { useNavigator } from '../../routes/NavigatorContext';
+import { requestScreenResult } from '../../routes/screenResults';
 import type { ScreenProps } from '../../routes/screens';
 import type { ComposeResult } from '../../services/mailComposer';
 import { useServices } from '../../services/ServicesContext';
@@ -63,20 +64,32 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
     navigation.goBack();
   }
 
-  /** Removes the draft. The form keeps the subject editable, since the composer can change it. */
-  function finishSending(shouldLog: boolean) {
-    editDraft({ subject: '', body: '' });
-    closeSheet();
-    if (!shouldLog || !contact) return;
+  const discardDraft = () => editDraft({ subject: '', body: '' });
+
+  /** Opens the history form, where the subject stays editable. Resolves with the saved entry's id. */
+  function openHistoryForm() {
     const subject = draft.subject.trim();
-    openScreen('HistoryForm', {
-      initialValues: {
-        ...getLinkValues('contact', contact),
-        ...(subject && { subject }),
-        type: 'email',
-        body: draft.body.trim() || null,
-      },
-    });
+    const initialValues = {
+      ...(contact && getLinkValues('contact', contact)),
+      ...(subject && { subject }),
+      type: 'email',
+      body: draft.body.trim() || null,
+    };
+    return requestScreenResult((requestId) =>
+      openScreen('HistoryForm', { initialValues, requestId }),
+    );
+  }
+
+  function finishSending(shouldLog: boolean) {
+    discardDraft();
+    closeSheet();
+    if (shouldLog) void openHistoryForm();
+  }
+
+  /** No mail app is known to have a copy, so the draft stays until the entry is saved. */
+  async function logAsSent() {
+    closeSheet();
+    if (await openHistoryForm()) discardDraft();
   }
 
   async function handleResult(result: ComposeResult, recipientName: string) {
@@ -87,8 +100,8 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
       showToast({ message: 'Email sent' });
     } else if (result === 'sent') {
       const choice = await dialogs.showAlert({
-        title: 'Log this email?',
-        message: `It was sent. Logging adds it to the history of ${recipientName}.`,
+        title: 'Email sent',
+        message: `Log it in the history of ${recipientName}?`,
         actions: [logAction],
         cancelLabel: 'Don’t log',
       });
@@ -145,14 +158,16 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
         )}
         {isLoaded && (
           <>
-            <Card>
-              <RecipientRows
-                draft={draft}
-                contact={contact}
-                isSubmitted={isSubmitted}
-                onEdit={editDraft}
-              />
-            </Card>
+            <Group title="To">
+              <Card>
+                <RecipientRows
+                  draft={draft}
+                  contact={contact}
+                  isSubmitted={isSubmitted}
+                  onEdit={editDraft}
+                />
+              </Card>
+            </Group>
             <Group footer="Your draft is saved as you type. Continue opens it in your mail app, where you can attach files and send.">
               <Card>
                 <TextField
@@ -184,7 +199,7 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
                   <ActionRow
                     title="Log as sent"
                     glyph={SquarePen}
-                    onPress={() => finishSending(true)}
+                    onPress={() => void logAsSent()}
                   />
                 )}
                 <ActionRow

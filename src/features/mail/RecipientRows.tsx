@@ -5,8 +5,7 @@ import type { RecordOf } from '../../domain/records';
 import { ContactPickerRow } from '../../records/ContactPickerRow';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Separator } from '../../ui/Card';
-import { RowContent } from '../../ui/Row';
-import { ActionRow, MenuRow } from '../../ui/SettingRows';
+import { ActionRow, RadioRow } from '../../ui/SettingRows';
 import { FieldError } from '../../ui/TextField';
 import type { MailDraft } from './mailDrafts';
 
@@ -45,14 +44,17 @@ export function RecipientRows({ draft, contact, isSubmitted, onEdit }: Recipient
         <ContactPickerRow
           label="To"
           contact={contact}
-          hasError={hasError}
+          detail={addresses.length === 1 ? address : undefined}
+          hasSeparator={!hasError}
           onChange={(contactId) => onEdit({ contactId, address: null })}
         />
         {hasError && (
           <>
             <FieldError
               message={
-                contact ? `${getContactName(contact)} has no email address` : 'Choose a contact'
+                contact
+                  ? `${getContactName(contact)} has no email address`
+                  : 'An email needs a recipient'
               }
             />
             <Separator />
@@ -66,19 +68,15 @@ export function RecipientRows({ draft, contact, isSubmitted, onEdit }: Recipient
           onPress={() => openScreen('ContactForm', { id: contact.id })}
         />
       )}
-      {addresses.length === 1 && <RowContent title="Email" trailing={address} lineCount={2} />}
-      {address && addresses.length > 1 && (
-        <MenuRow
-          title="Email"
-          value={address}
-          lineCount={2}
-          items={addresses.map((option) => ({
-            label: option,
-            isSelected: option === address,
-            onSelect: () => onEdit({ address: option }),
-          }))}
-        />
-      )}
+      {addresses.length > 1 &&
+        addresses.map((option) => (
+          <RadioRow
+            key={option}
+            title={option}
+            isSelected={option === address}
+            onPress={() => onEdit({ address: option })}
+          />
+        ))}
     </>
   );
 }

@@ -1,12 +1,15 @@
 import { HStack, Image, Link, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
   accessibilityHidden,
+  background,
   containerBackground,
   font,
   foregroundStyle,
   frame,
   layoutPriority,
   lineLimit,
+  multilineTextAlignment,
+  padding,
   privacySensitive,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
@@ -66,19 +69,39 @@ function DueTodayWidget(content: WidgetContent, environment: WidgetEnvironment) 
   const title = renderText(content.title, isLarge ? 17 : 15, accent, 'bold');
   const databaseName = renderText(content.databaseName, 12, colors.secondaryText);
   const remainder = renderText(list.remainderText, 12, colors.secondaryText, 'semibold');
-  const fill = frame({ maxWidth: Infinity, maxHeight: Infinity, alignment: 'topLeading' });
-  const body = (
-    <VStack alignment="leading" spacing={isLarge ? 14 : 8} modifiers={[fill]}>
-      {list.rows.length > 0 ? (
-        list.rows.map(renderRow)
-      ) : (
-        <Text modifiers={[font({ size: 13 }), foregroundStyle(colors.secondaryText)]}>
+  const fill = frame({
+    maxWidth: Infinity,
+    maxHeight: Infinity,
+    alignment: list.rows.length > 0 ? 'topLeading' : 'center',
+  });
+  const body =
+    list.rows.length > 0 ? (
+      <VStack alignment="leading" spacing={isLarge ? 16 : 8} modifiers={[fill]}>
+        {list.rows.map(renderRow)}
+      </VStack>
+    ) : (
+      <VStack spacing={6} modifiers={[fill]}>
+        <Image
+          systemName="checkmark.circle"
+          size={26}
+          color={accent}
+          modifiers={[accessibilityHidden()]}
+        />
+        <Text
+          modifiers={[
+            font({ size: 13 }),
+            foregroundStyle(colors.secondaryText),
+            multilineTextAlignment('center'),
+          ]}
+        >
           {content.message}
         </Text>
-      )}
-    </VStack>
-  );
+      </VStack>
+    );
   const rootModifiers = [containerBackground(colors.surface, 'widget')];
+  // iOS 16 has neither content margins nor container backgrounds.
+  if (!environment.widgetContentMargins)
+    rootModifiers.push(padding({ all: 16 }), background(colors.surface));
   // Before iOS 17, a small widget has one tap target and ignores `Link`.
   if (isSmall && list.rows[0]) rootModifiers.push(widgetURL(list.rows[0].url));
 

@@ -45,3 +45,12 @@ test('an email that was sent and logged is listed in Mail', async ({ app }) => {
 
   await expect(app.getControl(/^Maya Okafor, Revised quote for the workshop/)).toBeVisible();
 });
+
+test('a tap on a task in the widget opens it', async ({ app, page }) => {
+  await app.launchWithSampleData();
+  await page.goto('/?widget');
+
+  await app.press('Confirm site visit');
+
+  await expect(app.getControl('Confirm site visit', 'heading')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { WidgetContent, WidgetRow, WidgetSize } from '../../services/widget';
@@ -77,18 +78,21 @@ export function WidgetPreview({ content, size }: { content: WidgetContent; size:
       {remainderText}
     </FixedText>
   );
-  const body = (
-    <View style={styles.column(isLarge ? 14 : 8)}>
-      {rows.map((row) => (
-        <PreviewRow key={row.url} row={row} size={size} />
-      ))}
-      {rows.length === 0 && (
-        <FixedText size={13} color="secondaryText" numberOfLines={3}>
+  const body =
+    rows.length > 0 ? (
+      <View style={styles.column(isLarge ? 16 : 8)}>
+        {rows.map((row) => (
+          <PreviewRow key={row.url} row={row} size={size} />
+        ))}
+      </View>
+    ) : (
+      <View style={styles.message}>
+        <Icon glyph={CircleCheck} size={28} strokeWidth={1.6} color="accent" />
+        <FixedText size={13} color="secondaryText" numberOfLines={3} isCentered>
           {content.message}
         </FixedText>
-      )}
-    </View>
-  );
+      </View>
+    );
 
   return (
     <View
@@ -141,6 +145,7 @@ const styles = StyleSheet.create((theme) => ({
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.12)',
   }),
   summary: { width: 80 },
+  message: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 6 },
   line: (gap: number) => ({ flexDirection: 'row', alignItems: 'center', gap }),
   column: (gap: number) => ({ flex: 1, gap }),
   text: (size: number) => ({ fontSize: size, lineHeight: Math.round(size * 1.2) }),

@@ -45,16 +45,16 @@ export function WidgetSettingsScreen() {
     <Screen title="Widget">
       <ScrollContent>
         <Group footer="To add it, touch and hold the Home Screen, tap Edit, then Add Widget, and choose Solo CRM.">
-          <View style={styles.stage}>
-            {Boolean(error) && <ErrorState onRetry={retry} />}
-            {content && <WidgetPreview content={content} size={size} />}
-          </View>
           <SegmentedControl<WidgetSize>
             label="Preview size"
             options={SIZE_OPTIONS}
             value={size}
             onChange={setSize}
           />
+          <View style={styles.stage}>
+            {Boolean(error) && <ErrorState onRetry={retry} />}
+            {content && <WidgetPreview content={content} size={size} />}
+          </View>
         </Group>
         <Group title="Content">
           <Card>
@@ -93,7 +93,7 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: 206,
     alignItems: 'center',
     justifyContent: 'center',
-    marginBottom: 12,
+    marginTop: 12,
     paddingHorizontal: 12,
     paddingVertical: 24,
     borderRadius: CARD_RADIUS,

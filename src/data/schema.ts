@@ -79,7 +79,7 @@ function buildEntityDdl(entityType: EntityType): string {
       buildIndexDdl(entityType, paths, UNDELETED),
       buildStatisticsSql(entityType, paths, estimateRowCounts(entityType, paths)),
     ]),
-    buildIndexDdl(entityType, ['deletedAt'], SOFT_DELETED),
+    buildIndexDdl(entityType, ['deletedAt', 'deletionBatchId', 'databaseId'], SOFT_DELETED),
     isSearchable(entityType) ? buildSearchIndexDdl(entityType) : '',
   ].join('\n');
 }

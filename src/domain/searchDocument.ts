@@ -31,7 +31,7 @@ export function getSearchableCustomTexts(record: AnyRecord): string[] {
     .map(String);
 }
 
-function isIdentifierField(field: FieldDescriptor): boolean {
+export function isIdentifierField(field: FieldDescriptor): boolean {
   return 'format' in field && (field.format === 'phone' || field.format === 'serial');
 }
 

@@ -1,9 +1,8 @@
 import { getFieldValue } from '../../domain/applyChange';
 import { getCustomPath } from '../../domain/customFields';
 import type { EntityType } from '../../domain/entityTypes';
-import type { FieldDescriptor } from '../../domain/fields';
 import { getUntypedDefinition, type AnyRecord, type ValuesOf } from '../../domain/records';
-import { getSearchableTexts } from '../../domain/searchDocument';
+import { getSearchableTexts, isIdentifierField } from '../../domain/searchDocument';
 import { createExcerpt, getUnmatchedTokens, type MatchMode } from '../../domain/searchHighlight';
 
 export interface Excerpt {
@@ -11,12 +10,6 @@ export interface Excerpt {
   label?: string;
   text: string;
   mode?: MatchMode;
-}
-
-function getMatchMode(field: FieldDescriptor): MatchMode {
-  return 'format' in field && (field.format === 'phone' || field.format === 'serial')
-    ? 'identifier'
-    : 'words';
 }
 
 /** Yields the searchable texts of `record` besides its title. Each is converted only when reached. */
@@ -30,7 +23,7 @@ function* iterateFieldTexts(
     if (titleFields.includes(name)) continue;
     const label = field.type === 'tags' ? 'Tag' : undefined;
     for (const text of getSearchableTexts(field, record[name]))
-      yield { label, text, mode: getMatchMode(field) };
+      yield { label, text, mode: isIdentifierField(field) ? 'identifier' : 'words' };
   }
   for (const { key, label } of customFields) {
     const value = getFieldValue(record, getCustomPath(key));

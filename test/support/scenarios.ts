@@ -18,21 +18,18 @@ export function loadScenarios(): Scenarios {
 }
 
 const VARIANTS = {
-  light: { viewport: PHONE_VIEWPORT, colorScheme: 'light', fontScale: 1 },
-  dark: { viewport: PHONE_VIEWPORT, colorScheme: 'dark', fontScale: 1 },
-  'large-text': { viewport: PHONE_VIEWPORT, colorScheme: 'light', fontScale: 2 },
-  narrow: { viewport: { width: 320, height: 640 }, colorScheme: 'light', fontScale: 1 },
-  tablet: { viewport: TABLET_VIEWPORT, colorScheme: 'light', fontScale: 1 },
+  light: { viewport: PHONE_VIEWPORT, theme: 'light', fontScale: 1 },
+  dark: { viewport: PHONE_VIEWPORT, theme: 'dark', fontScale: 1 },
+  'large-text': { viewport: PHONE_VIEWPORT, theme: 'light', fontScale: 2 },
+  narrow: { viewport: { width: 320, height: 640 }, theme: 'light', fontScale: 1 },
+  tablet: { viewport: TABLET_VIEWPORT, theme: 'light', fontScale: 1 },
 } as const;
 
 /** Switches the running app to a variant, without leaving its screen. */
 export async function applyVariant({ page }: PreviewApp, name: keyof typeof VARIANTS) {
-  const { viewport, colorScheme, fontScale } = VARIANTS[name];
+  const { viewport, theme, fontScale } = VARIANTS[name];
   await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
-  // Chromium reports the new color scheme in the next frame, and drops the event if read sooner.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-  await page.evaluate((scale) => window.preview.updatePreferences({ fontScale: scale }), fontScale);
+  await page.evaluate((edit) => window.preview.updatePreferences(edit), { theme, fontScale });
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(SETTLE_TIME_MS);
 }

@@ -1,4 +1,4 @@
-import type { PreviewApp } from '../support/previewApp';
+import { expect, type PreviewApp } from '../support/previewApp';
 import type { Scenarios } from '../support/scenarios';
 
 async function launchWithCloud(app: PreviewApp, iCloudState = 'signed-in') {
@@ -12,19 +12,26 @@ async function openSyncSettings(app: PreviewApp, status: string) {
   await app.press(`iCloud sync, ${status}`);
 }
 
-async function switchAccount(app: PreviewApp) {
+async function launchSynced(app: PreviewApp) {
   await launchWithCloud(app);
+  await expect
+    .poll(() => app.callHook('runSql', 'SELECT 1 FROM outbox'), { timeout: 30_000 })
+    .toEqual([]);
+}
+
+async function switchAccount(app: PreviewApp) {
+  await launchSynced(app);
   await app.page.evaluate(() => window.preview.services.cloudStore.switchAccount('user-2'));
   await app.getControl('Choose what to do').waitFor();
 }
 
 export const scenarios: Scenarios = {
   'sync-settings': async (app) => {
-    await launchWithCloud(app);
+    await launchSynced(app);
     await openSyncSettings(app, 'Up to date');
   },
   'sync-offline': async (app) => {
-    await launchWithCloud(app);
+    await launchSynced(app);
     await app.page.evaluate(() => window.preview.services.network.setConnected(false));
     await app.callHook('createRecords', 'task', [{ title: 'Call back' }]);
     await openSyncSettings(app, 'Offline');
@@ -43,7 +50,7 @@ export const scenarios: Scenarios = {
     await app.press('Choose what to do');
   },
   'sync-data-deleted': async (app) => {
-    await launchWithCloud(app);
+    await launchSynced(app);
     await app.page.evaluate(() =>
       window.preview.services.cloudStore.server.deleteZone('userDeletedZone'),
     );
@@ -51,7 +58,7 @@ export const scenarios: Scenarios = {
     await openSyncSettings(app, 'Paused');
   },
   'sync-record-problems': async (app) => {
-    await launchWithCloud(app);
+    await launchSynced(app);
     const [id] = await app.callHook('createRecords', 'note', [{ title: 'Price list 2027' }]);
     await app.page.evaluate((refusedId) => {
       const { server } = window.preview.services.cloudStore;

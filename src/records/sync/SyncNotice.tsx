@@ -3,18 +3,16 @@ import { Banner } from '../../ui/Banner';
 import { showWriteError } from '../useRunCommand';
 import { describeSyncStatus } from './describeSyncStatus';
 import { useSyncController, useSyncStatus } from './SyncContext';
-import { SYNC_NOTICES, type UploadQuestion } from './syncNotices';
+import { getSyncNotice, type UploadQuestion } from './syncNotices';
 
 /** Says why sync is off and what to do about it. It renders nothing while sync works. */
-export function SyncNotice({ onlyIfActionNeeded }: { onlyIfActionNeeded?: boolean }) {
+export function SyncNotice() {
   const { dialogs, linking } = useServices();
   const controller = useSyncController();
   const status = useSyncStatus();
-  const notice = status.condition && SYNC_NOTICES[status.condition];
+  const notice = getSyncNotice(status);
   if (!notice) return null;
-  const { title, message, question, opensSettings, needsAction } = notice;
-  const isAnswered = question !== undefined && status.isUploadDeclined;
-  if (onlyIfActionNeeded && (!needsAction || isAnswered)) return null;
+  const { title, message, question, opensSettings } = notice;
 
   async function askQuestion({ approveLabel, ...texts }: UploadQuestion) {
     const answer = await dialogs.showAlert({

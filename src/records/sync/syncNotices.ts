@@ -1,4 +1,5 @@
 import type { SyncCondition } from '../../sync/syncCondition';
+import type { SyncStatus } from '../../sync/syncController';
 
 export interface UploadQuestion {
   title: string;
@@ -6,7 +7,7 @@ export interface UploadQuestion {
   approveLabel: string;
 }
 
-export interface SyncNoticeText {
+interface SyncNoticeText {
   title: string;
   /** The cause and its remedy. */
   message: string;
@@ -17,11 +18,11 @@ export interface SyncNoticeText {
   question?: UploadQuestion;
 }
 
-export const SYNC_NOTICES: Partial<Record<SyncCondition, SyncNoticeText>> = {
+const SYNC_NOTICES: Partial<Record<SyncCondition, SyncNoticeText>> = {
   signedOut: {
     title: 'Not signed in to iCloud',
     message:
-      'Your data is saved on this device only. To sync it, sign in to your Apple Account in Settings and turn on iCloud for Solo CRM.',
+      'Your data is saved on this device only. To sync it, sign in to iCloud in the Settings app.',
     opensSettings: true,
   },
   restricted: {
@@ -36,13 +37,13 @@ export const SYNC_NOTICES: Partial<Record<SyncCondition, SyncNoticeText>> = {
   },
   accountUnavailable: {
     title: 'iCloud needs your attention',
-    message: 'Your changes are saved on this device. Check your Apple Account in Settings.',
+    message: 'Your changes are saved on this device. Check your Apple Account in the Settings app.',
     needsAction: true,
     opensSettings: true,
   },
   quotaFull: {
     title: 'iCloud storage is full',
-    message: 'New changes are on this device only. Free up space in Settings, under iCloud.',
+    message: 'New changes are on this device only. Free up iCloud space in the Settings app.',
     needsAction: true,
     opensSettings: true,
   },
@@ -75,3 +76,13 @@ export const SYNC_NOTICES: Partial<Record<SyncCondition, SyncNoticeText>> = {
     },
   },
 };
+
+export function getSyncNotice({ condition }: SyncStatus): SyncNoticeText | undefined {
+  return condition ? SYNC_NOTICES[condition] : undefined;
+}
+
+/** Returns whether sync waits for the user. A question that was declined no longer does. */
+export function needsUserAction(status: SyncStatus): boolean {
+  const notice = getSyncNotice(status);
+  return Boolean(notice?.needsAction) && !(notice?.question && status.isUploadDeclined);
+}

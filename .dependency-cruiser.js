@@ -8,7 +8,7 @@ const ALLOWED_IMPORTS = {
   'import-export': ['data', 'domain', 'services', 'storage'],
   ui: ['domain', 'services'],
   routes: ['data', 'domain', 'services', 'ui'],
-  records: ['data', 'domain', 'routes', 'services', 'storage', 'sync', 'ui'],
+  records: ['data', 'domain', 'import-export', 'routes', 'services', 'storage', 'sync', 'ui'],
   features: [
     'data',
     'domain',

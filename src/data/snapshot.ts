@@ -7,7 +7,7 @@ import { buildValueList, createRawSql, sql, type SqlFragment } from '../storage/
 import { buildScopeSql } from './recordQuery';
 import type { Store } from './store';
 
-export interface OutlineRow {
+interface OutlineRow {
   rowId: number;
   id: string;
   parentId: string | null;

@@ -1,7 +1,7 @@
 import orderBy from 'lodash/orderBy';
 import type { Files, ReadableFile } from '../../services/files';
 
-export interface BackupIdentity {
+interface BackupIdentity {
   databaseId: string;
   /** An ISO instant. */
   createdAt: string;

@@ -5,7 +5,7 @@ import { createTextKey, parseAliases } from './headerKeys';
 import { parseQualifiedHeader, type QualifiedHeader } from './qualifiedHeaders';
 import { listStandardTargets, type Target } from './targets';
 
-export interface HeaderMatch {
+interface HeaderMatch {
   target: Target;
   /** Among columns that match one target, the lowest rank wins. */
   rank: number;

@@ -39,7 +39,7 @@ const QUALIFIERS = {
   Car: 'car, auto',
 };
 
-export type HeaderBase = keyof typeof BASE_WORDS;
+type HeaderBase = keyof typeof BASE_WORDS;
 
 export interface QualifiedHeader {
   base: HeaderBase;

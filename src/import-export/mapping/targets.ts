@@ -13,7 +13,7 @@ export type Target = string;
 
 export type CustomField = ValuesOf<'customField'>;
 
-export interface TargetOption {
+interface TargetOption {
   target: Target;
   label: string;
   /** Set when the target is one stored field. */

@@ -14,7 +14,7 @@ export interface SkippedRow {
   reason: string;
 }
 
-export interface PreviewRecord {
+interface PreviewRecord {
   recordType: RecordType;
   id: string;
   title: string;

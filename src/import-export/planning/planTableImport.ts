@@ -22,7 +22,7 @@ import { loadRecordIndex, type RecordIndex } from './recordIndex';
 import type { RowDraft } from './rowDraft';
 import { matchDraftId, planRow, type PlannerContext } from './rowPlanner';
 
-export interface TableImportRequest {
+interface TableImportRequest {
   table: Table;
   mapping: ImportMapping;
   destination: ImportDestination;

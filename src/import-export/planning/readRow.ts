@@ -17,7 +17,7 @@ import { readCell, type CellContext } from './readCell';
 import { readAddress, readEmails, readFullName, readPhones } from './readContactDetails';
 import type { Cell, LinkKind, LinkReference, RowDraft } from './rowDraft';
 
-export interface RowReaderOptions {
+interface RowReaderOptions {
   table: Table;
   recordType: RecordType;
   columns: Column[];

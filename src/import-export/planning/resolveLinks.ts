@@ -13,7 +13,7 @@ export interface LinkContext {
 }
 
 /** A related record that must be created if its row is valid. */
-export interface MissingRecord {
+interface MissingRecord {
   recordType: RecordType;
   id: string;
   values: Record<string, unknown>;

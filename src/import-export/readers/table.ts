@@ -20,7 +20,7 @@ export interface Table {
   ignoredRowCount: number;
 }
 
-export interface HeaderCandidate {
+interface HeaderCandidate {
   index: number;
   /** Higher is more likely to be the header. Comparable between sheets and between delimiters. */
   score: number;

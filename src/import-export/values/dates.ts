@@ -10,7 +10,7 @@ export interface TimeParts {
   offset: string;
 }
 
-export interface DateParts {
+interface DateParts {
   /** The ISO date under each order in which the text is a real date. */
   dayFirst?: string;
   monthFirst?: string;

@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 export type DecimalSeparator = 'point' | 'comma';
 
-export interface NumberParts {
+interface NumberParts {
   /** The decimal string under each separator with which the text is a valid number. */
   point?: string;
   comma?: string;

@@ -22,6 +22,10 @@ export function getFacets(record: AnyRecord): Facet[] {
   return facets;
 }
 
+export function isFacetPath(entityType: EntityType, path: string): boolean {
+  return isRecordType(entityType) && (path === 'tags' || path.startsWith(CUSTOM_PATH_PREFIX));
+}
+
 /** Returns the tag or custom value that `condition` requires at `path`, if that is all it does. */
 function getRequiredValue(path: string, condition: Selector[string]): unknown {
   const isCustom = path.startsWith(CUSTOM_PATH_PREFIX);

@@ -1,34 +1,37 @@
-import type { Observable } from 'rxjs';
+import sortBy from 'lodash/sortBy';
 import { buildFieldSql } from '../storage/compileQuery';
+import { findFacetValues } from '../storage/searchIndex';
 import { sql } from '../storage/sql';
-import { observeRead } from './liveQueries';
+import { isFacetPath } from './facets';
 import { buildSourceSql, type RecordFilter } from './recordQuery';
-import type { Store } from './store';
 import type { Reader } from './transaction';
 
 const MAX_VALUE_COUNT = 5000;
 
-/** Returns the distinct values at `path` among the records of `filter`. For `tags`, the distinct tags. */
-export async function findFieldValues(
-  reader: Reader,
-  filter: RecordFilter,
-  path: string,
-): Promise<(string | number)[]> {
-  const values = sql`SELECT DISTINCT ${buildFieldSql(path)} AS value ${buildSourceSql(filter)}`;
-  const source =
-    path === 'tags'
-      ? sql`SELECT DISTINCT tag.value FROM (${values}) AS tags, json_each(tags.value) AS tag`
-      : values;
-  const rows = await reader.sql.query<{ value: string | number }>(
-    sql`SELECT value FROM (${source}) WHERE value IS NOT NULL ORDER BY value COLLATE NOCASE LIMIT ${MAX_VALUE_COUNT}`,
+type Scope = Pick<RecordFilter, 'entityType' | 'databaseId'>;
+
+async function readValues(reader: Reader, scope: Scope, path: string): Promise<unknown[]> {
+  if (isFacetPath(scope.entityType, path)) {
+    const facet = { scope: scope.databaseId, path, limit: MAX_VALUE_COUNT };
+    return findFacetValues(reader.sql, scope.entityType, facet);
+  }
+  const rows = await reader.sql.query<{ value: unknown }>(
+    sql`SELECT DISTINCT ${buildFieldSql(path)} AS value ${buildSourceSql(scope)} LIMIT ${MAX_VALUE_COUNT}`,
   );
   return rows.map((row) => row.value);
 }
 
-export function observeFieldValues(
-  store: Store,
-  filter: RecordFilter,
+/**
+ * Returns the distinct numbers, then texts, at `path` among the records of `scope`. For `tags`, the
+ * distinct tags. It omits a custom value that is too long for the search index.
+ */
+export async function findFieldValues(
+  reader: Reader,
+  scope: Scope,
   path: string,
-): Observable<(string | number)[]> {
-  return observeRead(store, [filter.entityType], () => findFieldValues(store, filter, path));
+): Promise<(string | number)[]> {
+  const values = await readValues(reader, scope, path);
+  const numbers = values.filter((value) => typeof value === 'number');
+  const texts = values.filter((value) => typeof value === 'string');
+  return [...sortBy(numbers), ...sortBy(texts, (text) => text.toLowerCase())];
 }

@@ -8,7 +8,7 @@ import { buildTableSql } from '../storage/documentTable';
 import { sql } from '../storage/sql';
 import { commitChanges } from './commitChanges';
 import { planDeletion } from './deletion';
-import { countRecords, findRecords } from './readRecords';
+import { countRecords, findRecordIds, findRecords } from './readRecords';
 
 const COPY_COUNT = 99;
 const sqlDriver = createMemorySqlDriver();
@@ -44,8 +44,8 @@ async function getPlanSteps(read) {
 test('the database has 50,000 contacts and 200,000 history entries', async () => {
   const { store } = await openTestDatabase({ sqlDriver });
 
-  expect(await countRecords(store, { entityType: 'contact', databaseId })).toBe(50_000);
-  expect(await countRecords(store, { entityType: 'history', databaseId })).toBe(200_000);
+  expect(await findRecordIds(store, { entityType: 'contact', databaseId })).toHaveLength(50_000);
+  expect(await findRecordIds(store, { entityType: 'history', databaseId })).toHaveLength(200_000);
 });
 
 describe.each(ENTITY_TYPES.filter((entityType) => entityType !== 'database'))(

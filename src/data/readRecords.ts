@@ -5,6 +5,7 @@ import { compilePage } from '../storage/compileQuery';
 import { buildTableSql, getDocumentsById, selectDocuments } from '../storage/documentTable';
 import { sql, type SqlFragment } from '../storage/sql';
 import { splitFacets } from './facets';
+import { getRecordCount } from './recordCounts';
 import { buildSort, buildSourceSql, type RecordFilter, type RecordQuery } from './recordQuery';
 import type { Reader } from './transaction';
 
@@ -89,7 +90,9 @@ export async function findRecordIds(reader: Reader, filter: RecordFilter): Promi
 
 export async function countRecords(reader: Reader, filter: RecordFilter): Promise<number> {
   const { facetMatches, selector } = splitFacets(filter);
-  const hasOnlyFacets = facetMatches && isEmpty(selector) && isEmpty(filter.conditions);
+  const hasOnlyFacets = isEmpty(selector) && isEmpty(filter.conditions);
+  if (hasOnlyFacets && !facetMatches)
+    return getRecordCount(reader.sql, filter.entityType, filter.databaseId);
   const source = hasOnlyFacets ? sql`FROM (${facetMatches})` : buildSourceSql(filter);
   const [row] = await reader.sql.query<{ count: number }>(sql`SELECT count(*) AS count ${source}`);
   return row?.count ?? 0;

@@ -2,6 +2,7 @@ import mapValues from 'lodash/mapValues';
 import type { RxJsonSchema } from 'rxdb/plugins/core';
 import { ENTITY_TYPES, type EntityType } from '../domain/entityTypes';
 import { getDefinition, type AnyRecord } from '../domain/records';
+import type { Selector } from '../storage/compileQuery';
 import {
   buildDocumentTableDdl,
   buildIndexDdl,
@@ -14,12 +15,16 @@ import type { SqlDatabase } from '../storage/sqlDatabase';
 import { METADATA_DDL } from './metadata';
 import { OUTBOX_DDL } from './outbox';
 import { PIPELINE_TOTALS_DDL } from './pipelineTotalsTable';
+import { RECORD_COUNTS_DDL } from './recordCounts';
 
 /** The format of the SQLite file, stored as its `user_version`. */
 const FORMAT_VERSION = 1;
 
 const UNDELETED = { _deleted: false, deletedAt: null };
 const SOFT_DELETED = { _deleted: false, deletedAt: { $ne: null } };
+
+/** Fields that most records leave empty, and that no list filters by emptiness. */
+const SPARSE_FIELDS = ['opportunityId', 'caseId', 'assetId', 'followUpIntervalDays'];
 
 export class NewerFormatError extends Error {
   constructor(formatVersion: number) {
@@ -54,6 +59,16 @@ export function getIndexes(entityType: EntityType): string[][] {
   return indexes.map((paths) => [...new Set(['databaseId', ...paths, 'id', ...choicePaths])]);
 }
 
+/** Returns the field that a record must have a value for to be in the index on `paths`, if any. */
+export function getSparsePath([, leadingPath = '']: string[]): string | null {
+  return SPARSE_FIELDS.includes(leadingPath) ? leadingPath : null;
+}
+
+function getIndexSelector(paths: string[]): Selector {
+  const sparsePath = getSparsePath(paths);
+  return sparsePath ? { ...UNDELETED, [sparsePath]: { $ne: null } } : UNDELETED;
+}
+
 /**
  * Tells the planner that a link selects few records and a database many. Otherwise it reads a
  * related list by walking the whole index of the sort.
@@ -76,7 +91,7 @@ function buildEntityDdl(entityType: EntityType): string {
   return [
     buildDocumentTableDdl(entityType),
     ...getIndexes(entityType).flatMap((paths) => [
-      buildIndexDdl(entityType, paths, UNDELETED),
+      buildIndexDdl(entityType, paths, getIndexSelector(paths)),
       buildStatisticsSql(entityType, paths, estimateRowCounts(entityType, paths)),
     ]),
     buildIndexDdl(entityType, ['deletedAt', 'deletionBatchId', 'databaseId'], SOFT_DELETED),
@@ -97,6 +112,7 @@ export async function prepareSchema(database: SqlDatabase): Promise<void> {
     METADATA_DDL,
     OUTBOX_DDL,
     PIPELINE_TOTALS_DDL,
+    RECORD_COUNTS_DDL,
     `PRAGMA user_version = ${FORMAT_VERSION};`,
   ];
   await database.runTransaction((transaction) => transaction.execute(statements.join('\n')));

@@ -7,6 +7,7 @@ import { deleteSearchEntries, putSearchEntries, type SearchEntry } from '../stor
 import type { SqlExecutor, SqlTransaction } from '../storage/sqlDatabase';
 import type { DocumentEvent, StoredDocument } from '../storage/sqliteStorageInstance';
 import { getFacets } from './facets';
+import { addToRecordCount } from './recordCounts';
 import { isSearchable } from './schema';
 import type { Store } from './store';
 
@@ -31,8 +32,8 @@ export interface Transaction extends Reader {
   now: Date;
   createId(): string;
   /**
-   * Stores records with their derived fields and search entries. It stamps no field and adds
-   * nothing to the outbox: a user's edit goes through `applyChanges`.
+   * Stores records with their derived fields, search entries and counts. It stamps no field and
+   * adds nothing to the outbox: a user's edit goes through `applyChanges`.
    */
   writeRecords(entityType: EntityType, writes: readonly RecordWrite[]): Promise<void>;
 }
@@ -59,6 +60,24 @@ async function updateSearchIndex(
   }
   await putSearchEntries(executor, entityType, entries);
   await deleteSearchEntries(executor, entityType, removedIds);
+}
+
+async function updateRecordCounts(
+  executor: SqlExecutor,
+  entityType: EntityType,
+  writes: readonly RecordWrite[],
+): Promise<void> {
+  const differences = new Map<string, number>();
+  function addDifference(record: AnyRecord | null, difference: number) {
+    if (record && isVisible(record))
+      differences.set(record.databaseId, (differences.get(record.databaseId) ?? 0) + difference);
+  }
+  for (const { record, previous } of writes) {
+    addDifference(record, 1);
+    addDifference(previous, -1);
+  }
+  for (const [databaseId, difference] of differences)
+    await addToRecordCount(executor, entityType, databaseId, difference);
 }
 
 function createEvent(
@@ -119,6 +138,7 @@ export function runTransaction<Result>(
         events.map((event) => event.documentData),
       );
       if (isSearchable(entityType)) await updateSearchIndex(sql, entityType, writes);
+      await updateRecordCounts(sql, entityType, writes);
       eventsByType.set(
         entityType,
         (eventsByType.get(entityType) ?? []).concat(events).slice(-MAX_EVENTS_PER_COLLECTION),

@@ -25,7 +25,7 @@ async function vacuumOnDisk(connection: SqlConnection): Promise<boolean> {
  */
 export async function compactFile(database: SqlDatabase): Promise<boolean> {
   const searchIndexes = await database.query<{ name: string }>(
-    sql`SELECT name FROM sqlite_schema WHERE sql LIKE 'CREATE VIRTUAL TABLE % USING fts5%'`,
+    sql`SELECT name FROM sqlite_schema WHERE sql LIKE 'CREATE VIRTUAL TABLE % USING fts5 %'`,
   );
   for (const { name } of searchIndexes) {
     const index = buildTableSql(name);

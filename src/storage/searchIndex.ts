@@ -24,19 +24,37 @@ export interface SearchQuery {
   columns: 'title' | 'title body';
 }
 
+/** Sorts after every character of an escaped text. */
+const AFTER_ESCAPED_TEXT = '¨';
+
 function getIndexName(tableName: string): string {
   return `${tableName}_search`;
 }
 
+function getVocabularyName(tableName: string): string {
+  return `${tableName}_vocabulary`;
+}
+
 /** Starts with "§", which no search token holds, so that a prefix query never reads it. */
 function createScopeToken(scope: string): string {
-  return `§${scope.replaceAll('-', '')}`;
+  return `§${scope.replaceAll('-', '').toLowerCase()}`;
 }
 
 /** Escapes each character that the tokenizer would fold or split on, so that a match is exact. */
+function escapeToken(text: string): string {
+  return text.replace(/[^a-z0-9]/g, (character) => `§${character.charCodeAt(0)}§`);
+}
+
+function unescapeToken(token: string): string {
+  return token.replace(/§(\d+)§/g, (_escape, code) => String.fromCharCode(Number(code)));
+}
+
+function createFacetPrefix(scopeToken: string, path: string): string {
+  return scopeToken + escapeToken(`${path}=`);
+}
+
 function createFacetToken(scopeToken: string, [path, value]: Facet): string {
-  const text = `${path}=${JSON.stringify(value)}`;
-  return scopeToken + text.replace(/[^a-z0-9]/g, (character) => `§${character.charCodeAt(0)}§`);
+  return createFacetPrefix(scopeToken, path) + escapeToken(JSON.stringify(value));
 }
 
 function quoteToken(token: string): string {
@@ -55,6 +73,7 @@ export function buildSearchIndexDdl(tableName: string): string {
       content = '', contentless_delete = 1, detail = column, tokenize = ascii, prefix = '1 2'
     );
     INSERT INTO ${index} (${index}, rank) VALUES ('automerge', 12);
+    CREATE VIRTUAL TABLE "${getVocabularyName(tableName)}" USING fts5vocab (${index}, row);
   `;
 }
 
@@ -115,4 +134,18 @@ export function buildFacetMatchSql(
 ): SqlFragment {
   const tokens = facets.map((facet) => createFacetToken(createScopeToken(scope), facet));
   return buildExpressionMatchSql(tableName, tokens.map(quoteToken).join(' AND '));
+}
+
+/** Returns up to `limit` of the distinct values that documents in `scope` have for the facet `path`. */
+export async function findFacetValues(
+  executor: SqlExecutor,
+  tableName: string,
+  { scope, path, limit }: { scope: string; path: string; limit: number },
+): Promise<Scalar[]> {
+  const prefix = createFacetPrefix(createScopeToken(scope), path);
+  const rows = await executor.query<{ term: string }>(sql`
+    SELECT term FROM ${buildTableSql(getVocabularyName(tableName))}
+    WHERE term >= ${prefix} AND term < ${prefix + AFTER_ESCAPED_TEXT} LIMIT ${limit}
+  `);
+  return rows.map(({ term }) => JSON.parse(unescapeToken(term.slice(prefix.length))) as Scalar);
 }

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import times from 'lodash/times';
 import { buildCreateChange, type CreateChange } from '../../src/domain/changes';
+import { OPEN_STAGES } from '../../src/domain/entities/opportunity';
 import { RECORD_TYPES, type RecordType } from '../../src/domain/entityTypes';
 import type { ValuesOf } from '../../src/domain/records';
 import { foldText } from '../../src/domain/text';
@@ -123,15 +124,19 @@ export function createRecordGenerator(seed: number, databaseId: string, counts: 
         ...generateActivityLinks(),
       };
     },
-    opportunity: () => ({
-      name: generateSentence(random, 2),
-      amount: String(50 * (1 + getInteger(2000))),
-      currency: pickSkewedItem(['USD', 'USD', 'EUR', 'GBP', 'JPY']),
-      stage: pickItem(['prospect', 'qualified', 'proposal', 'won', 'lost'] as const),
-      closeDate: createOptional(0.85, () => generateDate(-700, 200)),
-      notes: generateNotes(0.3),
-      ...generateCustomerLinks(),
-    }),
+    opportunity: () => {
+      const stage = pickItem(['prospect', 'qualified', 'proposal', 'won', 'lost'] as const);
+      return {
+        name: generateSentence(random, 2),
+        amount: String(50 * (1 + getInteger(2000))),
+        currency: pickSkewedItem(['USD', 'USD', 'EUR', 'GBP', 'JPY']),
+        stage,
+        closedAt: OPEN_STAGES.includes(stage) ? null : generateInstant(-1500, 0),
+        closeDate: createOptional(0.85, () => generateDate(-700, 200)),
+        notes: generateNotes(0.3),
+        ...generateCustomerLinks(),
+      };
+    },
     case: () => ({
       subject: generateSentence(random, 3),
       description: generateNotes(0.8),

@@ -1,19 +1,8 @@
-import { execFileSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { findChromium } from './test/support/findChromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 8090);
 const exportCommand = process.env.PREVIEW_SKIP_EXPORT ? '' : 'npm run --silent export:preview && ';
-
-function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ??
-    execFileSync(
-      'sh',
-      ['-c', 'command -v chromium || command -v chromium-browser || command -v google-chrome'],
-      { encoding: 'utf8' },
-    ).trim()
-  );
-}
 
 export default defineConfig({
   fullyParallel: true,

@@ -16,6 +16,7 @@ export const OUTBOX_DDL = `
     recordId TEXT NOT NULL UNIQUE,
     errorCode TEXT
   );
+  CREATE INDEX "outbox:errorCode" ON outbox (errorCode) WHERE errorCode IS NOT NULL;
   CREATE TABLE cloud_record (
     recordId TEXT PRIMARY KEY,
     changeTag TEXT,

@@ -4,7 +4,6 @@ import { getUntypedDefinition, type AnyRecord } from '../domain/records';
 import { getDocumentsById } from '../storage/documentTable';
 import { sql } from '../storage/sql';
 import { getSyncState, type SyncState } from './syncState';
-import { IS_SENDABLE_SQL } from './uploadBatch';
 
 interface SyncCounts {
   /** The records with changes that the cloud lacks, refused ones included. */
@@ -30,12 +29,17 @@ export const EMPTY_SYNC_SUMMARY: SyncSummary = {
 
 export async function getSyncSummary(reader: Reader): Promise<SyncSummary> {
   const { lastSyncedAt, isUploadDeclined, hasCompletedDownload } = await getSyncState(reader.sql);
+  // It runs after every commit, so no count tests each row of a long outbox.
   const [counts] = await reader.sql.query<SyncCounts>(sql`
-    SELECT count(*) AS unsentCount,
-      count(*) FILTER (WHERE ${IS_SENDABLE_SQL}) AS sendableCount,
-      count(errorCode) AS refusedCount,
+    WITH total AS MATERIALIZED (
+      SELECT (SELECT count(*) FROM outbox) AS unsentCount,
+        (SELECT count(*) FROM outbox WHERE errorCode IS NOT NULL) AS refusedCount,
+        (SELECT count(*) FROM cloud_record CROSS JOIN outbox USING (recordId)
+          WHERE downloadError IS NOT NULL AND errorCode IS NULL) AS blockedCount
+    )
+    SELECT unsentCount, refusedCount, unsentCount - refusedCount - blockedCount AS sendableCount,
       (SELECT count(*) FROM cloud_record WHERE downloadError = 'unreadable') AS unreadableCount
-    FROM outbox
+    FROM total
   `);
   return { ...EMPTY_SYNC_SUMMARY, ...counts, lastSyncedAt, isUploadDeclined, hasCompletedDownload };
 }

@@ -56,10 +56,10 @@ export function createPreviewApp(page: Page) {
     },
     /** Calls a method of `window.preview`, which dev/testHooks.ts defines. */
     callHook: (name: string, ...parameters: unknown[]) =>
-      page.evaluate(
-        ([name, parameters]) => window.preview[name](...parameters),
-        [name, parameters],
-      ),
+      page.evaluate(([name, parameters]) => Reflect.get(window.preview, name)(...parameters), [
+        name,
+        parameters,
+      ] as const),
   };
   return app;
 }

@@ -100,7 +100,7 @@ function OpenForm({ recordType, id, customFields }: OpenFormProps) {
           <Card>
             <TextField
               label="Name"
-              placeholder="Region, Birthday, Lead source…"
+              placeholder="Region, Birthday…"
               value={input.label}
               onChangeText={(label) => setInput({ ...input, label })}
               error={submitCount > 0 ? labelError : undefined}

@@ -28,7 +28,7 @@ export function ReorderHandle({
   onMove,
 }: ReorderHandleProps) {
   const { dialogs } = useServices();
-  // The handle follows the pointer, so a drag ends inside it and can also count as a press.
+  // The handle follows the pointer, so the release that ends a drag can also be a press.
   const [wasDragged, setWasDragged] = useState(false);
   const panGesture = usePanGesture({
     disableReanimated: true,
@@ -36,6 +36,7 @@ export function ReorderHandle({
     onActivate: () => setWasDragged(true),
     onUpdate: (event) => onDrag(event.translationY),
     onDeactivate: (event) => onDrop(event.canceled ? 0 : event.translationY),
+    onFinalize: () => void setTimeout(() => setWasDragged(false)),
   });
   const moves = [
     { label: 'Move to top', toIndex: 0, isAvailable: index > 1 },
@@ -62,7 +63,6 @@ export function ReorderHandle({
         accessibilityValue={{ text: `${index + 1} of ${lastIndex + 1}` }}
         accessibilityActions={moves.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={(event) => runMove(event.nativeEvent.actionName)}
-        onPressIn={() => setWasDragged(false)}
         onPress={() => void showMoves()}
         style={styles.handle}
       >

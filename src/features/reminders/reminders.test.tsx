@@ -47,6 +47,17 @@ describe('permission', () => {
     await waitForPending(services.notifications, [{ title: 'Send quote' }]);
   });
 
+  test('saving a timed task in the task form asks', async () => {
+    const { notifications } = await renderWithTimedTask('undetermined');
+    await openArea('Tasks');
+    await press(/^Call Maya/);
+    await press('Edit');
+
+    await press('Save');
+
+    await waitForPending(notifications, [{ title: 'Call Maya' }]);
+  });
+
   test('saving an all-day task does not ask', async () => {
     const { services } = await renderApp();
     await press('Quick add');

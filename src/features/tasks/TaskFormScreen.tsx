@@ -9,8 +9,7 @@ export function TaskFormScreen({ route }: ScreenProps<'TaskForm'>) {
   const { requestPermissionIfNeeded } = useReminderPermission();
 
   async function confirmSave({ values }: SaveContext) {
-    void requestPermissionIfNeeded(values.dueAt as string | null);
-    return {};
+    return { onSaved: () => void requestPermissionIfNeeded(values.dueAt as string | null) };
   }
 
   return (

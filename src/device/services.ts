@@ -1,19 +1,25 @@
 import { getRandomValues } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Storage } from 'expo-sqlite/kv-store';
+import { loadCloudSyncModule } from '../../modules/cloud-sync';
 import { systemClock } from '../services/clock';
 import { createIdGenerator } from '../services/idGenerator';
 import { createKeyValueStore } from '../services/keyValueStore';
 import type { Services } from '../services/services';
+import { deviceCalendar } from './calendar';
+import { createDeviceCloudKeyValueStore } from './cloudKeyValueStore';
+import { createDeviceCloudStore } from './cloudStore';
+import { deviceContacts } from './deviceContacts';
 import { deviceDialogs } from './dialogs';
-import { createDeviceEditorServices } from './editorServices';
+import { deviceWidget } from './DueTodayWidget';
+import { deviceFiles } from './files';
+import { deviceMailComposer } from './mailComposer';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMenu } from './NativeMenu';
+import { deviceNetwork } from './network';
+import { deviceNotifications } from './notifications';
 import { NATIVE_PRESENTATIONS } from './presentation';
-import { createDeviceReminderServices } from './reminderServices';
-import { createDeviceSchedulingServices } from './schedulingServices';
 import { deviceSqlDriver } from './sqlDriver';
-import { createDeviceSyncServices } from './syncServices';
 import {
   deviceAppearance,
   deviceClipboard,
@@ -22,11 +28,12 @@ import {
   deviceLinking,
   getDeviceLocale,
 } from './system';
-import { createDeviceTransferServices } from './transferServices';
+import { WebViewRichText } from './WebViewRichText';
 
 export function createDeviceServices(): Services {
   // The splash screen stays until `appearance.hideSplashScreen`, when the first screen is ready.
   void preventAutoHideAsync();
+  const cloudSyncModule = loadCloudSyncModule();
   return {
     sqlDriver: deviceSqlDriver,
     keyValueStore: createKeyValueStore({
@@ -44,10 +51,15 @@ export function createDeviceServices(): Services {
     appearance: deviceAppearance,
     dialogs: deviceDialogs,
     controls: { Menu: NativeMenu, DatePicker: NativeDatePicker, ...NATIVE_PRESENTATIONS },
-    ...createDeviceSyncServices(),
-    ...createDeviceTransferServices(),
-    ...createDeviceEditorServices(),
-    ...createDeviceSchedulingServices(),
-    ...createDeviceReminderServices(),
+    cloudStore: createDeviceCloudStore(cloudSyncModule),
+    cloudKeyValueStore: createDeviceCloudKeyValueStore(cloudSyncModule),
+    network: deviceNetwork,
+    files: deviceFiles,
+    deviceContacts,
+    calendar: deviceCalendar,
+    mailComposer: deviceMailComposer,
+    notifications: deviceNotifications,
+    widget: deviceWidget,
+    RichTextView: WebViewRichText,
   };
 }

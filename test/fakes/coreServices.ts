@@ -30,5 +30,3 @@ export function createFakeCoreServices() {
     controls: { Menu: FakeMenu, DatePicker: FakeDatePicker, ...NATIVE_PRESENTATIONS },
   } satisfies CoreServices;
 }
-
-export type FakeCoreServices = ReturnType<typeof createFakeCoreServices>;

@@ -1,3 +1,0 @@
-import type { RichTextViewComponent } from './richTextView';
-
-export type EditorServices = { RichTextView: RichTextViewComponent };

@@ -1,3 +1,0 @@
-import type { Notifications } from './notifications';
-
-export type ReminderServices = { notifications: Notifications };

@@ -11,6 +11,8 @@ const formDraftSchema = z.object({
   initialValues: z.record(z.string(), z.unknown()).optional(),
   /** Only what the user changed, by field path. */
   edits: z.record(z.string(), z.unknown()),
+  /** The values that `edits` replace. A save compares them with the record, which sync can change. */
+  editedBaseValues: z.record(z.string(), z.unknown()).optional(),
 });
 
 export type FormDraft = z.output<typeof formDraftSchema>;

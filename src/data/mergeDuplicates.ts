@@ -10,7 +10,13 @@ import { sql } from '../storage/sql';
 import { applyChanges, RecordNotFoundError, type Commit } from './commitChanges';
 import { buildCustomFieldQuery } from './customFields';
 import { buildDeletionChanges } from './deletion';
-import { findRecordIds, findRecords, getRecord, getRecords } from './readRecords';
+import {
+  findRecordIds,
+  findRecords,
+  getRecord,
+  getRecords,
+  type RecordReference,
+} from './readRecords';
 import type { Store } from './store';
 import { runTransaction, type Reader } from './transaction';
 
@@ -66,6 +72,22 @@ export async function buildCombineChange(
     id: kept.id,
     edit: combineValues(entityType, first, second, { secondChosenPaths, describeValue }),
   };
+}
+
+/** Adds every one of `addedValues` to the record as it is stored when the transaction begins. */
+export function addValuesToRecord(
+  store: Store,
+  reference: RecordReference<MergeableType>,
+  addedValues: Record<string, unknown>,
+): Promise<Commit> {
+  const { entityType, id } = reference;
+  return runTransaction(store, async (transaction) => {
+    const record = await getRecord(transaction, reference);
+    if (!record) throw new RecordNotFoundError(entityType, id);
+    return applyChanges(transaction, [
+      await buildCombineChange(transaction, entityType, record, addedValues),
+    ]);
+  });
 }
 
 /** Also moves soft-deleted records, so that they have their link when they are restored. */

@@ -3,9 +3,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createFileSqlDriver } from '../../test/fakes/sqlDriver';
 import { addDatabase, closeTestStores, openTestDatabase } from '../../test/support/testStore';
+import { buildCreateChange } from '../domain/changes';
 import { getDocumentsById } from '../storage/documentTable';
+import { commitChanges } from './commitChanges';
+import { compactIfRequested } from './compaction';
 import { deleteRecords } from './deletion';
-import { compactAfterPurge, purgeLocally, RETENTION_MILLISECONDS } from './purge';
+import { purgeLocally, RETENTION_MILLISECONDS } from './purge';
+import { countRecords } from './readRecords';
 
 async function createDeletedContact(overrides = {}) {
   const database = await openTestDatabase(overrides);
@@ -64,11 +68,25 @@ test('purged text is in none of the SQLite files after compaction', async () => 
   clock.advance(RETENTION_MILLISECONDS);
   await purgeLocally(store);
 
-  await compactAfterPurge(store);
+  await compactIfRequested(store);
 
   const fileText = readDirectoryText(directory);
   await closeTestStores();
   rmSync(directory, { recursive: true });
   expect(fileText.includes('Maya')).toBe(true);
   expect(/xwvu|nmlk/i.test(fileText)).toBe(false);
+});
+
+test('a purged database with more records than one batch is erased whole', async () => {
+  const { store, clock, databaseId } = await openTestDatabase();
+  const changes = Array.from({ length: 401 }, () =>
+    buildCreateChange('task', { id: store.createId(), databaseId }, { title: 'Call' }),
+  );
+  await commitChanges(store, changes);
+  await deleteRecords(store, { entityType: 'database', databaseId, ids: [databaseId] });
+  clock.advance(RETENTION_MILLISECONDS);
+
+  await purgeLocally(store);
+
+  expect(await countRecords(store, { entityType: 'task', databaseId })).toBe(0);
 });

@@ -2,11 +2,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 import pick from 'lodash/pick';
 import { ENTITY_TYPES, type EntityType } from '../domain/entityTypes';
 import type { AnyRecord } from '../domain/records';
-import { compactFile } from '../storage/compactFile';
 import { buildFieldSql, compileSelector } from '../storage/compileQuery';
-import { buildTableSql, selectDocuments } from '../storage/documentTable';
+import { buildTableSql, getDocumentsById, selectDocuments } from '../storage/documentTable';
 import { sql, type SqlFragment } from '../storage/sql';
-import { getMetadata, setMetadata } from './metadata';
+import { requestCompaction } from './compaction';
 import { clearChangeTags, enqueueRecords } from './outbox';
 import type { Store } from './store';
 import { runTransaction, type Reader, type RecordWrite, type Transaction } from './transaction';
@@ -16,7 +15,6 @@ export const RETENTION_DAYS = 30;
 export const RETENTION_MILLISECONDS = RETENTION_DAYS * millisecondsInDay;
 
 const BATCH_SIZE = 200;
-const NEEDS_COMPACTION_KEY = 'needsCompaction';
 
 /** Returns `record` without its content. The deletion keeps its timestamp, so it still merges. */
 export function createTombstone(record: AnyRecord): AnyRecord {
@@ -32,7 +30,16 @@ export function createTombstone(record: AnyRecord): AnyRecord {
   };
 }
 
-/** Stores `writes`, and schedules `compactAfterPurge` if a tombstone among them replaces content. */
+export async function isPurged(
+  reader: Reader,
+  entityType: EntityType,
+  id: string,
+): Promise<boolean> {
+  const [record] = await getDocumentsById<AnyRecord>(reader.sql, entityType, [id]);
+  return record?._deleted === true;
+}
+
+/** Stores `writes`, and requests a compaction if a tombstone among them replaces content. */
 export async function writeRecordsOrTombstones(
   transaction: Transaction,
   entityType: EntityType,
@@ -40,7 +47,7 @@ export async function writeRecordsOrTombstones(
 ): Promise<void> {
   await transaction.writeRecords(entityType, writes);
   if (writes.some(({ record, previous }) => record._deleted && previous && !previous._deleted))
-    await setMetadata(transaction.sql, NEEDS_COMPACTION_KEY, 'true');
+    await requestCompaction(transaction);
 }
 
 /** Returns one batch of the records that match `condition` and are not tombstones. */
@@ -56,44 +63,55 @@ export function findPurgeBatch(
   );
 }
 
-/** Replaces the records that match `condition` with tombstones, and queues those for upload. */
-async function eraseRecords(
+interface EraseOptions {
+  canReplaceCloudRecords: boolean;
+}
+
+/**
+ * Replaces one batch of the records that match `condition` with tombstones, and queues those for
+ * upload. Returns whether more records can match.
+ */
+async function eraseBatch(
   transaction: Transaction,
   entityType: EntityType,
   condition: SqlFragment,
-  { canReplaceCloudRecords }: { canReplaceCloudRecords: boolean },
-): Promise<void> {
-  for (;;) {
-    const records = await findPurgeBatch(transaction, entityType, condition);
-    if (records.length === 0) return;
-    const ids = records.map((record) => record.id);
-    const writes = records.map((previous) => ({ record: createTombstone(previous), previous }));
-    await writeRecordsOrTombstones(transaction, entityType, writes);
-    await enqueueRecords(transaction.sql, entityType, ids);
-    if (!canReplaceCloudRecords) await clearChangeTags(transaction.sql, ids);
-  }
+  { canReplaceCloudRecords }: EraseOptions,
+): Promise<boolean> {
+  const records = await findPurgeBatch(transaction, entityType, condition);
+  const ids = records.map((record) => record.id);
+  const writes = records.map((previous) => ({ record: createTombstone(previous), previous }));
+  await writeRecordsOrTombstones(transaction, entityType, writes);
+  await enqueueRecords(transaction.sql, entityType, ids);
+  if (!canReplaceCloudRecords) await clearChangeTags(transaction.sql, ids);
+  return records.length === BATCH_SIZE;
 }
 
-async function findPurgedDatabaseIds(reader: Reader, condition: SqlFragment): Promise<string[]> {
-  const rows = await reader.sql.query<{ id: string }>(
-    sql`SELECT id FROM "database" WHERE ${buildFieldSql('_deleted')} = 1 AND ${condition}`,
-  );
-  return rows.map((row) => row.id);
-}
-
+/**
+ * Erases the records of the purged databases that match `databaseCondition`. Each batch is its own
+ * transaction, so other queries run in between, and the next call resumes an interrupted one.
+ */
 async function eraseDatabaseContents(
-  transaction: Transaction,
-  databaseIds: readonly string[],
-  options: { canReplaceCloudRecords: boolean },
+  store: Store,
+  databaseCondition: SqlFragment,
+  options: EraseOptions,
 ): Promise<void> {
-  if (databaseIds.length === 0) return;
+  const databases = await store.sql.query<{ id: string }>(
+    sql`SELECT id FROM "database" WHERE ${buildFieldSql('_deleted')} = 1 AND ${databaseCondition}`,
+  );
+  if (databases.length === 0) return;
   // Undeleted and soft-deleted records have separate indexes, so each needs its own query.
   const conditions = [null, { $ne: null }].map((deletedAt) =>
-    compileSelector({ databaseId: { $in: databaseIds }, deletedAt }),
+    compileSelector({ databaseId: { $in: databases.map(({ id }) => id) }, deletedAt }),
   );
   for (const entityType of ENTITY_TYPES) {
-    for (const condition of conditions)
-      await eraseRecords(transaction, entityType, condition, options);
+    for (const condition of conditions) {
+      let hasMore = true;
+      while (hasMore) {
+        hasMore = await runTransaction(store, (transaction) =>
+          eraseBatch(transaction, entityType, condition, options),
+        );
+      }
+    }
   }
 }
 
@@ -101,32 +119,23 @@ async function eraseDatabaseContents(
  * The purge of a device that does not sync. It measures age by the device clock, which can be
  * wrong, so its tombstones never replace a cloud record.
  */
-export function purgeLocally(store: Store): Promise<void> {
-  return runTransaction(store, async (transaction) => {
+export async function purgeLocally(store: Store): Promise<void> {
+  const options = { canReplaceCloudRecords: false };
+  // One transaction, so that a restore never finds a part of a cascade.
+  await runTransaction(store, async (transaction) => {
     const cutoff = new Date(transaction.now.getTime() - RETENTION_MILLISECONDS).toISOString();
     const isExpired = sql`${buildFieldSql('deletedAt')} <= ${cutoff}`;
-    const options = { canReplaceCloudRecords: false };
-    for (const entityType of ENTITY_TYPES)
-      await eraseRecords(transaction, entityType, isExpired, options);
-    const databaseIds = await findPurgedDatabaseIds(transaction, sql`true`);
-    await eraseDatabaseContents(transaction, databaseIds, options);
+    for (const entityType of ENTITY_TYPES) {
+      let hasMore = true;
+      while (hasMore) hasMore = await eraseBatch(transaction, entityType, isExpired, options);
+    }
   });
+  await eraseDatabaseContents(store, sql`true`, options);
 }
 
 /** Erases the records of each database whose tombstone the cloud holds. */
-export async function purgeContentsOfCloudPurgedDatabases(store: Store): Promise<void> {
-  const databaseIds = await findPurgedDatabaseIds(
-    store,
-    sql`id NOT IN (SELECT recordId FROM outbox)`,
-  );
-  if (databaseIds.length === 0) return;
-  await runTransaction(store, (transaction) =>
-    eraseDatabaseContents(transaction, databaseIds, { canReplaceCloudRecords: true }),
-  );
-}
-
-/** Rewrites the SQLite file if content was erased since the last call. */
-export async function compactAfterPurge(store: Store): Promise<void> {
-  if ((await getMetadata(store.sql, NEEDS_COMPACTION_KEY)) === null) return;
-  if (await compactFile(store.sql)) await setMetadata(store.sql, NEEDS_COMPACTION_KEY, null);
+export function purgeContentsOfCloudPurgedDatabases(store: Store): Promise<void> {
+  return eraseDatabaseContents(store, sql`id NOT IN (SELECT recordId FROM outbox)`, {
+    canReplaceCloudRecords: true,
+  });
 }

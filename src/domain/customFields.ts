@@ -18,9 +18,13 @@ export function getCustomPath(key: string): `custom.${string}` {
   return `${CUSTOM_PATH_PREFIX}${key}`;
 }
 
-/** Returns a key for `label` that is not in `existingKeys`: "Lead source" gives `lead_source`. */
+/**
+ * Returns a key for `label` that is not in `existingKeys`: "Lead source" gives `lead_source`. Other
+ * scripts are spelled as code points, so that two devices never give different labels one key.
+ */
 export function createCustomKey(label: string, existingKeys: readonly string[]): string {
   const slug = foldText(label)
+    .replace(/(?![a-z])\p{L}/gu, (letter) => (letter.codePointAt(0) ?? 0).toString(36))
     .replace(/[^a-z0-9]+/g, '_')
     .replace(/^_|_$/g, '');
   // A key such as "constructor" would read a prototype member when the value is absent.

@@ -1,4 +1,5 @@
-import { applyChanges, type Commit } from '../data/commitChanges';
+import { applyChanges, RecordNotFoundError, type Commit } from '../data/commitChanges';
+import { isPurged } from '../data/purge';
 import { getStoredRecords } from '../data/readRecords';
 import type { Store } from '../data/store';
 import { runTransaction, type Reader } from '../data/transaction';
@@ -31,6 +32,9 @@ export function commitEdit(
   extraChanges: readonly Change[] = [],
 ): Promise<Commit> {
   return runTransaction(store, async (transaction) => {
+    // A create of a stored id has no effect, so for a tombstone it would report a false success.
+    if (await isPurged(transaction, change.entityType, change.id))
+      throw new RecordNotFoundError(change.entityType, change.id);
     const copies =
       change.kind === 'update'
         ? await buildOverwrittenTextCopies(transaction, change, baseValues)

@@ -1,5 +1,7 @@
 import { createSyncedDevices } from '../../test/support/syncDevices';
-import { buildUpdateChange } from '../domain/changes';
+import { RecordNotFoundError } from '../data/commitChanges';
+import { RETENTION_MILLISECONDS } from '../data/purge';
+import { buildCreateChange, buildUpdateChange } from '../domain/changes';
 import { commitEdit } from './commitEdit';
 import { MAX_TEXT_VERSION_COUNT } from './textHistory';
 
@@ -115,4 +117,16 @@ test('commitEdit leaves no copy when nothing synced in', async () => {
   await commitEdit(await phone.getStore(), change, baseValues);
 
   expect(await getNotes(phone)).toEqual([['Plan', '<p>typed</p>']]);
+});
+
+test('commitEdit rejects a create with the id of a purged record', async () => {
+  const { phone, databaseId, advanceTime, id } = await createSharedNote();
+  await phone.deleteRecord('note', id);
+  await phone.sync();
+  advanceTime(RETENTION_MILLISECONDS);
+  await phone.sync();
+
+  const change = buildCreateChange('note', { id, databaseId }, { title: 'Typed' });
+
+  await expect(commitEdit(await phone.getStore(), change, {})).rejects.toThrow(RecordNotFoundError);
 });

@@ -1,9 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { BehaviorSubject } from 'rxjs';
+import { compactIfRequested } from '../data/compaction';
 import type { Store } from '../data/store';
 import type { CloudStore } from '../services/cloudStore';
 import type { Network } from '../services/network';
-import type { SyncCondition } from './syncCondition';
+import { isLocalOnly, type SyncCondition } from './syncCondition';
 import { approveUpload, declineUpload, runSyncCycle } from './syncCycle';
 import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
 import { EMPTY_SYNC_SUMMARY, getSyncSummary, type SyncSummary } from './syncSummary';
@@ -22,8 +23,8 @@ export interface SyncController {
   start(): () => Promise<void>;
   /** Runs a cycle with maintenance: on foreground, and when the user asks. */
   syncNow(): Promise<void>;
-  /** Sends unsent changes without the usual delay, before the system suspends the app. */
-  flushChanges(): void;
+  /** Sends unsent changes without the usual delay, or else compacts the file after a purge. */
+  prepareForSuspension(): void;
   approveUpload(): Promise<void>;
   declineUpload(): Promise<void>;
 }
@@ -103,8 +104,12 @@ export function createSyncController({
     status,
     start,
     syncNow,
-    flushChanges() {
-      if (status.value.sendableCount > 0) void scheduler?.requestCycle();
+    prepareForSuspension() {
+      const { sendableCount, condition } = status.value;
+      if (sendableCount > 0 && !(condition && isLocalOnly(condition)))
+        void scheduler?.requestCycle();
+      // A failed compaction stays requested.
+      else compactIfRequested(store).catch(() => undefined);
     },
     async approveUpload() {
       await stateMutex.runExclusive(() => approveUpload(store));

@@ -1,8 +1,5 @@
-import {
-  compactAfterPurge,
-  purgeContentsOfCloudPurgedDatabases,
-  purgeLocally,
-} from '../data/purge';
+import { compactInForeground } from '../data/compaction';
+import { purgeContentsOfCloudPurgedDatabases, purgeLocally } from '../data/purge';
 import type { Store } from '../data/store';
 import { CloudError, type CloudStore } from '../services/cloudStore';
 import { purgeInCloud } from './cloudPurge';
@@ -100,7 +97,7 @@ function createErrorResult(error: unknown): CycleResult {
 async function runLocalMaintenance(store: Store, condition: SyncCondition): Promise<void> {
   const { userId } = await getSyncState(store.sql);
   if (isLocalOnly(condition) || userId === null) await purgeLocally(store);
-  await compactAfterPurge(store);
+  await compactInForeground(store);
 }
 
 /** Runs one cycle: pull, purge, push. It never rejects. Cycles of one store must not overlap. */

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { distinctUntilKeyChanged, filter } from 'rxjs';
 import { useStore } from '../../data/hooks/contexts';
+import { purgeDrafts } from '../../data/purgeDrafts';
 import { useSyncController } from '../../records/sync/SyncContext';
 import { useLifecycleEvent, useServices } from '../../services/ServicesContext';
 import { startPreferenceSync } from '../../sync/preferenceSync';
@@ -18,13 +19,17 @@ export function SyncJob() {
 
   useEffect(() => {
     const preferenceSync = startPreferenceSync({ ...services, store });
-    // A cycle settles which account this device may upload to.
     const cycleSubscription = controller.status
       .pipe(
         distinctUntilKeyChanged('isSyncing'),
         filter((status) => !status.isSyncing),
       )
-      .subscribe(preferenceSync.requestExchange);
+      .subscribe(() => {
+        // A cycle settles which account this device may upload to.
+        preferenceSync.requestExchange();
+        // A failed purge is repeated after the next cycle.
+        purgeDrafts(store, services.keyValueStore).catch(() => undefined);
+      });
     return () => {
       cycleSubscription.unsubscribe();
       preferenceSync.stop();
@@ -32,6 +37,6 @@ export function SyncJob() {
   }, [controller, services, store]);
 
   useLifecycleEvent('foreground', () => void controller.syncNow());
-  useLifecycleEvent('background', controller.flushChanges);
+  useLifecycleEvent('background', controller.prepareForSuspension);
   return null;
 }

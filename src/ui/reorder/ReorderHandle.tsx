@@ -1,5 +1,5 @@
 import MenuIcon from 'lucide-react-native/icons/menu';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 import { useServices } from '../../services/ServicesContext';
@@ -30,12 +30,15 @@ export function ReorderHandle({
   const { dialogs } = useServices();
   // The handle follows the pointer, so the release that ends a drag can also be a press.
   const [wasDragged, setWasDragged] = useState(false);
+  // `translationY` omits the distance before activation, which would leave the row behind the pointer.
+  const startYRef = useRef(0);
   const panGesture = usePanGesture({
     disableReanimated: true,
     activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onBegin: (event) => void (startYRef.current = event.absoluteY),
     onActivate: () => setWasDragged(true),
-    onUpdate: (event) => onDrag(event.translationY),
-    onDeactivate: (event) => onDrop(event.canceled ? 0 : event.translationY),
+    onUpdate: (event) => onDrag(event.absoluteY - startYRef.current),
+    onDeactivate: (event) => onDrop(event.canceled ? 0 : event.absoluteY - startYRef.current),
     onFinalize: () => void setTimeout(() => setWasDragged(false)),
   });
   const moves = [

@@ -130,6 +130,36 @@ test('an open form keeps a change that synced in to another field', async () => 
   expect(await saveAndFindRecords(app)).toMatchObject([{ title: 'Owner', phone: '222' }]);
 });
 
+test('a restored draft keeps long text that synced in as a conflicted copy', async () => {
+  const { app, id, database } = await openEditForm({ notes: 'Original' });
+  await fillIn('Notes', 'Typed');
+  await act(() => database.updateRecord('contact', id, { notes: 'Synced in' }));
+
+  await app.restartApp();
+
+  expect(await saveAndFindRecords(app, 'note')).toMatchObject([
+    { title: 'Conflicted copy of Maya (Notes)', contentHtml: '<p>Synced in</p>' },
+  ]);
+});
+
+test('adding to an existing contact keeps notes that synced in during the question', async () => {
+  let contact;
+  const app = await openNewContactForm({
+    arrange: async ({ createRecord }) =>
+      (contact = await createRecord('contact', { firstName: 'Maya' })),
+  });
+  await fillIn('First name', 'Maya');
+  await press('Save');
+  await screen.findByText('You may already have this contact');
+  const { updateRecord, getStoredRecord } = await app.getDatabase();
+  await act(() => updateRecord('contact', contact.id, { notes: 'Synced in' }));
+
+  await press('Add to existing contact');
+
+  await screen.findByText('Contact saved');
+  expect(await getStoredRecord('contact', contact.id)).toMatchObject({ notes: 'Synced in' });
+});
+
 test('saving restores a record that was deleted while its form was open', async () => {
   const { app, id, database } = await openEditForm();
   await fillIn('Job title', 'Owner');

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
-import { getFieldValue } from '../../domain/applyChange';
+import { getFieldValue, setFieldValue } from '../../domain/applyChange';
 import { CUSTOM_PATH_PREFIX, getCustomPath } from '../../domain/customFields';
 import type { EntityType } from '../../domain/entityTypes';
 import type { FieldDescriptor } from '../../domain/fields';
@@ -60,6 +60,13 @@ export function getEdits(baseValues: FormValues, values: FormValues): FormValues
     (path) => !isEqual(getFieldValue(values, path), getFieldValue(baseValues, path)),
   );
   return Object.fromEntries(changedPaths.map((path) => [path, getFieldValue(values, path)]));
+}
+
+/** Returns a copy of `values` with `edits`, whose keys are field names or `custom.KEY`. */
+export function applyEdits(values: FormValues, edits: FormValues = {}): FormValues {
+  const editedValues = { ...values };
+  for (const [path, value] of Object.entries(edits)) setFieldValue(editedValues, path, value);
+  return editedValues;
 }
 
 /** Returns `values` without those that only the form has. */

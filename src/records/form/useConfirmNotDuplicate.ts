@@ -2,7 +2,7 @@ import differenceWith from 'lodash/differenceWith';
 import isEqual from 'lodash/isEqual';
 import { findExistingMatch } from '../../data/duplicates';
 import { useDatabaseId, useStore } from '../../data/hooks/contexts';
-import { buildCombineChange } from '../../data/mergeDuplicates';
+import { addValuesToRecord } from '../../data/mergeDuplicates';
 import { getRecord } from '../../data/readRecords';
 import { getMatchKeys, type MergeableType } from '../../domain/duplicates';
 import { getDefinition, getRecordTitle, type ValuesOf } from '../../domain/records';
@@ -42,8 +42,11 @@ export function useConfirmNotDuplicate(entityType: MergeableType) {
       ],
     });
     if (choice !== 'existing') return choice && {};
-    if (isNew)
-      return { replacement: await buildCombineChange(store, entityType, match.record, values) };
+    if (isNew) {
+      const { id } = match.record;
+      const commit = () => addValuesToRecord(store, { entityType, databaseId, id }, values);
+      return { replacement: { id, commit } };
+    }
     return {
       onSaved: () => openScreen('MergeRecords', { entityType, ids: [recordId, match.record.id] }),
     };

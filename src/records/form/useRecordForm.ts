@@ -5,11 +5,11 @@ import pickBy from 'lodash/pickBy';
 import upperFirst from 'lodash/upperFirst';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type FieldValues } from 'react-hook-form';
-import { commitChanges } from '../../data/commitChanges';
+import type { Commit } from '../../data/commitChanges';
 import { getFormDrafts, setFormDraft } from '../../data/formDrafts';
 import { useDatabaseId, useStore } from '../../data/hooks/contexts';
-import { setFieldValue } from '../../domain/applyChange';
-import type { Change, UpdateChange } from '../../domain/changes';
+import { getFieldValue } from '../../domain/applyChange';
+import type { Change } from '../../domain/changes';
 import type { RecordType } from '../../domain/entityTypes';
 import { getDefinition, type RecordOf } from '../../domain/records';
 import { validateRecord } from '../../domain/validation';
@@ -19,7 +19,13 @@ import { useServices } from '../../services/ServicesContext';
 import { commitEdit } from '../../sync/commitEdit';
 import { showToast } from '../../ui/Toast';
 import { useRunCommand } from '../useRunCommand';
-import { getEdits, normalizeValues, pickEntityValues, type FormValues } from './formValues';
+import {
+  applyEdits,
+  getEdits,
+  normalizeValues,
+  pickEntityValues,
+  type FormValues,
+} from './formValues';
 import { useDiscardGuard } from './useDiscardGuard';
 
 export interface SaveContext {
@@ -30,8 +36,8 @@ export interface SaveContext {
 }
 
 export interface SaveDecision {
-  /** Commits this update of another record instead of the form's own change. */
-  replacement?: UpdateChange;
+  /** Saves the values to the record with `id`, instead of committing the form's own change. */
+  replacement?: { id: string; commit(): Promise<Commit> };
   onSaved?(): void;
 }
 
@@ -58,7 +64,7 @@ export function useRecordForm(
   { entityType, parameters, confirmSave, buildExtraChanges }: RecordFormOptions,
   loaded: LoadedForm,
 ) {
-  const { recordId, isNew, baseValues, customFields, isDeleted } = loaded;
+  const { recordId, isNew, customFields, isDeleted } = loaded;
   const store = useStore();
   const databaseId = useDatabaseId();
   const { keyValueStore } = useServices();
@@ -66,18 +72,16 @@ export function useRecordForm(
   const closeWithResult = useCloseWithResult(parameters.requestId);
   const isSavingRef = useRef(false);
 
-  const [draftEdits] = useState(
-    () => getFormDrafts(keyValueStore).find((draft) => draft.recordId === recordId)?.edits ?? {},
+  const [draft] = useState(() =>
+    getFormDrafts(keyValueStore).find((candidate) => candidate.recordId === recordId),
   );
-  const [hasChanges, setHasChanges] = useState(!isEmpty(draftEdits));
+  // A restored edit was made on the value that its form showed, not on one that synced in since.
+  const [baseValues] = useState(() => applyEdits(loaded.baseValues, draft?.editedBaseValues));
+  const [hasChanges, setHasChanges] = useState(draft !== undefined);
   const removeDraft = () => setFormDraft(keyValueStore, recordId, null);
   const markSaved = useDiscardGuard(hasChanges, removeDraft);
 
-  const [defaultValues] = useState(() => {
-    const values = { ...baseValues };
-    for (const [path, value] of Object.entries(draftEdits)) setFieldValue(values, path, value);
-    return values;
-  });
+  const [defaultValues] = useState(() => applyEdits(baseValues, draft?.edits));
   const form = useForm<FieldValues>({
     defaultValues,
     resolver: (input, _context, options) => {
@@ -108,7 +112,16 @@ export function useRecordForm(
           recordId,
           isEmpty(edits)
             ? null
-            : { databaseId, entityType, recordId, initialValues: parameters.initialValues, edits },
+            : {
+                databaseId,
+                entityType,
+                recordId,
+                initialValues: parameters.initialValues,
+                edits,
+                editedBaseValues: mapValues(edits, (_value, path) =>
+                  getFieldValue(baseValues, path),
+                ),
+              },
         );
       },
     });
@@ -139,7 +152,7 @@ export function useRecordForm(
     const { replacement } = decision;
     const commit = await runCommand(() =>
       replacement
-        ? commitChanges(store, [replacement])
+        ? replacement.commit()
         : commitEdit(store, buildChange(values), baseValues, buildExtraChanges?.(context)),
     );
     if (!commit) return false;

@@ -1,6 +1,7 @@
 import '../src/ui/theme/configure';
 import '@expo/metro-runtime';
 import './preview.css';
+import './refreshInitialTheme';
 import { registerRootComponent } from 'expo';
 import { App } from '../src/app/App';
 import type { Store } from '../src/data/store';

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Search from 'lucide-react-native/icons/search';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { useVisibleAreas } from '../data/hooks/usePreferences';
 import { useRecordCount } from '../data/hooks/useRecords';
@@ -30,6 +31,8 @@ function getSelectedArea({ state }: BottomTabBarProps): string | undefined {
 export function Sidebar(props: BottomTabBarProps) {
   const { openScreen } = useNavigator();
   const { today, formatNumber } = useFormatter();
+  // The corner adaptation keeps the header below the window controls of iPadOS.
+  const insets = useSafeAreaInsets({ cornerAdaptation: 'vertical' });
   const visibleAreas = useVisibleAreas();
   const selectedArea = getSelectedArea(props);
   const counts: Partial<Record<Area, number>> = {
@@ -38,12 +41,12 @@ export function Sidebar(props: BottomTabBarProps) {
   };
 
   return (
-    <View style={styles.sidebar(props.insets.top, props.insets.bottom, props.insets.left)}>
+    <View style={styles.sidebar(insets.top, insets.bottom, insets.left)}>
       <View style={styles.header}>
         <DatabaseSwitcher />
         <HeaderButton label="Search" glyph={Search} onPress={() => openScreen('Search')} />
       </View>
-      <ScrollView>
+      <ScrollView contentInsetAdjustmentBehavior="never">
         <View role="tablist" style={styles.items}>
           {visibleAreas.map((area) => {
             const { label, glyph } = AREA_INFO[area];

@@ -2,15 +2,22 @@ import { useRef, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useServices } from '../services/ServicesContext';
+import { useBarInset } from './barInset';
 import { Text } from './Text';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ#'];
 const MAX_LETTER_HEIGHT = 16;
 export const LETTER_INDEX_WIDTH = 24;
 
+interface LetterIndexProps {
+  /** `topInset` is the height of the part of the list that the navigation bar covers. */
+  onSelect(letter: string, topInset: number): void;
+}
+
 /** A strip of letters to tap or drag along. VoiceOver adjusts it like a slider. */
-export function LetterIndex({ onSelect }: { onSelect(letter: string): void }) {
+export function LetterIndex({ onSelect }: LetterIndexProps) {
   const { haptics } = useServices();
+  const topInset = useBarInset();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const heightRef = useRef(LETTERS.length * MAX_LETTER_HEIGHT);
 
@@ -19,14 +26,14 @@ export function LetterIndex({ onSelect }: { onSelect(letter: string): void }) {
     if (!letter) return;
     setSelectedIndex(index);
     haptics.signalSelection();
-    onSelect(letter);
+    onSelect(letter, topInset);
   }
 
   const getTouchedIndex = (event: GestureResponderEvent) =>
     Math.floor((event.nativeEvent.locationY / heightRef.current) * LETTERS.length);
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container(topInset)}>
       <View
         accessible
         role="slider"
@@ -70,14 +77,14 @@ export function LetterIndex({ onSelect }: { onSelect(letter: string): void }) {
 }
 
 const styles = StyleSheet.create({
-  container: {
+  container: (topInset: number) => ({
     position: 'absolute',
-    top: 52,
+    top: topInset + 52,
     bottom: 4,
     right: 0,
     justifyContent: 'center',
     pointerEvents: 'box-none',
-  },
+  }),
   strip: {
     flex: 1,
     width: LETTER_INDEX_WIDTH,

@@ -6,18 +6,22 @@ import type {
 } from '@react-navigation/native-stack';
 import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
+import { IsUnderBarContext } from './barInset';
 import { SearchField, type SearchFieldProps } from './SearchField';
 import { Text } from './Text';
 import { MARGIN, TOUCH_TARGET } from './theme/metrics';
 import { useTheme } from './theme/useTheme';
+import { useSearchBarRef } from './useSearchBarRef';
 
 /** Set inside the list pane of a split view. `selectedId` is the record in the detail pane. */
 export const ListPaneContext = createContext<{ selectedId: string | null } | null>(null);
 
 /** The key of the first route in a split view's detail pane. It has no back button. */
 export const DetailRootKeyContext = createContext<string | undefined>(undefined);
+
+const FILL_STYLE = { flex: 1 };
 
 interface HeaderProps {
   title: string;
@@ -54,6 +58,7 @@ function NativeHeader({
   const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
   const { colors } = useTheme();
   const isDetailRoot = use(DetailRootKeyContext) === useRoute().key;
+  const searchBarRef = useSearchBarRef(search?.text);
   useLayoutEffect(() => {
     const options: NativeStackNavigationOptions = {
       title,
@@ -66,17 +71,30 @@ function NativeHeader({
       unstable_headerLeftItems: buildHeaderItems(leading),
       unstable_headerRightItems: buildHeaderItems(actions),
       headerSearchBarOptions: search && {
+        ref: searchBarRef,
         placeholder: search.placeholder,
         placement: 'stacked',
         hideWhenScrolling: false,
         hideNavigationBar: false,
+        obscureBackground: false,
         autoCapitalize: 'none',
         onChangeText: (event) => search.onChangeText(event.nativeEvent.text),
         onCancelButtonPress: () => search.onChangeText(''),
       },
     };
     navigation.setOptions(options);
-  }, [navigation, title, titleStyle, leading, actions, search, background, colors, isDetailRoot]);
+  }, [
+    navigation,
+    title,
+    titleStyle,
+    leading,
+    actions,
+    search,
+    background,
+    colors,
+    isDetailRoot,
+    searchBarRef,
+  ]);
   return null;
 }
 
@@ -103,14 +121,23 @@ function PaneHeader({ title, leading, actions, search }: HeaderProps) {
   );
 }
 
-/** The root of every screen: its header and background. */
+/**
+ * The root of every screen: its header and background. In `children`, the safe area insets are the
+ * screen's own: `top` includes a translucent navigation bar, and `bottom` is 0 above the tab bar.
+ */
 export function Screen({ children, ...header }: HeaderProps & { children: ReactNode }) {
   const isInPane = use(ListPaneContext) !== null;
+  const isUnderBar = !isInPane && (header.titleStyle === 'large' || header.search !== undefined);
   return (
-    <View style={styles.screen(header.background ?? 'background')}>
-      {isInPane ? <PaneHeader {...header} /> : <NativeHeader {...header} />}
-      {children}
-    </View>
+    <SafeAreaProvider>
+      {/* UIKit finds the scroll view along first subviews. A flattened view would end that chain. */}
+      <View collapsable={false} style={styles.screen(header.background ?? 'background')}>
+        {isInPane ? <PaneHeader {...header} /> : <NativeHeader {...header} />}
+        <SafeAreaView edges={['left', 'right']} style={FILL_STYLE}>
+          <IsUnderBarContext value={isUnderBar}>{children}</IsUnderBarContext>
+        </SafeAreaView>
+      </View>
+    </SafeAreaProvider>
   );
 }
 

@@ -1,4 +1,4 @@
-import { createContext, use, useRef, type ReactNode } from 'react';
+import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import {
   RefreshControl,
   ScrollView,
@@ -7,6 +7,7 @@ import {
   type ViewInstance,
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { IsUnderBarContext, useBarInset } from './barInset';
 import { MARGIN, MAX_CONTENT_WIDTH } from './theme/metrics';
 
 /** What pull-to-refresh does. Without a provider, there is no pull-to-refresh. */
@@ -14,11 +15,21 @@ export const RefreshContext = createContext<{ isRefreshing: boolean; refresh(): 
   null,
 );
 
+/** Spins only in the list that was pulled, because iOS scrolls every list whose control starts. */
 export function useRefreshControl() {
-  const refresh = use(RefreshContext);
-  return refresh ? (
-    <RefreshControl refreshing={refresh.isRefreshing} onRefresh={refresh.refresh} />
-  ) : undefined;
+  const refreshAction = use(RefreshContext);
+  const [wasPulled, setWasPulled] = useState(false);
+  if (wasPulled && !refreshAction?.isRefreshing) setWasPulled(false);
+  if (!refreshAction) return undefined;
+  return (
+    <RefreshControl
+      refreshing={wasPulled}
+      onRefresh={() => {
+        setWasPulled(true);
+        refreshAction.refresh();
+      }}
+    />
+  );
 }
 
 /** Scrolls the enclosing `ScrollContent` so that `view` is near its top. */
@@ -32,7 +43,7 @@ interface ScrollContentProps {
   children: ReactNode;
 }
 
-/** A scrolling column of blocks that stays clear of the bars and the keyboard. */
+/** A scrolling column of blocks that stays clear of the bars. Under a large title it holds no input. */
 export function ScrollContent({
   isRefreshable,
   maxWidth = MAX_CONTENT_WIDTH,
@@ -41,11 +52,13 @@ export function ScrollContent({
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const contentRef = useRef<ViewInstance>(null);
   const refreshControl = useRefreshControl();
+  const isUnderBar = use(IsUnderBarContext);
+  const barInset = useBarInset();
 
   function scrollToView(view: ViewInstance) {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SCROLL_TARGET_OFFSET) }),
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - barInset - SCROLL_TARGET_OFFSET) }),
     );
   }
 
@@ -53,7 +66,8 @@ export function ScrollContent({
     <ScrollView
       ref={scrollViewRef}
       contentInsetAdjustmentBehavior="automatic"
-      automaticallyAdjustKeyboardInsets
+      // On any keyboard event, the adjustment would scroll the content up under a translucent bar.
+      automaticallyAdjustKeyboardInsets={!isUnderBar}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       refreshControl={isRefreshable ? refreshControl : undefined}

@@ -96,3 +96,16 @@ test('a timed task becomes due today after a time-zone change', async () => {
 
   expect(await screen.findByRole('button', { name: /^Call, 6:00/ })).toBeOnTheScreen();
 });
+
+test('opening another database keeps the native stack that presents the sheets', async () => {
+  const getRootStack = () =>
+    screen.container.queryAll((element) => element.type === 'RNSScreenStack')[0];
+  await renderApp();
+  await press('Sales, switch database');
+  const expectedStack = getRootStack();
+
+  await press('Try it with sample data');
+
+  await screen.findByRole('button', { name: 'Sample, switch database' });
+  expect(getRootStack() === expectedStack).toBe(true);
+});

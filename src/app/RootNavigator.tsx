@@ -44,20 +44,24 @@ function renderScreens(screens: Record<string, RouteComponent>) {
   ));
 }
 
+function createRootNavigation() {
+  const container = createNavigationContainerRef<ParamListBase>();
+  return { container, navigator: createNavigator(container) };
+}
+
 /** The shell of the open database, or the database picker, with every sheet above it. */
 export function RootNavigator() {
   const { controls, appearance } = useServices();
   const databaseId = useDatabaseSelection().database?.id;
-  const [container] = useState(createNavigationContainerRef<ParamListBase>);
-  const [navigator] = useState(() => createNavigator(container));
+  const [{ container, navigator }] = useState(createRootNavigation);
+  // A new key removes every route. The native stack must stay mounted to dismiss their sheets.
+  const navigationKey = databaseId ?? 'none';
 
   return (
     <DatabaseIdContext value={databaseId}>
       <NavigatorContext value={navigator}>
         <LinkProvider>
-          {/* The key discards all navigation state when another database opens. */}
           <NavigationContainer
-            key={databaseId}
             ref={container}
             theme={useNavigationTheme()}
             documentTitle={{ enabled: false }}
@@ -65,13 +69,21 @@ export function RootNavigator() {
           >
             <Stack.Navigator>
               {databaseId ? (
-                <Stack.Screen name="Shell" component={Shell} options={{ headerShown: false }} />
+                <Stack.Screen
+                  name="Shell"
+                  navigationKey={navigationKey}
+                  component={Shell}
+                  options={{ headerShown: false, animation: 'none' }}
+                />
               ) : (
                 <Stack.Group {...getPresentationProps(controls.stackPresentation)}>
                   {renderScreens({ Start: StartScreen })}
                 </Stack.Group>
               )}
-              <Stack.Group {...getPresentationProps(controls.sheetPresentation)}>
+              <Stack.Group
+                navigationKey={navigationKey}
+                {...getPresentationProps(controls.sheetPresentation)}
+              >
                 {renderScreens({ ...APP_SHEETS, ...(databaseId && DATABASE_SHEETS) })}
               </Stack.Group>
             </Stack.Navigator>

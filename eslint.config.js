@@ -47,6 +47,17 @@ const PHONE_RULES = {
       selector: 'JSXOpeningElement > JSXIdentifier.name[name=/^[a-z]/]',
       message: 'A phone has no DOM elements.',
     },
+    {
+      selector:
+        "JSXExpressionContainer > LogicalExpression[operator='&&'] > .left:matches(Identifier[name=/[cC]ount$/], MemberExpression[property.name=/^(length|size)$|[cC]ount$/])",
+      message:
+        'A count of 0 renders as text outside Text, which throws on a phone. Compare it with 0.',
+    },
+    {
+      selector:
+        'JSXOpeningElement[name.name=/^(FlashList|ScrollView)$/]:not(:has(> JSXAttribute[name.name=/^(horizontal|contentInsetAdjustmentBehavior)$/]))',
+      message: 'Set contentInsetAdjustmentBehavior, or the content starts under a translucent bar.',
+    },
   ],
   'no-restricted-imports': [
     'error',

@@ -67,6 +67,8 @@ export function OptionPickerScreen({ route }: ScreenProps<'OptionPicker'>) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentInsetAdjustmentBehavior="automatic"
         automaticallyAdjustKeyboardInsets
+        // Otherwise iOS clamps the offset to 0, which is under the translucent navigation bar.
+        scrollToOverflowEnabled
         keyboardShouldPersistTaps="handled"
       />
     </SheetScreen>

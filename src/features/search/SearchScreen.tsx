@@ -92,7 +92,7 @@ function SearchGroups({ searchText }: { searchText: string }) {
 
 export function SearchScreen() {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const insets = useSafeAreaInsets({ cornerAdaptation: 'vertical' });
   const [searchText, setSearchText] = useState('');
   // The search field replaces the navigation bar, because a native search bar has no autofocus on iOS.
   useLayoutEffect(() => navigation.setOptions({ headerShown: false }), [navigation]);

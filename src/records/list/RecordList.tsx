@@ -45,7 +45,7 @@ function BrowsedList<Type extends EntityType>({
   const store = useStore();
   const listRef = useRef<FlashListRef<number>>(null);
   const { data, error, retry, isCurrent, moveWindow } = useRecordWindow({ ...filter, sort });
-  const [jump, setJump] = useState<{ index: number } | null>(null);
+  const [jump, setJump] = useState<{ index: number; topInset: number } | null>(null);
   const sortField = (sort ?? getDefinition(filter.entityType).sorts[0]).fields[0] ?? 'sortKey';
 
   // A jump restarts the list at the target's window, and scrolling up extends it again. FlashList
@@ -57,20 +57,20 @@ function BrowsedList<Type extends EntityType>({
 
   const scrollIndex = jump && isCurrent ? Math.min(jump.index, endIndex - 1) - startIndex : null;
   useEffect(() => {
-    if (scrollIndex === null) return;
+    if (!jump || scrollIndex === null) return;
     void listRef.current
-      ?.scrollToIndex({ index: scrollIndex })
+      ?.scrollToIndex({ index: scrollIndex, viewOffset: -jump.topInset })
       .then(() => setJump((latest) => (latest === jump ? null : latest)));
   }, [jump, scrollIndex]);
 
-  async function jumpToLetter(letter: string) {
+  async function jumpToLetter(letter: string, topInset: number) {
     const boundary = letter === '#' ? NON_LETTER_SORT_PREFIX : letter.toLowerCase();
     const index = await countRecords(store, {
       ...filter,
       selector: { ...filter.selector, [sortField]: { $lt: boundary } },
     });
     moveWindow(index);
-    setJump({ index });
+    setJump({ index, topInset });
   }
 
   const getLetterGroup = (record: LinkedRecord<Type>) => ({
@@ -92,7 +92,9 @@ function BrowsedList<Type extends EntityType>({
         footer={error ? <ErrorState onRetry={retry} /> : loadedFooter}
         onFirstVisibleIndexChange={jump ? undefined : moveWindow}
       />
-      {hasLetterIndex && <LetterIndex onSelect={(letter) => void jumpToLetter(letter)} />}
+      {hasLetterIndex && (
+        <LetterIndex onSelect={(letter, topInset) => void jumpToLetter(letter, topInset)} />
+      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from '../../data/hooks/contexts';
 import { findRecordIds } from '../../data/readRecords';
@@ -41,6 +42,7 @@ export function SelectionBar({ filter, selectedIds, onChange }: SelectionBarProp
   const runCommand = useRunCommand();
   const deleteRecords = useDeleteRecords();
   const pickTag = usePickTag(entityType);
+  const insets = useSafeAreaInsets();
   const ids = [...selectedIds];
   const countText = formatRecordCount(formatter, entityType, ids.length);
   const getSelectionFilter = () => ({
@@ -76,7 +78,7 @@ export function SelectionBar({ filter, selectedIds, onChange }: SelectionBarProp
   const toggleLabel = ids.length > 0 ? 'Deselect all' : 'Select all';
 
   return (
-    <View role="toolbar" aria-label="Selection" style={styles.bar}>
+    <View role="toolbar" aria-label="Selection" style={styles.bar(insets.bottom)}>
       <View style={styles.line}>
         <Text
           role="status"
@@ -123,13 +125,13 @@ export function SelectionBar({ filter, selectedIds, onChange }: SelectionBarProp
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bar: {
+  bar: (bottomInset: number) => ({
     paddingHorizontal: MARGIN,
-    paddingBottom: 12,
+    paddingBottom: Math.max(bottomInset, 12),
     borderTopWidth: 1,
     borderTopColor: theme.colors.separator,
     backgroundColor: theme.colors.surface,
-  },
+  }),
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   count: { flex: 1 },
   toggle: { justifyContent: 'center' },

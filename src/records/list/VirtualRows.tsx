@@ -141,6 +141,8 @@ export function VirtualRows<Type extends EntityType>({
       contentContainerStyle={CONTENT_STYLE}
       contentInsetAdjustmentBehavior="automatic"
       automaticallyAdjustKeyboardInsets
+      // Otherwise iOS clamps the offset to 0, which is under the translucent navigation bar.
+      scrollToOverflowEnabled
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
     />

@@ -45,7 +45,10 @@ export function createPreviewCoreServices() {
     linking: {
       ...createFakeLinking(),
       getInitialUrl: async () => new URLSearchParams(location.search).get('link'),
-      openUrl: async (url: string) => void leaveApp('Another app opens here', url),
+      async openUrl(url: string) {
+        void leaveApp('Another app opens here', url);
+        return true;
+      },
       openSettings: async () =>
         void leaveApp('System settings open here', 'Solo CRM’s page in the Settings app.'),
     },

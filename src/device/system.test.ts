@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
-import { deviceLifecycle, getDeviceLocale } from './system';
+import { AppState, Linking } from 'react-native';
+import { deviceLifecycle, deviceLinking, getDeviceLocale } from './system';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
@@ -25,4 +25,20 @@ test('the inactive state is neither foreground nor background', () => {
   ['inactive', 'background', 'active'].forEach((state) => emitChange(state));
 
   expect(states).toEqual(['background', 'foreground']);
+});
+
+describe('when iOS does not open a tel URL', () => {
+  beforeEach(() => Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL')));
+
+  test('openUrl resolves with false on a device that can call', async () => {
+    Linking.canOpenURL.mockResolvedValueOnce(true);
+
+    await expect(deviceLinking.openUrl('tel:5550100')).resolves.toBe(false);
+  });
+
+  test('openUrl rejects on a device that cannot call', async () => {
+    Linking.canOpenURL.mockResolvedValueOnce(false);
+
+    await expect(deviceLinking.openUrl('tel:5550100')).rejects.toThrow('Unable to open URL');
+  });
 });

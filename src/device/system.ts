@@ -38,7 +38,16 @@ export const deviceLifecycle: Lifecycle = {
 };
 
 export const deviceLinking: Linking = {
-  openUrl: (url) => NativeLinking.openURL(url),
+  async openUrl(url) {
+    try {
+      await NativeLinking.openURL(url);
+      return true;
+    } catch (error) {
+      // iOS asks before it dials, and reports Cancel as a failure to open `url`.
+      if (url.startsWith('tel:') && (await NativeLinking.canOpenURL(url))) return false;
+      throw error;
+    }
+  },
   openSettings: () => NativeLinking.openSettings(),
   getInitialUrl: async () => (await NativeLinking.getInitialURL()) ?? null,
   subscribe(listener) {

@@ -19,8 +19,7 @@ export function useOpenUrl() {
   const copyText = useCopyText();
   return async (url: string, text: string): Promise<boolean> => {
     try {
-      await linking.openUrl(url);
-      return true;
+      return await linking.openUrl(url);
     } catch {
       const choice = await dialogs.showAlert({
         title: 'This device can’t open that',

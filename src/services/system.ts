@@ -20,8 +20,8 @@ export interface Lifecycle {
 }
 
 export interface Linking {
-  /** Rejects when no installed app handles `url`. */
-  openUrl(url: string): Promise<void>;
+  /** Resolves with false if the user cancels a call. Rejects when no installed app handles `url`. */
+  openUrl(url: string): Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Resolves with the URL that launched the app, if any. */

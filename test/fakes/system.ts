@@ -33,7 +33,10 @@ export function createFakeLinking() {
     initialUrl: null as string | null,
     openedUrls: [] as string[],
     getInitialUrl: async () => linking.initialUrl,
-    openUrl: async (url: string) => void linking.openedUrls.push(url),
+    async openUrl(url: string) {
+      linking.openedUrls.push(url);
+      return true;
+    },
     openSettings: async () => void linking.openedUrls.push('app-settings:'),
   };
   return linking;

@@ -7,9 +7,8 @@ import type { DetailType } from '../routes/entityRoutes';
 import { useNavigator } from '../routes/NavigatorContext';
 import { useServices } from '../services/ServicesContext';
 import { Row, type RowProps } from '../ui/Row';
-import { ListPaneContext } from '../ui/Screen';
 import { SwipeActions, type SwipeAction } from '../ui/SwipeActions';
-import { SelectionContext, SelectionMark } from './list/Selection';
+import { SelectionContext, SelectionMark, useIsRecordSelected } from './list/Selection';
 import { useDeleteRecords } from './useDeleteRecords';
 
 /** The props of each entity's row component. */
@@ -17,6 +16,13 @@ export interface EntityRowProps<Type extends EntityType> {
   record: LinkedRecord<Type>;
   /** The linked entity types that the surrounding screen already names. */
   omittedTypes?: readonly EntityType[];
+}
+
+export interface EntityRowsProps<Type extends EntityType> extends Omit<
+  EntityRowProps<Type>,
+  'record'
+> {
+  records: LinkedRecord<Type>[];
 }
 
 interface RecordRowProps<Type extends DetailType> extends Omit<RowProps, 'onPress' | 'title'> {
@@ -41,7 +47,7 @@ export function RecordRow<Type extends DetailType>({
   const { openRecord } = useNavigator();
   const { dialogs } = useServices();
   const deleteRecords = useDeleteRecords();
-  const selectedId = use(ListPaneContext)?.selectedId;
+  const isSelected = useIsRecordSelected(record.id);
   const selection = use(SelectionContext);
   const title = getRecordTitle(entityType, record);
   const allActions: SwipeAction[] = [
@@ -68,7 +74,6 @@ export function RecordRow<Type extends DetailType>({
   }
 
   if (selection) {
-    const isSelected = selection.ids.has(record.id);
     return (
       <Row
         title={title}
@@ -86,11 +91,11 @@ export function RecordRow<Type extends DetailType>({
       <Row
         title={title}
         {...rowProps}
-        isHighlighted={record.id === selectedId}
+        isHighlighted={isSelected}
         onPress={() => openRecord(entityType, record.id)}
         touchableProps={{
           onLongPress: () => void showActions(),
-          accessibilityState: { selected: record.id === selectedId },
+          accessibilityState: { selected: isSelected },
           accessibilityActions: allActions.map(({ label }) => ({ name: label, label })),
           onAccessibilityAction: (event) => runAction(event.nativeEvent.actionName),
         }}

@@ -86,6 +86,15 @@ export const scenarios: Scenarios = {
     );
     await app.callHook('updateRecord', 'contact', id, { deletedAt: '2027-01-12T17:00:00.000Z' });
   },
+  'contact-detail-related': async (app) => {
+    await openSampleContact(app);
+    await app.getControl('History', 'heading').evaluate((heading) => heading.scrollIntoView());
+  },
+  'contact-list-selection': async (app) => {
+    await openSampleArea(app, 'Contacts');
+    await app.chooseMenuItem('More actions', 'Select contacts');
+    await app.press(/^Priya Anand/, 'checkbox');
+  },
   'contact-form-edit': async (app) => {
     await openSampleContact(app);
     await app.press('Edit');
@@ -138,6 +147,11 @@ export const scenarios: Scenarios = {
     await app.press(/^When time/);
   },
   duplicates: openDuplicates,
+  'duplicates-empty': async (app) => {
+    await openSampleArea(app, 'Contacts');
+    await app.chooseMenuItem('More actions', 'Find duplicates');
+    await app.getControl('No duplicates to review', 'heading').waitFor();
+  },
   'duplicates-merge': async (app) => {
     await openDuplicates(app);
     await app.press(/^Maya Okafor, Same/);

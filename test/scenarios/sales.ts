@@ -62,6 +62,7 @@ export const scenarios: Scenarios = {
   'opportunity-list': async (app) => {
     await openSampleArea(app, 'Opportunities');
     await app.press('Show as list');
+    await app.getControl(/^Workshop refit, Proposal/).waitFor();
   },
   'opportunity-list-filtered': async (app) => {
     await app.launchWithSampleData();
@@ -105,6 +106,11 @@ export const scenarios: Scenarios = {
     await app.getControl(/^¥.* weighted of/).scrollIntoViewIfNeeded();
   },
   'case-list': (app) => openSampleArea(app, 'Cases'),
+  'case-list-outside-filters': async (app) => {
+    await openSampleArea(app, 'Cases');
+    await app.search('blade');
+    await app.getControl(/^Blade guard/).waitFor();
+  },
   'case-empty': (app) => openEmptyArea(app, 'Cases'),
   'case-detail': (app) => openSampleRecord(app, 'Cases', 'Leak in north bay'),
   'case-detail-resolved': async (app) => {

@@ -11,7 +11,7 @@ import { getAssetStatus } from '../../records/assetPresentation';
 import { FieldList } from '../../records/detail/FieldList';
 import { OwnedRecordHeader } from '../../records/detail/OwnedRecordHeader';
 import { RecordDetail } from '../../records/detail/RecordDetail';
-import { RelatedCases } from '../../records/detail/relatedSections';
+import { RelatedLists } from '../../records/detail/RelatedLists';
 import { getLinkValues } from '../../records/linkValues';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useCopyText } from '../../records/useOpenUrl';
@@ -86,7 +86,7 @@ export function AssetDetailScreen({ route }: ScreenProps<'AssetDetail'>) {
             record={asset}
             names={['serial', 'contactId', 'purchaseDate', 'warrantyEndDate', 'notes']}
           />
-          <RelatedCases parentType="asset" parent={asset} />
+          <RelatedLists parentType="asset" parent={asset} entityTypes={['case']} />
         </>
       )}
     </RecordDetail>

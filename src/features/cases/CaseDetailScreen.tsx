@@ -14,7 +14,7 @@ import { CustomerActions } from '../../records/detail/CustomerActions';
 import { FieldList } from '../../records/detail/FieldList';
 import { OwnedRecordHeader } from '../../records/detail/OwnedRecordHeader';
 import { RecordDetail } from '../../records/detail/RecordDetail';
-import { RelatedHistory, RelatedTasks } from '../../records/detail/relatedSections';
+import { RelatedLists } from '../../records/detail/RelatedLists';
 import { useRunCommand } from '../../records/useRunCommand';
 import { useNavigator } from '../../routes/NavigatorContext';
 import type { ScreenProps } from '../../routes/screens';
@@ -79,8 +79,7 @@ function CaseContent({ supportCase }: { supportCase: LinkedRecord<'case'> }) {
         record={supportCase}
         names={['description', 'resolution', 'contactId', 'assetId', 'openedAt', 'resolvedAt']}
       />
-      <RelatedTasks parentType="case" parent={supportCase} />
-      <RelatedHistory parentType="case" parent={supportCase} />
+      <RelatedLists parentType="case" parent={supportCase} entityTypes={['task', 'history']} />
     </>
   );
 }

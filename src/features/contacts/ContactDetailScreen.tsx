@@ -8,13 +8,7 @@ import { getContactName } from '../../domain/entities/contact';
 import { DETAIL_ICON_SIZE, DetailHeader } from '../../records/detail/DetailHeader';
 import { FieldList } from '../../records/detail/FieldList';
 import { RecordDetail } from '../../records/detail/RecordDetail';
-import {
-  RelatedAssets,
-  RelatedCases,
-  RelatedHistory,
-  RelatedOpportunities,
-  RelatedTasks,
-} from '../../records/detail/relatedSections';
+import { RelatedLists } from '../../records/detail/RelatedLists';
 import { ValueRow } from '../../records/detail/ValueRow';
 import { formatInterval, useLastContactText } from '../../records/keepInTouch';
 import { getLinkValues } from '../../records/linkValues';
@@ -99,11 +93,11 @@ export function ContactDetailScreen({ route }: ScreenProps<'ContactDetail'>) {
               />
             )}
           </FieldList>
-          <RelatedTasks parentType="contact" parent={contact} />
-          <RelatedHistory parentType="contact" parent={contact} />
-          <RelatedOpportunities parentType="contact" parent={contact} />
-          <RelatedCases parentType="contact" parent={contact} />
-          <RelatedAssets parentType="contact" parent={contact} />
+          <RelatedLists
+            parentType="contact"
+            parent={contact}
+            entityTypes={['task', 'history', 'opportunity', 'case', 'asset']}
+          />
         </>
       )}
     </RecordDetail>

@@ -1,5 +1,5 @@
 import { useRecords } from '../../data/hooks/useRecords';
-import { HistoryRow } from '../../records/rows/HistoryRow';
+import { HistoryTimeline } from '../../records/rows/HistoryTimeline';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Card } from '../../ui/Card';
 import { ErrorState } from '../../ui/EmptyState';
@@ -22,9 +22,7 @@ export function LatestHistorySection() {
       actions={[{ text: 'All', label: 'All history', onPress: () => openScreen('HistoryList') }]}
     >
       <Card>
-        {entries.map((entry) => (
-          <HistoryRow key={entry.id} record={entry} />
-        ))}
+        <HistoryTimeline records={entries} />
       </Card>
     </Section>
   );

@@ -8,6 +8,7 @@ import { useDatabaseSelection } from '../../data/hooks/contexts';
 import type { RecordOf } from '../../domain/records';
 import { getDatabaseHue } from '../../records/DatabaseSwitcher';
 import { FirstDownloadStatus } from '../../records/FirstDownloadStatus';
+import { formatInlineDayAndTime } from '../../records/inlineDates';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Badge } from '../../ui/Badge';
 import { Card, Separator } from '../../ui/Card';
@@ -32,7 +33,7 @@ function DatabaseRow({
   onPress(): void;
 }) {
   const { openScreen } = useNavigator();
-  const { formatDayAndTime } = useFormatter();
+  const formatter = useFormatter();
   const { id, name, lastOpenedAt } = database;
   const items = [
     { label: 'Rename or recolor', onSelect: () => openScreen('DatabaseForm', { id }) },
@@ -49,7 +50,9 @@ function DatabaseRow({
           title={name}
           titleAccessory={isOpen && <Badge text="Open" hue="accent" />}
           subtitle={
-            lastOpenedAt ? `Last opened ${formatDayAndTime(lastOpenedAt)}` : 'Not opened yet'
+            lastOpenedAt
+              ? `Last opened ${formatInlineDayAndTime(formatter, lastOpenedAt)}`
+              : 'Not opened yet'
           }
           leading={<IconTile glyph={Database} hue={getDatabaseHue(database)} />}
           hasSeparator={false}

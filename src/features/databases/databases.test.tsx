@@ -34,7 +34,7 @@ test('sample data goes into a separate database', async () => {
   await press('Try it with sample data');
 
   await press('Sample, switch database');
-  expect(await screen.findAllByRole('button', { name: /Last opened Today/ })).toHaveLength(2);
+  expect(await screen.findAllByRole('button', { name: /Last opened today/ })).toHaveLength(2);
 });
 
 test('a database can be renamed', async () => {

@@ -9,6 +9,7 @@ import { getDefinition, getRecordTitle } from '../../domain/records';
 import { joinParts } from '../../domain/text';
 import { describeMatch } from '../../records/describeMatch';
 import { RecordIcon } from '../../records/RecordIcon';
+import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useNavigator } from '../../routes/NavigatorContext';
 import type { ScreenProps } from '../../routes/screens';
 import { Button } from '../../ui/Button';
@@ -54,11 +55,11 @@ function DuplicateList({ entityType }: { entityType: MergeableType }) {
   const filter = { entityType, databaseId: useDatabaseId() };
   const { formatCount } = useFormatter();
   const dismissedKeys = new Set(useStoredValue(STORED_DISMISSED_PAIRS));
-  const [offset, setOffset] = useState(0);
+  const [limit, setLimit] = useState(PAGE_SIZE);
   const scan = useLiveQuery(observeDuplicateScan, filter);
   const pairs = scan.data?.pairs?.filter((pair) => !dismissedKeys.has(getPairKey(pair.ids))) ?? [];
-  const page = useLiveQuery(observeLoadedPairs, filter, pairs.slice(offset, offset + PAGE_SIZE));
-  const laterCount = Math.max(0, pairs.length - offset - PAGE_SIZE);
+  const page = useLiveQuery(observeLoadedPairs, filter, pairs.slice(0, limit));
+  const laterCount = Math.max(0, pairs.length - limit);
 
   const failedQuery = [scan, page].find((query) => query.error);
   if (failedQuery) return <ErrorState onRetry={failedQuery.retry} />;
@@ -93,9 +94,9 @@ function DuplicateList({ entityType }: { entityType: MergeableType }) {
       </Card>
       {laterCount > 0 && (
         <Button
-          label="Show next pairs"
+          label="Show more pairs"
           variant="plain"
-          onPress={() => setOffset(offset + PAGE_SIZE)}
+          onPress={() => setLimit(limit + PAGE_SIZE)}
         />
       )}
     </Group>
@@ -103,18 +104,21 @@ function DuplicateList({ entityType }: { entityType: MergeableType }) {
 }
 
 export function DuplicatesScreen({ route }: ScreenProps<'Duplicates'>) {
+  const isEntityVisible = useIsEntityVisible();
   const [entityType, setEntityType] = useState<MergeableType>(
     route.params?.entityType ?? 'contact',
   );
   return (
     <Screen title="Duplicates" titleStyle="large">
       <ScrollContent>
-        <SegmentedControl<MergeableType>
-          label="Record type"
-          options={TYPE_OPTIONS}
-          value={entityType}
-          onChange={setEntityType}
-        />
+        {TYPE_OPTIONS.every(({ value }) => isEntityVisible(value)) && (
+          <SegmentedControl<MergeableType>
+            label="Record type"
+            options={TYPE_OPTIONS}
+            value={entityType}
+            onChange={setEntityType}
+          />
+        )}
         <DuplicateList key={entityType} entityType={entityType} />
       </ScrollContent>
     </Screen>

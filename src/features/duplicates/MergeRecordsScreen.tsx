@@ -17,6 +17,8 @@ import type { FieldDescriptor } from '../../domain/fields';
 import { getDefinition, getRecordTitle } from '../../domain/records';
 import { getSearchableTexts } from '../../domain/searchDocument';
 import { formatFieldValue } from '../../records/formatFieldValue';
+import { formatInlineDay } from '../../records/inlineDates';
+import { formatInterval } from '../../records/keepInTouch';
 import { RecordIcon } from '../../records/RecordIcon';
 import { useRunCommand } from '../../records/useRunCommand';
 import type { ScreenProps } from '../../routes/screens';
@@ -43,6 +45,7 @@ function formatValue(
 ): string {
   const value = getFieldValue(record, path);
   if (isEmptyValue(value)) return '';
+  if (path === 'followUpIntervalDays') return formatInterval(Number(value));
   if (field.type === 'link') return record.links.organization?.name ?? '';
   return Array.isArray(value)
     ? getSearchableTexts(field, value).join(', ')
@@ -104,7 +107,7 @@ function Comparison({ entityType, records, secondChosenPaths, onChange }: Compar
               {getRecordTitle(entityType, record)}
             </Text>
             <Text variant="footnote" color="secondaryText" isCentered>
-              Added {formatter.formatDay(record.createdAt)}
+              Added {formatInlineDay(formatter, record.createdAt)}
             </Text>
           </View>
         ))}

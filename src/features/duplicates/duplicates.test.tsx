@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   chooseMenuItem,
   fillIn,
@@ -90,4 +90,36 @@ test('a dismissed pair leaves the review list', async () => {
   await press('These aren’t duplicates');
 
   expect(await screen.findByRole('heading', { name: 'No duplicates to review' })).toBeOnTheScreen();
+});
+
+test('showing more pairs keeps the earlier ones', async () => {
+  const contacts = Array.from({ length: 31 }, (_item, index) => ({
+    lastName: `Adams ${index}`,
+    email: `adams${index}@northwind.example`,
+  }));
+  await openContacts([...contacts, ...contacts]);
+  await chooseMenuItem('More actions', 'Find duplicates');
+
+  await press('Show more pairs');
+
+  await waitFor(() => expect(screen.getAllByText(/^Same email/)).toHaveLength(31));
+});
+
+test('the review does not offer Organizations while that area is hidden', async () => {
+  await renderApp({ database: 'sample', preferences: { hiddenAreas: ['organizations'] } });
+  await openArea('Contacts');
+
+  await chooseMenuItem('More actions', 'Find duplicates');
+
+  await screen.findByRole('heading', { name: 'No duplicates to review' });
+  expect(screen.queryByRole('radio', { name: 'Organizations' })).not.toBeOnTheScreen();
+});
+
+test('the comparison names a keep-in-touch interval', async () => {
+  await openContacts([MAYA, { ...MAYA, followUpIntervalDays: 30 }]);
+  await chooseMenuItem('More actions', 'Find duplicates');
+
+  await press(/^Maya Okafor, Same/);
+
+  expect(await screen.findByText('Every month')).toBeOnTheScreen();
 });

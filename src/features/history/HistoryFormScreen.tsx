@@ -10,6 +10,7 @@ import {
   type HistoryType,
 } from '../../domain/entities/history';
 import type { ValuesOf } from '../../domain/records';
+import { AboutInput } from '../../records/form/AboutInput';
 import { FieldGroup, MoreFields } from '../../records/form/FieldGroup';
 import { RecordForm } from '../../records/form/RecordForm';
 import { useRecordFormInfo } from '../../records/form/RecordFormContext';
@@ -99,7 +100,9 @@ function HistoryFields({
           autoFocus={isNew && hasCustomer}
         />
       </Card>
-      <FieldGroup names={['occurredAt']} />
+      <FieldGroup names={['occurredAt']}>
+        <AboutInput />
+      </FieldGroup>
       {isNew && isEntityVisible('task') && <FollowUpChips />}
       {hasCustomer && customerFields}
       <MoreFields names={['opportunityId', 'caseId']} />

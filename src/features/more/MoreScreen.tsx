@@ -6,12 +6,9 @@ import { AREA_INFO, getTabAreas } from '../../routes/areas';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Card } from '../../ui/Card';
 import { HeaderButton } from '../../ui/HeaderButton';
-import { IconTile } from '../../ui/IconTile';
-import { Row } from '../../ui/Row';
+import { NavigationRow } from '../../ui/NavigationRow';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
-
-const ICON_SIZE = 32;
 
 function AreaCard({ areas }: { areas: Area[] }) {
   const { openScreen } = useNavigator();
@@ -21,12 +18,11 @@ function AreaCard({ areas }: { areas: Area[] }) {
       {areas.map((area) => {
         const { label, glyph, hue, rootScreen } = AREA_INFO[area];
         return (
-          <Row
+          <NavigationRow
             key={area}
             title={label}
-            leading={<IconTile glyph={glyph} hue={hue} size={ICON_SIZE} />}
-            leadingWidth={ICON_SIZE}
-            hasChevron
+            glyph={glyph}
+            hue={hue}
             onPress={() => openScreen(rootScreen)}
           />
         );

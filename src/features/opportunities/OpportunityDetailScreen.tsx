@@ -9,7 +9,7 @@ import { CustomerActions } from '../../records/detail/CustomerActions';
 import { FieldList } from '../../records/detail/FieldList';
 import { OwnedRecordHeader } from '../../records/detail/OwnedRecordHeader';
 import { RecordDetail } from '../../records/detail/RecordDetail';
-import { RelatedHistory, RelatedTasks } from '../../records/detail/relatedSections';
+import { RelatedLists } from '../../records/detail/RelatedLists';
 import { isPastCloseDate, STAGE_HUES } from '../../records/stagePresentation';
 import type { ScreenProps } from '../../routes/screens';
 import { Badge } from '../../ui/Badge';
@@ -60,8 +60,11 @@ function OpportunityContent({ opportunity }: { opportunity: LinkedRecord<'opport
         record={opportunity}
         names={['contactId', 'closeDate', 'notes']}
       />
-      <RelatedTasks parentType="opportunity" parent={opportunity} />
-      <RelatedHistory parentType="opportunity" parent={opportunity} />
+      <RelatedLists
+        parentType="opportunity"
+        parent={opportunity}
+        entityTypes={['task', 'history']}
+      />
     </>
   );
 }

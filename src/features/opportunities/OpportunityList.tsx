@@ -1,3 +1,4 @@
+import Kanban from 'lucide-react-native/icons/square-kanban';
 import { OPEN_STAGES } from '../../domain/entities/opportunity';
 import { RecordListScreen } from '../../records/list/RecordListScreen';
 import type { ListPreset } from '../../records/list/useListFilter';
@@ -5,6 +6,7 @@ import { OpportunityRow } from '../../records/rows/OpportunityRow';
 import { useNavigator } from '../../routes/NavigatorContext';
 import type { ListParameters } from '../../routes/recordParameters';
 import { useFormatter } from '../../ui/format/FormatterContext';
+import { HeaderButton } from '../../ui/HeaderButton';
 import { buildPeriodPresets } from './charts/periods';
 import { useSelectView } from './opportunityView';
 import { CLOSED_SORTS } from './sorts';
@@ -27,10 +29,10 @@ export function OpportunityList({ parameters }: { parameters: ListParameters }) 
       layout="grouped"
       presets={[...PRESETS, ...buildPeriodPresets(useFormatter())]}
       filterFields={['stage', 'organizationId', 'contactId', 'currency']}
-      menuItems={[
-        { label: 'Show as board', onSelect: () => selectView('board') },
-        { label: 'Charts', onSelect: () => openScreen('PipelineCharts') },
-      ]}
+      menuItems={[{ label: 'Charts', onSelect: () => openScreen('PipelineCharts') }]}
+      viewButton={
+        <HeaderButton label="Show as board" glyph={Kanban} onPress={() => selectView('board')} />
+      }
       emptyMessage="Follow each deal from first contact to won, and see what your pipeline is worth."
     />
   );

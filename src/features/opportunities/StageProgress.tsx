@@ -40,7 +40,12 @@ export function StageProgress({ stage, onChange }: { stage: Stage; onChange(stag
 }
 
 const styles = StyleSheet.create((theme) => ({
-  steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, marginBottom: -6 },
+  steps: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: theme.fontScale > 1.5 ? 12 : 4,
+    marginBottom: -6,
+  },
   // Five steps of the default minimum width would wrap in a 320 pt window.
   step: { flexGrow: 1, minWidth: 32, justifyContent: 'center', gap: 6, paddingVertical: 6 },
   bar: (color: ColorName) => ({ height: 8, borderRadius: 4, backgroundColor: theme.colors[color] }),

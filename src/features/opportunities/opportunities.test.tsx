@@ -157,7 +157,7 @@ describe('list', () => {
     await press(/^Workshop refit/);
     await findHeading('Workshop refit');
 
-    await chooseMenuItem('More actions', 'Show as board');
+    await press('Show as board');
 
     expect(await findHeading('Proposal, 3 opportunities, $71,000')).toBeOnTheScreen();
   });

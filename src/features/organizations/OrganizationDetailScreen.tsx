@@ -6,14 +6,7 @@ import { buildWebsiteUrl } from '../../domain/externalUrls';
 import { DETAIL_ICON_SIZE, DetailHeader } from '../../records/detail/DetailHeader';
 import { FieldList } from '../../records/detail/FieldList';
 import { RecordDetail } from '../../records/detail/RecordDetail';
-import {
-  OrganizationTimeline,
-  RelatedAssets,
-  RelatedCases,
-  RelatedContacts,
-  RelatedOpportunities,
-  RelatedTasks,
-} from '../../records/detail/relatedSections';
+import { RelatedLists } from '../../records/detail/RelatedLists';
 import { getLinkValues } from '../../records/linkValues';
 import { RecordIcon } from '../../records/RecordIcon';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
@@ -74,12 +67,11 @@ export function OrganizationDetailScreen({ route }: ScreenProps<'OrganizationDet
             record={organization}
             names={['phone', 'website', 'address', 'notes']}
           />
-          <RelatedContacts parentType="organization" parent={organization} />
-          <RelatedTasks parentType="organization" parent={organization} />
-          <RelatedOpportunities parentType="organization" parent={organization} />
-          <RelatedCases parentType="organization" parent={organization} />
-          <RelatedAssets parentType="organization" parent={organization} />
-          <OrganizationTimeline parentType="organization" parent={organization} />
+          <RelatedLists
+            parentType="organization"
+            parent={organization}
+            entityTypes={['contact', 'task', 'opportunity', 'case', 'asset', 'history']}
+          />
         </>
       )}
     </RecordDetail>

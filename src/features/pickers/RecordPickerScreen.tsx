@@ -5,12 +5,15 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import List from 'lucide-react-native/icons/list';
 import { useState } from 'react';
 import { commitChanges } from '../../data/commitChanges';
+import { findExistingMatch } from '../../data/duplicates';
 import { useDatabaseId, useStore } from '../../data/hooks/contexts';
 import { useCustomFields } from '../../data/hooks/useRecords';
 import type { LinkedRecord } from '../../data/links';
+import { getMatchKeys, type MergeableType } from '../../domain/duplicates';
 import { isRecordType, type EntityType, type RecordType } from '../../domain/entityTypes';
-import { getDefinition, getRecordTitle } from '../../domain/records';
+import { getDefinition, getRecordTitle, type ValuesOf } from '../../domain/records';
 import { validateRecord } from '../../domain/validation';
+import { getBlankValues } from '../../records/form/formValues';
 import { describeCustomer } from '../../records/linkValues';
 import { RecordList } from '../../records/list/RecordList';
 import { RecordIcon } from '../../records/RecordIcon';
@@ -51,7 +54,10 @@ function buildTitleValues(entityType: RecordType, text: string): Record<string, 
   return { [firstField]: words.slice(0, -1).join(' '), [lastField]: words.slice(-1).join('') };
 }
 
-/** Creates the record at once if its name is all that it needs, and otherwise opens its form. */
+/**
+ * Creates the record at once if its name is all that it needs and matches no other. Otherwise it
+ * opens the form, which offers the existing record.
+ */
 function CreateRow({ entityType, text }: { entityType: RecordType; text: string }) {
   const store = useStore();
   const databaseId = useDatabaseId();
@@ -61,12 +67,22 @@ function CreateRow({ entityType, text }: { entityType: RecordType; text: string 
   const customFields = useCustomFields(entityType).data ?? [];
   const [id] = useState(store.createId);
 
+  async function hasDuplicate(values: Record<string, string>): Promise<boolean> {
+    if (entityType !== 'contact' && entityType !== 'organization') return false;
+    const keys = getMatchKeys({
+      ...getBlankValues(entityType, []),
+      ...values,
+    } as ValuesOf<MergeableType>);
+    return Boolean(await findExistingMatch(store, { entityType, databaseId, id }, keys));
+  }
+
   async function createRecord() {
     const values = {
       ...buildTitleValues(entityType, text),
       ...(organizationId && { organizationId }),
     };
-    if (isEmpty(validateRecord(entityType, values, { isNew: true, customFields }))) {
+    const isValid = isEmpty(validateRecord(entityType, values, { isNew: true, customFields }));
+    if (isValid && !(await hasDuplicate(values))) {
       if (
         await runCommand(() =>
           commitChanges(store, [{ kind: 'create', entityType, id, databaseId, values }]),

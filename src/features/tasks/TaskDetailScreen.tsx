@@ -1,4 +1,3 @@
-import lowerFirst from 'lodash/lowerFirst';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -13,7 +12,8 @@ import { FREQUENCY_LABELS } from '../../domain/recurrence';
 import { DETAIL_ICON_SIZE, DetailHeader } from '../../records/detail/DetailHeader';
 import { FieldList } from '../../records/detail/FieldList';
 import { RecordDetail } from '../../records/detail/RecordDetail';
-import { ValueRow } from '../../records/detail/ValueRow';
+import { ValueCard, ValueRow } from '../../records/detail/ValueRow';
+import { formatInlineDayAndTime } from '../../records/inlineDates';
 import { NotificationPermissionBanner } from '../../records/NotificationPermissionBanner';
 import { isTaskOverdue } from '../../records/rows/TaskRow';
 import { getContactPhone, usePhoneActions } from '../../records/usePhoneActions';
@@ -23,22 +23,12 @@ import { useNavigator } from '../../routes/NavigatorContext';
 import type { ScreenProps } from '../../routes/screens';
 import { ActionTiles } from '../../ui/ActionTiles';
 import { Badge } from '../../ui/Badge';
-import { Card } from '../../ui/Card';
-import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { IconTile } from '../../ui/IconTile';
 
 /** Returns the phone number of the task's contact, or else of its organization. */
 function getCustomerPhone({ links }: LinkedRecord<'task'>): string | null {
   return getContactPhone(links.contact) ?? links.organization?.phone ?? null;
-}
-
-/** "Due today, 11:30 AM" or "Due Jan 29, 2027". */
-function describeDueDate(formatter: Formatter, dueAt: string | null): string {
-  if (dueAt === null) return 'No due date';
-  const text = formatter.formatDayAndTime(dueAt);
-  const isNamedDay = Math.abs(formatter.getDaysFromToday(dueAt)) <= 1;
-  return `Due ${isNamedDay ? lowerFirst(text) : text}`;
 }
 
 function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
@@ -62,7 +52,11 @@ function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
           />
         }
         title={task.title}
-        subtitle={describeDueDate(formatter, task.dueAt)}
+        subtitle={
+          task.dueAt === null
+            ? 'No due date'
+            : `Due ${formatInlineDayAndTime(formatter, task.dueAt)}`
+        }
       >
         {!isOpen && <Badge text="Done" hue="green" />}
         {isTaskOverdue(task, formatter.today) && <Badge text="Overdue" hue="red" />}
@@ -95,7 +89,7 @@ function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
       />
       {isOpen && needsReminder(task.dueAt) && <NotificationPermissionBanner />}
       {phone !== null && (
-        <Card>
+        <ValueCard>
           <ValueRow
             label="Phone"
             value={phone}
@@ -106,7 +100,7 @@ function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
               onPress: () => void messageNumber(phone),
             }}
           />
-        </Card>
+        </ValueCard>
       )}
     </>
   );

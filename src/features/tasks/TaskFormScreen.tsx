@@ -1,3 +1,4 @@
+import { AboutInput } from '../../records/form/AboutInput';
 import { FieldGroup, MoreFields } from '../../records/form/FieldGroup';
 import { RecordForm } from '../../records/form/RecordForm';
 import type { SaveContext } from '../../records/form/useRecordForm';
@@ -18,7 +19,9 @@ export function TaskFormScreen({ route }: ScreenProps<'TaskForm'>) {
       <FieldGroup names={['dueAt', 'priority']}>
         <RepeatInput />
       </FieldGroup>
-      <FieldGroup names={['contactId', 'organizationId']} />
+      <FieldGroup names={['contactId', 'organizationId']}>
+        <AboutInput />
+      </FieldGroup>
       <MoreFields names={['opportunityId', 'caseId', 'notes']} />
     </RecordForm>
   );

@@ -5,8 +5,8 @@ import { useNavigator } from '../../routes/NavigatorContext';
 import { ActionTiles, type TileAction } from '../../ui/ActionTiles';
 import { getLinkValues } from '../linkValues';
 import { useIsEntityVisible } from '../useIsEntityVisible';
-import { usePhoneActions } from '../usePhoneActions';
-import type { ParentProps } from './RelatedList';
+import { getContactPhone, usePhoneActions } from '../usePhoneActions';
+import type { ParentProps } from './relatedRecords';
 
 /** The tiles that reach the customer of an opportunity or case, and log the conversation. */
 export function CustomerActions({ parentType, parent }: ParentProps) {
@@ -14,7 +14,7 @@ export function CustomerActions({ parentType, parent }: ParentProps) {
   const isEntityVisible = useIsEntityVisible();
   const { callNumber } = usePhoneActions(parentType, parent);
   const { contact, organization } = parent.links;
-  const phone = contact?.phone ?? contact?.additionalPhones[0]?.value ?? organization?.phone;
+  const phone = getContactPhone(contact) ?? organization?.phone;
   const address = contact?.email ?? contact?.additionalEmails[0]?.value;
   const actions: TileAction[] = [];
 

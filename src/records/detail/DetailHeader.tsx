@@ -3,20 +3,23 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Links } from '../../data/links';
-import { getRecordTitle } from '../../domain/records';
+import { joinParts } from '../../domain/text';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Text } from '../../ui/Text';
-import { useIsWideWindow } from '../../ui/theme/useTheme';
+import { useIsLargeText, useIsWideWindow } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsEntityVisible } from '../useIsEntityVisible';
 
 export const DETAIL_ICON_SIZE = 76;
+/** A longer subtitle and organization get a line each. */
+const MAX_SUBTITLE_LINE_LENGTH = 44;
 
 interface DetailHeaderProps {
   /** An avatar or icon of `DETAIL_ICON_SIZE`. */
   icon: ReactNode;
   title: string;
   subtitle?: string | null;
-  /** Shown after `subtitle`, as a link. */
+  /** Shown after `subtitle`, as a link unless Organizations is hidden. */
   organization?: Links['organization'];
   /** A smaller line under the subtitle. */
   note?: string;
@@ -35,6 +38,12 @@ export function DetailHeader({
 }: DetailHeaderProps) {
   const { openRecord } = useNavigator();
   const isCentered = !useIsWideWindow();
+  const isLargeText = useIsLargeText();
+  const isEntityVisible = useIsEntityVisible();
+  const linkedOrganization = isEntityVisible('organization') ? organization : undefined;
+  const subtitleText = joinParts(subtitle, !linkedOrganization && organization?.name);
+  const isStacked =
+    isLargeText || joinParts(subtitle, organization?.name).length > MAX_SUBTITLE_LINE_LENGTH;
   return (
     <View style={[styles.header, !isCentered && styles.wideHeader]}>
       {icon}
@@ -43,26 +52,26 @@ export function DetailHeader({
           {title}
         </Text>
         <View style={[styles.line, isCentered && styles.centeredLine]}>
-          {Boolean(subtitle) && (
+          {subtitleText !== '' && (
             <Text
               variant="secondary"
               color="secondaryText"
               isCentered={isCentered}
-              style={styles.shrink}
+              style={isStacked ? styles.fullLine : styles.shrink}
             >
-              {subtitle}
-              {organization && ' ·'}
+              {subtitleText}
+              {linkedOrganization && !isStacked && ' ·'}
             </Text>
           )}
-          {organization && (
+          {linkedOrganization && (
             <Touchable
               role="link"
-              label={getRecordTitle('organization', organization)}
-              onPress={() => openRecord('organization', organization.id)}
+              label={linkedOrganization.name}
+              onPress={() => openRecord('organization', linkedOrganization.id)}
               style={styles.link}
             >
               <Text variant="secondary" weight="medium" color="accent" isCentered={isCentered}>
-                {organization.name}
+                {linkedOrganization.name}
               </Text>
             </Touchable>
           )}
@@ -90,6 +99,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
   centeredLine: { justifyContent: 'center' },
   badges: { gap: 6, marginTop: 6 },
+  fullLine: { width: '100%' },
   shrink: { flexShrink: 1 },
   // The negative margin gives the link a 44 pt target without spreading the lines.
   link: { flexShrink: 1, justifyContent: 'center', marginVertical: -12, paddingVertical: 12 },

@@ -10,13 +10,12 @@ import type { FieldDescriptor, TextFormat } from '../../domain/fields';
 import { getDefinition, getRecordTitle, type AnyRecord } from '../../domain/records';
 import { isDetailType } from '../../routes/entityRoutes';
 import { useNavigator } from '../../routes/NavigatorContext';
-import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { formatFieldValue } from '../formatFieldValue';
 import { useIsEntityVisible } from '../useIsEntityVisible';
 import { useCopyText, useOpenUrl } from '../useOpenUrl';
 import { usePhoneActions } from '../usePhoneActions';
-import { ValueRow } from './ValueRow';
+import { ValueCard, ValueRow } from './ValueRow';
 
 type DisplayedRecord = AnyRecord & { links: Links };
 
@@ -126,10 +125,10 @@ export function FieldList({ entityType, record, names, children }: FieldListProp
   ];
   if (standardRows.length + trailingRows.length === 0 && !children) return null;
   return (
-    <Card>
+    <ValueCard>
       {standardRows}
       {children}
       {trailingRows}
-    </Card>
+    </ValueCard>
   );
 }

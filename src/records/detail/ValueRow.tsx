@@ -1,6 +1,7 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Separator } from '../../ui/Card';
+import { Card, Separator } from '../../ui/Card';
 import type { IconGlyph } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
@@ -9,6 +10,19 @@ import { Touchable } from '../../ui/Touchable';
 import { useCopyText } from '../useOpenUrl';
 
 const ACTION_WIDTH = 62;
+/** Two columns of this width fit the detail pane of a tablet, and one fits a phone. */
+const MIN_COLUMN_WIDTH = 240;
+/** A longer value takes the full width of the card. */
+const MAX_COLUMN_TEXT_LENGTH = 28;
+
+/** A card of `ValueRow` elements, in two columns where they fit. */
+export function ValueCard({ children }: { children: ReactNode }) {
+  return (
+    <Card>
+      <View style={styles.cells}>{children}</View>
+    </Card>
+  );
+}
 
 interface ValueRowProps {
   label: string;
@@ -19,7 +33,7 @@ interface ValueRowProps {
   secondaryAction?: { label: string; glyph: IconGlyph; onPress(): void };
 }
 
-/** A labelled value in a detail screen's card. */
+/** A labelled value in a `ValueCard`. */
 export function ValueRow({ label, value, onPress, secondaryAction }: ValueRowProps) {
   const copyText = useCopyText();
   const copyValue = () => void copyText(label, value);
@@ -31,22 +45,25 @@ export function ValueRow({ label, value, onPress, secondaryAction }: ValueRowPro
       <Text color={onPress ? 'accent' : 'text'} selectable={!onPress}>
         {value}
       </Text>
-      <Separator />
     </View>
   );
-  if (!onPress) return <View accessible>{content}</View>;
+  const isFullWidth = value.length > MAX_COLUMN_TEXT_LENGTH || value.includes('\n');
   return (
-    <View>
-      <Touchable
-        label={`${label}, ${value}`}
-        feedback="highlight"
-        onPress={() => onPress()}
-        onLongPress={copyValue}
-        accessibilityActions={[{ name: 'copy', label: 'Copy' }]}
-        onAccessibilityAction={copyValue}
-      >
-        {content}
-      </Touchable>
+    <View accessible={!onPress} style={styles.cell(isFullWidth)}>
+      {onPress ? (
+        <Touchable
+          label={`${label}, ${value}`}
+          feedback="highlight"
+          onPress={() => onPress()}
+          onLongPress={copyValue}
+          accessibilityActions={[{ name: 'copy', label: 'Copy' }]}
+          onAccessibilityAction={copyValue}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
       {secondaryAction && (
         <Touchable
           label={secondaryAction.label}
@@ -56,11 +73,18 @@ export function ValueRow({ label, value, onPress, secondaryAction }: ValueRowPro
           <IconTile glyph={secondaryAction.glyph} hue="accent" shape="circle" size={34} />
         </Touchable>
       )}
+      <Separator />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
+  cells: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: (isFullWidth: boolean) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: isFullWidth ? '100%' : MIN_COLUMN_WIDTH * Math.max(1, theme.fontScale),
+  }),
   row: { gap: 1, paddingHorizontal: MARGIN, paddingVertical: 10 },
   rowWithAction: { paddingRight: ACTION_WIDTH },
   action: {
@@ -72,4 +96,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-});
+}));

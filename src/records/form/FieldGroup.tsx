@@ -62,13 +62,15 @@ function CustomFieldGroup() {
 
 /**
  * Ends every form: the custom fields, then the tags and the rare fields `names`. The rare fields
- * stay under "More" unless one has a value or an error.
+ * stay under "More" unless one has a value or an error. A link's value does not count, because
+ * `AboutInput` shows it.
  */
 export function MoreFields({ names, children }: Omit<FieldGroupProps, 'autoFocus'>) {
   const { getValues, formState } = useFormContext();
+  const { fields } = getDefinition(useRecordFormInfo().entityType);
   const allNames = ['tags', ...names];
   const [isExpanded, setIsExpanded] = useState(() =>
-    allNames.some((name) => !isEmpty(getValues(name))),
+    allNames.some((name) => fields[name]?.type !== 'link' && !isEmpty(getValues(name))),
   );
   const hasError = allNames.some((name) => name in formState.errors);
   if (hasError && !isExpanded) setIsExpanded(true);

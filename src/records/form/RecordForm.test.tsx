@@ -239,3 +239,44 @@ test('a due date chosen in the picker is stored as a date without a time', async
 
   expect(await saveAndFindRecords(app, 'task')).toMatchObject([{ dueAt: '2027-01-29' }]);
 });
+
+test('a relation picker offers the existing record instead of creating its duplicate', async () => {
+  await openNewContactForm({ database: 'sample' });
+  await press('Organization, None');
+  await screen.findByRole('button', { name: 'New organization' });
+  await searchInHeader('brightwater');
+
+  await press('Create “brightwater”');
+  await screen.findByLabelText('Industry');
+  await press('Save');
+
+  expect(await screen.findByText('“Brightwater” has the same name.')).toBeOnTheScreen();
+});
+
+test('Save works again after the duplicate check failed', async () => {
+  const app = await openNewContactForm();
+  const { store } = await app.getDatabase();
+  await fillIn('First name', 'Maya');
+  await store.sql.query(sql`ALTER TABLE contact RENAME TO unavailable`);
+  await press('Save');
+  await press('OK');
+
+  await store.sql.query(sql`ALTER TABLE unavailable RENAME TO contact`);
+
+  expect(await saveAndFindRecords(app)).toMatchObject([{ firstName: 'Maya' }]);
+});
+
+test("About links a history entry to one of the customer's open opportunities", async () => {
+  await renderApp({ database: 'sample' });
+  await openArea('Contacts');
+  await press(/^Jonas Albrecht/);
+  await press('Log history');
+
+  await chooseMenuItem('About, None', 'Fleet service renewal');
+  await press('Save');
+
+  await press(/^Call with Jonas Albrecht/);
+  expect(
+    await screen.findByRole('button', { name: 'Opportunity, Fleet service renewal' }),
+  ).toBeOnTheScreen();
+});

@@ -18,7 +18,7 @@ import { useCloseWithResult } from '../../routes/screenResults';
 import { useServices } from '../../services/ServicesContext';
 import { commitEdit } from '../../sync/commitEdit';
 import { showToast } from '../../ui/Toast';
-import { useRunCommand } from '../useRunCommand';
+import { showWriteError, useRunCommand } from '../useRunCommand';
 import {
   applyEdits,
   getEdits,
@@ -67,7 +67,7 @@ export function useRecordForm(
   const { recordId, isNew, customFields, isDeleted } = loaded;
   const store = useStore();
   const databaseId = useDatabaseId();
-  const { keyValueStore } = useServices();
+  const { keyValueStore, dialogs } = useServices();
   const runCommand = useRunCommand();
   const closeWithResult = useCloseWithResult(parameters.requestId);
   const isSavingRef = useRef(false);
@@ -168,9 +168,13 @@ export function useRecordForm(
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     let isSaved = false;
-    await form.handleSubmit(async (values) => {
-      isSaved = await saveValues(values);
-    })();
+    try {
+      await form.handleSubmit(async (values) => {
+        isSaved = await saveValues(values);
+      })();
+    } catch (error) {
+      void showWriteError(dialogs, error);
+    }
     // After a save the sheet is closing, and a second tap must do nothing.
     isSavingRef.current = isSaved;
   }

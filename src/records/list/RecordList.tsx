@@ -31,6 +31,8 @@ export interface RecordListProps<Type extends EntityType> extends RowPresentatio
   header?: ReactElement;
   footer?: ReactElement;
   emptyState: ReactElement | null;
+  /** Replaces the default state of a search without matches. */
+  noResultsState?: ReactElement;
 }
 
 function BrowsedList<Type extends EntityType>({
@@ -105,6 +107,7 @@ function SearchedList<Type extends EntityType>({
   Row,
   layout,
   header,
+  noResultsState,
 }: RecordListProps<Type>) {
   const { data, error, retry } = useLiveQuery(observeSearch<Type>, {
     ...filter,
@@ -114,7 +117,7 @@ function SearchedList<Type extends EntityType>({
 
   function renderFooter() {
     if (error) return <ErrorState onRetry={retry} />;
-    if (data?.length === 0) return <NoResultsState searchText={searchText} />;
+    if (data?.length === 0) return noResultsState ?? <NoResultsState searchText={searchText} />;
     if (data?.length !== MAX_SEARCH_RESULT_COUNT) return null;
     return (
       <Text variant="footnote" color="secondaryText" isCentered>

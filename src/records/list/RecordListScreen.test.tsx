@@ -6,6 +6,8 @@ import {
   press,
   renderApp,
   searchInHeader,
+  setWindow,
+  TABLET_WINDOW,
 } from '../../../test/support/renderApp';
 import { countRecords } from '../../data/readRecords';
 import { sql } from '../../storage/sql';
@@ -165,4 +167,22 @@ test('Select all covers the whole filter', async () => {
 
   expect(await screen.findByText('10 tasks completed')).toBeOnTheScreen();
   await expectRowToLeave(/^Send revised quote/);
+});
+
+test('a search lists a match that the filters exclude', async () => {
+  await openSampleList('Cases');
+
+  await searchInHeader('blade guard');
+
+  await screen.findByRole('heading', { name: 'Found outside these filters' });
+  expect(screen.getByRole('button', { name: /^Blade guard sticks, Resolved/ })).toBeOnTheScreen();
+});
+
+test('a selection survives a resize to the split view', async () => {
+  await selectTwoContacts();
+
+  await act(() => setWindow(TABLET_WINDOW));
+
+  await screen.findByRole('heading', { name: 'No contact selected' });
+  expect(screen.getByText('2 selected')).toBeOnTheScreen();
 });

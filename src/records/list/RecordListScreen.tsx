@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListFilterIcon from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import pickBy from 'lodash/pickBy';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useRecordCount } from '../../data/hooks/useRecords';
 import type { LinkedRecord } from '../../data/links';
 import { buildSearchCondition } from '../../data/search';
@@ -25,6 +25,7 @@ import { FilterChips } from './FilterChips';
 import { RecordList } from './RecordList';
 import { SelectionContext, useSelection } from './Selection';
 import { SelectionBar } from './SelectionBar';
+import { UnfilteredMatches } from './UnfilteredMatches';
 import { useListFilter, type ListFilterOptions } from './useListFilter';
 import type { RowGroup, RowPresentation } from './VirtualRows';
 
@@ -39,6 +40,8 @@ interface RecordListScreenProps<Type extends RecordType>
   getGroup?(record: LinkedRecord<Type>, sort: SortOption): RowGroup | null;
   /** Further items of the "More" menu. */
   menuItems?: MenuItem[];
+  /** Switches to another view. It takes the Sort button's position, and the sorts move to "More". */
+  viewButton?: ReactElement;
 }
 
 /** The list screen of a record type: search, sort, filters, add and export. */
@@ -52,6 +55,7 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
     alphabeticalSorts = [],
     getGroup,
     menuItems = [],
+    viewButton,
   } = props;
   const { openScreen } = useNavigator();
   const formatter = useFormatter();
@@ -76,30 +80,32 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
     return { ...filter, conditions: [...(filter.conditions ?? []), ...searchConditions] };
   }
 
+  const buildSortItems = (labelPrefix = '') =>
+    listFilter.sorts.map(({ key, label }) => ({
+      label: labelPrefix + label,
+      isSelected: key === sort.key,
+      onSelect: () => listFilter.selectSort(key),
+    }));
+  const moreItems = [
+    ...(viewButton ? buildSortItems('Sort: ') : []),
+    { label: `Select ${pluralLabel}`, onSelect: () => setSelectedIds(new Set()) },
+    ...menuItems,
+    { label: 'Import…', onSelect: () => openScreen('Import', { entityType }) },
+    {
+      label: 'Export…',
+      onSelect: () => openScreen('Export', { entityType, filter: getVisibleFilter() }),
+    },
+  ];
+
   const actions = (
     <>
-      <HeaderMenu
-        label="More actions"
-        glyph={Ellipsis}
-        items={[
-          { label: `Select ${pluralLabel}`, onSelect: () => setSelectedIds(new Set()) },
-          ...menuItems,
-          { label: 'Import…', onSelect: () => openScreen('Import', { entityType }) },
-          {
-            label: 'Export…',
-            onSelect: () => openScreen('Export', { entityType, filter: getVisibleFilter() }),
-          },
-        ]}
-      />
-      <HeaderMenu
-        label="Sort"
-        glyph={ArrowUpDown}
-        items={listFilter.sorts.map(({ key, label }) => ({
-          label,
-          isSelected: key === sort.key,
-          onSelect: () => listFilter.selectSort(key),
-        }))}
-      />
+      {totalCount !== 0 && (
+        <>
+          {viewButton}
+          <HeaderMenu label="More actions" glyph={Ellipsis} items={moreItems} />
+          {!viewButton && <HeaderMenu label="Sort" glyph={ArrowUpDown} items={buildSortItems()} />}
+        </>
+      )}
       <HeaderButton
         label={`New ${singularLabel}`}
         glyph={Plus}
@@ -177,6 +183,9 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
             )
           }
           emptyState={renderEmptyState()}
+          noResultsState={
+            <UnfilteredMatches entityType={entityType} searchText={searchText} Row={Row} />
+          }
         />
       </SelectionContext>
       {selection && (

@@ -1,7 +1,9 @@
+import { useRoute } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, useMemo, useState } from 'react';
+import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { Icon } from '../../ui/Icon';
+import { ListPaneContext } from '../../ui/Screen';
 
 export type SelectedIds = ReadonlySet<string>;
 
@@ -11,9 +13,17 @@ export const SelectionContext = createContext<{
   toggleId(id: string): void;
 } | null>(null);
 
+/** A resize between the stack and the list pane remounts the list, and its selection is read from here. */
+const selectedIdsByRouteKey = new Map<string, SelectedIds>();
+
 /** `setSelectedIds` starts multi-select mode with a set, and ends it with null. */
 export function useSelection() {
-  const [ids, setSelectedIds] = useState<SelectedIds | null>(null);
+  const { key: routeKey } = useRoute();
+  const [ids, setSelectedIds] = useState(selectedIdsByRouteKey.get(routeKey) ?? null);
+  useEffect(() => {
+    if (ids) selectedIdsByRouteKey.set(routeKey, ids);
+    else selectedIdsByRouteKey.delete(routeKey);
+  }, [routeKey, ids]);
   const selection = useMemo(() => {
     function toggleId(id: string) {
       const nextIds = new Set(ids);
@@ -23,6 +33,13 @@ export function useSelection() {
     return ids && { ids, toggleId };
   }, [ids]);
   return { selection, setSelectedIds };
+}
+
+/** Returns whether record `id` is in the multi-selection or, outside that mode, in the detail pane. */
+export function useIsRecordSelected(id: string): boolean {
+  const selection = use(SelectionContext);
+  const listPane = use(ListPaneContext);
+  return selection ? selection.ids.has(id) : id === listPane?.selectedId;
 }
 
 export function SelectionMark({ isSelected }: { isSelected: boolean }) {

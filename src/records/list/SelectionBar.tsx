@@ -17,6 +17,7 @@ import { useFormatter } from '../../ui/format/FormatterContext';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { MARGIN } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
 import { formatRecordCount, useDeleteRecords } from '../useDeleteRecords';
 import { usePickTag } from '../usePickTag';
@@ -43,6 +44,7 @@ export function SelectionBar({ filter, selectedIds, onChange }: SelectionBarProp
   const deleteRecords = useDeleteRecords();
   const pickTag = usePickTag(entityType);
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const ids = [...selectedIds];
   const countText = formatRecordCount(formatter, entityType, ids.length);
   const getSelectionFilter = () => ({
@@ -110,7 +112,7 @@ export function SelectionBar({ filter, selectedIds, onChange }: SelectionBarProp
               label={`${label} selected`}
               disabled={ids.length === 0}
               onPress={async () => (await run()) && onChange(null)}
-              style={styles.action}
+              style={[styles.action, !isLargeText && styles.equalWidth]}
             >
               <Icon glyph={glyph} color={color} />
               <Text variant="footnote" weight="medium" color={color} maxScale={MAX_TEXT_SCALE}>
@@ -135,6 +137,7 @@ const styles = StyleSheet.create((theme) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   count: { flex: 1 },
   toggle: { justifyContent: 'center' },
+  equalWidth: { flexBasis: 0 },
   action: {
     flexGrow: 1,
     alignItems: 'center',

@@ -11,6 +11,7 @@ import { useRefreshControl } from '../../ui/ScrollContent';
 import { GroupHeading } from '../../ui/Section';
 import { MARGIN, MAX_CONTENT_WIDTH } from '../../ui/theme/metrics';
 import type { ColorName } from '../../ui/theme/theme';
+import { useIsRecordSelected } from './Selection';
 
 export interface RowGroup {
   title: string;
@@ -35,6 +36,18 @@ interface ItemProps<Type extends EntityType> extends Pick<RowPresentation<Type>,
   isLast: boolean;
 }
 
+interface PlainRowFrameProps {
+  id: string;
+  trailingInset: number;
+  children: ReactElement;
+}
+
+/** Extends the tint of a selected row through `trailingInset`. */
+function PlainRowFrame({ id, trailingInset, children }: PlainRowFrameProps) {
+  const isSelected = useIsRecordSelected(id);
+  return <View style={styles.plainRow(trailingInset, isSelected)}>{children}</View>;
+}
+
 function Item<Type extends EntityType>({
   Row,
   layout,
@@ -54,9 +67,9 @@ function Item<Type extends EntityType>({
         </View>
       )}
       {layout === 'plain' ? (
-        <View style={styles.clipped(trailingInset)}>
+        <PlainRowFrame id={record.id} trailingInset={trailingInset}>
           <View style={isLast && styles.lastRow}>{row}</View>
-        </View>
+        </PlainRowFrame>
       ) : (
         <View style={styles.inset}>
           <Card hasTopEdge={isFirst || isSeparate} hasBottomEdge={isLast || isSeparate}>
@@ -149,12 +162,16 @@ export function VirtualRows<Type extends EntityType>({
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   item: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: { paddingBottom: 8 },
   lastItem: { paddingBottom: 12 },
   inset: { paddingHorizontal: MARGIN },
-  clipped: (trailingInset: number) => ({ overflow: 'hidden', marginRight: trailingInset }),
+  plainRow: (trailingInset: number, isSelected: boolean) => ({
+    overflow: 'hidden',
+    paddingRight: trailingInset,
+    backgroundColor: isSelected ? theme.tints.accent : 'transparent',
+  }),
   lastRow: { marginBottom: -1 },
   placeholder: { height: 63 },
-});
+}));

@@ -3,6 +3,8 @@ import Phone from 'lucide-react-native/icons/phone';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { HISTORY_TYPE_LABELS, type HistoryType } from '../../domain/entities/history';
+import { joinParts } from '../../domain/text';
+import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import type { IconGlyph } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
@@ -18,24 +20,45 @@ export const HISTORY_TYPE_ICONS: Record<HistoryType, { glyph: IconGlyph; hue: Hu
   note: { glyph: StickyNote, hue: 'amber' },
 };
 
-const ICON_SIZE = 32;
+export const HISTORY_ICON_SIZE = 32;
 const MAX_EXCERPT_LENGTH = 160;
 
-export function HistoryRow({ record: entry, omittedTypes }: EntityRowProps<'history'>) {
-  const time = useFormatter().formatDayOrTime(entry.occurredAt);
+export function HistoryIcon({ type }: { type: HistoryType }) {
+  return <IconTile {...HISTORY_TYPE_ICONS[type]} shape="circle" size={HISTORY_ICON_SIZE} />;
+}
+
+/**
+ * Returns the texts of a row. The subtitle has an excerpt of the body where the surrounding screen
+ * names part of the customer, or where there is no customer.
+ */
+export function describeHistoryEntry(
+  formatter: Formatter,
+  { record: entry, omittedTypes }: EntityRowProps<'history'>,
+) {
+  const time = formatter.formatDayOrTime(entry.occurredAt);
   const customer = describeCustomer(entry.links, omittedTypes);
-  const subtitle = customer || entry.body?.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
+  const excerpt = entry.body?.slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
+  const hasExcerpt = omittedTypes !== undefined || customer === '';
+  const subtitle = joinParts(customer, hasExcerpt && excerpt);
+  return {
+    time,
+    subtitle,
+    lineCount: hasExcerpt ? 2 : 1,
+    label: [entry.subject, HISTORY_TYPE_LABELS[entry.type], subtitle, time]
+      .filter(Boolean)
+      .join(', '),
+  };
+}
+
+export function HistoryRow(props: EntityRowProps<'history'>) {
+  const { time, ...texts } = describeHistoryEntry(useFormatter(), props);
   return (
     <RecordRow
+      {...texts}
       entityType="history"
-      record={entry}
-      label={[entry.subject, HISTORY_TYPE_LABELS[entry.type], subtitle, time]
-        .filter(Boolean)
-        .join(', ')}
-      leading={<IconTile {...HISTORY_TYPE_ICONS[entry.type]} shape="circle" size={ICON_SIZE} />}
-      leadingWidth={ICON_SIZE}
-      subtitle={subtitle}
-      lineCount={customer ? 1 : 2}
+      record={props.record}
+      leading={<HistoryIcon type={props.record.type} />}
+      leadingWidth={HISTORY_ICON_SIZE}
       trailing={
         <Text variant="footnote" color="secondaryText">
           {time}

@@ -19,5 +19,8 @@ export function buildSampleDatabase(options: SampleOptions): {
   addTasks(builder, customers, opportunityIds);
   addNotesAndGlossary(builder);
   const { databaseId, changes } = builder;
-  return { databaseId, changes: [buildDatabaseChange(databaseId, { name: 'Sample' }), ...changes] };
+  return {
+    databaseId,
+    changes: [buildDatabaseChange(databaseId, { name: 'Sample', color: 'teal' }), ...changes],
+  };
 }

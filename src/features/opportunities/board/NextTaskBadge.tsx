@@ -11,6 +11,7 @@ import { findRecords } from '../../../data/readRecords';
 import type { Store } from '../../../data/store';
 import type { RecordOf } from '../../../domain/records';
 import { joinParts } from '../../../domain/text';
+import { formatInlineDay } from '../../../records/inlineDates';
 import { getLinkValues } from '../../../records/linkValues';
 import { useNavigator } from '../../../routes/NavigatorContext';
 import { Badge } from '../../../ui/Badge';
@@ -43,8 +44,11 @@ function describeTask(
   if (dueAt === null) return { text: title, hue: 'gray', glyph: CircleCheck };
   const dayCount = formatter.getDaysFromToday(dueAt);
   if (dayCount < 0) return { text: joinParts(title, 'overdue'), hue: 'red', glyph: CircleAlert };
-  if (dayCount === 0) return { text: joinParts(title, 'today'), hue: 'green', glyph: CircleCheck };
-  return { text: joinParts(title, formatter.formatDay(dueAt)), hue: 'gray', glyph: CircleCheck };
+  return {
+    text: joinParts(title, formatInlineDay(formatter, dueAt)),
+    hue: dayCount === 0 ? 'green' : 'gray',
+    glyph: CircleCheck,
+  };
 }
 
 interface NextTaskBadgeProps {

@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { use } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LinkedRecord, Links } from '../../../data/links';
@@ -9,6 +10,7 @@ import { getContactName } from '../../../domain/entities/contact';
 import { OPEN_STAGES, STAGE_LABELS } from '../../../domain/entities/opportunity';
 import { joinParts } from '../../../domain/text';
 import { describeOwner } from '../../../records/describeOwner';
+import { formatInlineDay } from '../../../records/inlineDates';
 import { RecordIcon } from '../../../records/RecordIcon';
 import { getClosingDate, isPastCloseDate, STAGES } from '../../../records/stagePresentation';
 import { useDeleteRecords } from '../../../records/useDeleteRecords';
@@ -20,6 +22,7 @@ import { useFormatter } from '../../../ui/format/FormatterContext';
 import { Icon } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
 import { Menu } from '../../../ui/Menu';
+import { IsSwipedOpenContext } from '../../../ui/SwipeActions';
 import { Text } from '../../../ui/Text';
 import { MARGIN, TOUCH_TARGET } from '../../../ui/theme/metrics';
 import { Touchable } from '../../../ui/Touchable';
@@ -53,8 +56,8 @@ function describeCard(formatter: Formatter, opportunity: Opportunity) {
   const isLate = isPastCloseDate(opportunity, formatter.today);
   const date = getClosingDate(opportunity);
   const dateText = date && formatter.formatDay(date);
-  const openDateLabel = dateText
-    ? `${isLate ? 'Was to close' : 'Closes'} ${dateText}`
+  const openDateLabel = date
+    ? `${isLate ? 'Was to close' : 'Closes'} ${formatInlineDay(formatter, date)}`
     : 'No close date';
   return {
     isLate,
@@ -118,6 +121,7 @@ export function OpportunityCard({
 }) {
   const { openRecord } = useNavigator();
   const isEntityVisible = useIsEntityVisible();
+  const isSwipedOpen = use(IsSwipedOpenContext);
   const actions = useCardActions(opportunity);
   const isStacked = useIsSpaceLimited() || isCompact;
   const { owner, amount, probability, dateText, dateLabel, isLate } = describeCard(
@@ -132,7 +136,7 @@ export function OpportunityCard({
     <View>
       <Touchable
         label={[opportunity.name, owner, amount, probability, dateLabel].filter(Boolean).join(', ')}
-        onPress={() => openRecord('opportunity', opportunity.id)}
+        onPress={() => !isSwipedOpen && openRecord('opportunity', opportunity.id)}
         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find(({ label }) => label === nativeEvent.actionName)?.onSelect()

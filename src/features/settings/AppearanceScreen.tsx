@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
 import { usePreferences } from '../../data/hooks/usePreferences';
+import { useUpdatePreferences } from '../../records/useUpdatePreferences';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { ColorPicker } from '../../ui/ColorPicker';
@@ -12,7 +13,6 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { FontScaleControl } from './FontScaleControl';
 import { ThemePicker } from './ThemePicker';
-import { useUpdatePreferences } from './useUpdatePreferences';
 
 /** Rows as the lists draw them, so that a change of size or color can be judged in place. */
 function SampleRows() {

@@ -3,6 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useWindowDimensions } from 'react-native';
 import { usePreferences, useVisibleAreas } from '../../data/hooks/usePreferences';
 import { AREAS, getOrderedAreas, getVisibleAreas, type Area } from '../../domain/preferences';
+import { useUpdatePreferences } from '../../records/useUpdatePreferences';
 import { AREA_INFO, getTabAreas } from '../../routes/areas';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -13,7 +14,6 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { ActionRow, SwitchRow } from '../../ui/SettingRows';
 import { useIsLargeText, useIsWideWindow } from '../../ui/theme/useTheme';
-import { useUpdatePreferences } from './useUpdatePreferences';
 
 const ICON_SIZE = 32;
 /** In a narrower window, the icon gives its space to the label. */

@@ -16,8 +16,10 @@ import { useDatabaseSelection } from '../../data/hooks/contexts';
 import { usePreferences, useVisibleAreas } from '../../data/hooks/usePreferences';
 import { AREAS } from '../../domain/preferences';
 import { SyncSettingsSummary } from '../../records/SyncSettingsSummary';
+import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Card } from '../../ui/Card';
+import { Columns, useColumnLayout } from '../../ui/Columns';
 import { IconTile } from '../../ui/IconTile';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Screen } from '../../ui/Screen';
@@ -73,6 +75,7 @@ function PersonalizationGroup() {
 function DatabaseGroup() {
   const { openScreen } = useNavigator();
   const { database } = useDatabaseSelection();
+  const duplicateType = (['contact', 'organization'] as const).find(useIsEntityVisible());
   return (
     <Group title="Your data">
       <Card>
@@ -83,12 +86,14 @@ function DatabaseGroup() {
           trailing={database?.name}
           onPress={() => openScreen('DatabasePicker')}
         />
-        <NavigationRow
-          title="Find duplicates"
-          glyph={Copy}
-          hue="pink"
-          onPress={() => openScreen('Duplicates')}
-        />
+        {duplicateType && (
+          <NavigationRow
+            title="Find duplicates"
+            glyph={Copy}
+            hue="pink"
+            onPress={() => openScreen('Duplicates', { entityType: duplicateType })}
+          />
+        )}
         <NavigationRow
           title="Recently Deleted"
           glyph={Trash}
@@ -148,14 +153,25 @@ function PrivacyStatement() {
 }
 
 export function SettingsScreen() {
+  const { maxWidth } = useColumnLayout();
   return (
     <Screen title="Settings" titleStyle="large">
-      <ScrollContent>
-        <SyncSettingsSummary />
-        <PersonalizationGroup />
-        <DatabaseGroup />
-        <TransferGroup />
-        <PrivacyStatement />
+      <ScrollContent maxWidth={maxWidth}>
+        <Columns
+          leading={
+            <>
+              <SyncSettingsSummary />
+              <PersonalizationGroup />
+            </>
+          }
+          trailing={
+            <>
+              <DatabaseGroup />
+              <TransferGroup />
+              <PrivacyStatement />
+            </>
+          }
+        />
       </ScrollContent>
     </Screen>
   );

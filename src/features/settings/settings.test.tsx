@@ -37,6 +37,15 @@ test('the Databases row opens the database picker', async () => {
   expect(await screen.findByRole('button', { name: 'New database' })).toBeOnTheScreen();
 });
 
+test('with Contacts and Organizations hidden, Find duplicates is not offered', async () => {
+  await renderApp({ preferences: { hiddenAreas: ['contacts', 'organizations'] } });
+
+  await openArea('Settings');
+
+  await screen.findByRole('button', { name: 'Recently Deleted' });
+  expect(screen.queryByRole('button', { name: 'Find duplicates' })).not.toBeOnTheScreen();
+});
+
 describe('appearance', () => {
   test('the theme applies to native controls at once', async () => {
     const { services } = await openSettingsScreen(/^Appearance/);

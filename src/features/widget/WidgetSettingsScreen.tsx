@@ -3,10 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDatabaseSelection } from '../../data/hooks/contexts';
 import { usePreferences } from '../../data/hooks/usePreferences';
-import { updatePreferences } from '../../data/preferences';
-import type { Preferences } from '../../domain/preferences';
-import { showWriteError } from '../../records/useRunCommand';
-import { useServices } from '../../services/ServicesContext';
+import { useUpdatePreferences } from '../../records/useUpdatePreferences';
 import type { WidgetSize } from '../../services/widget';
 import { Card } from '../../ui/Card';
 import { ErrorState } from '../../ui/EmptyState';
@@ -26,20 +23,12 @@ const SIZE_OPTIONS = [
 ] as const;
 
 export function WidgetSettingsScreen() {
-  const { keyValueStore, dialogs } = useServices();
+  const updatePreferences = useUpdatePreferences();
   const { databases, database: openDatabase } = useDatabaseSelection();
   const { widgetDatabaseId, widgetIncludesOverdue } = usePreferences();
   const { entries, error, retry } = useWidgetTimeline();
   const [size, setSize] = useState<WidgetSize>('medium');
   const content = entries?.[0]?.content;
-
-  function editPreferences(edit: Partial<Preferences>) {
-    try {
-      updatePreferences(keyValueStore, edit);
-    } catch (writeError) {
-      void showWriteError(dialogs, writeError);
-    }
-  }
 
   return (
     <Screen title="Widget">
@@ -51,7 +40,7 @@ export function WidgetSettingsScreen() {
             value={size}
             onChange={setSize}
           />
-          <View style={styles.stage}>
+          <View style={styles.backdrop}>
             {Boolean(error) && <ErrorState onRetry={retry} />}
             {content && <WidgetPreview content={content} size={size} />}
           </View>
@@ -61,7 +50,7 @@ export function WidgetSettingsScreen() {
             <SwitchRow
               title="Include overdue tasks"
               value={widgetIncludesOverdue}
-              onChange={(isOn) => editPreferences({ widgetIncludesOverdue: isOn })}
+              onChange={(isOn) => updatePreferences({ widgetIncludesOverdue: isOn })}
             />
           </Card>
         </Group>
@@ -71,14 +60,14 @@ export function WidgetSettingsScreen() {
               title="Last opened"
               subtitle={openDatabase && `Currently ${openDatabase.name}`}
               isSelected={!databases.some(({ id }) => id === widgetDatabaseId)}
-              onPress={() => editPreferences({ widgetDatabaseId: null })}
+              onPress={() => updatePreferences({ widgetDatabaseId: null })}
             />
             {databases.map(({ id, name }) => (
               <RadioRow
                 key={id}
                 title={name}
                 isSelected={id === widgetDatabaseId}
-                onPress={() => editPreferences({ widgetDatabaseId: id })}
+                onPress={() => updatePreferences({ widgetDatabaseId: id })}
               />
             ))}
           </Card>
@@ -89,7 +78,7 @@ export function WidgetSettingsScreen() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  stage: {
+  backdrop: {
     minHeight: 206,
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,6 +12,7 @@ import type { CalendarEvent, CalendarInfo } from '../../services/calendar';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Columns } from '../../ui/Columns';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { RowContent } from '../../ui/Row';
@@ -117,9 +118,10 @@ export function AgendaList({ calendarInfo }: { calendarInfo: CalendarInfo }) {
     );
   }
   return (
-    <>
-      <DayGrid days={days} color={calendarInfo.color} onSelect={scrollToDay} />
-      {listedDays.map(renderDay)}
-    </>
+    <Columns
+      leading={<DayGrid days={days} color={calendarInfo.color} onSelect={scrollToDay} />}
+      trailing={listedDays.map(renderDay)}
+      trailingRatio={1.5}
+    />
   );
 }

@@ -26,7 +26,7 @@ export function buildCalendarMenuItems(
   }));
 }
 
-export function CalendarDot({ color }: { color: string }) {
+function CalendarDot({ color }: { color: string }) {
   return <View style={styles.dot(color)} />;
 }
 

@@ -5,12 +5,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useStoredValue } from '../../data/hooks/useStoredValue';
 import { setStoredValue } from '../../data/storedValue';
 import { joinParts } from '../../domain/text';
-import { showWriteError } from '../../records/useRunCommand';
+import { useIsEntityVisible } from '../../records/useIsEntityVisible';
+import { useTryWrite } from '../../records/useTryWrite';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { useServices } from '../../services/ServicesContext';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChipGroup, MenuChip } from '../../ui/Chip';
+import { useColumnLayout } from '../../ui/Columns';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
@@ -43,6 +45,7 @@ function PermissionExplanation() {
 
 function AccessDenied() {
   const { openScreen } = useNavigator();
+  const areTasksVisible = useIsEntityVisible()('task');
   return (
     <>
       <AccessDeniedBanner consequence="Solo CRM can’t show or add events." />
@@ -50,30 +53,31 @@ function AccessDenied() {
         glyph={CalendarIcon}
         hue="gray"
         title="No events to show"
-        message="You can still schedule. Each meeting is saved as a task with its time."
+        message={
+          areTasksVisible
+            ? 'You can still schedule. Each meeting is saved as a task with its time.'
+            : 'They appear here once calendar access is on.'
+        }
       >
-        <Button
-          label="Schedule a task"
-          variant="secondary"
-          onPress={() => openScreen('Schedule', {})}
-        />
+        {areTasksVisible && (
+          <Button
+            label="Schedule a task"
+            variant="secondary"
+            onPress={() => openScreen('Schedule', {})}
+          />
+        )}
       </EmptyState>
     </>
   );
 }
 
 function ChosenCalendar({ calendars }: Pick<CalendarAccess, 'calendars'>) {
-  const { keyValueStore, dialogs } = useServices();
+  const { keyValueStore } = useServices();
+  const tryWrite = useTryWrite();
   const chosenId = useStoredValue(STORED_CALENDAR_ID);
-  const chosen = calendars.find(({ id }) => id === chosenId);
-
-  function chooseCalendar(calendarId: string) {
-    try {
-      setStoredValue(keyValueStore, STORED_CALENDAR_ID, calendarId);
-    } catch (error) {
-      void showWriteError(dialogs, error);
-    }
-  }
+  const chosenCalendar = calendars.find(({ id }) => id === chosenId);
+  const chooseCalendar = (calendarId: string) =>
+    tryWrite(() => setStoredValue(keyValueStore, STORED_CALENDAR_ID, calendarId));
 
   if (calendars.length === 0) {
     return (
@@ -85,7 +89,7 @@ function ChosenCalendar({ calendars }: Pick<CalendarAccess, 'calendars'>) {
       />
     );
   }
-  if (!chosen) {
+  if (!chosenCalendar) {
     return (
       <>
         {chosenId === null ? (
@@ -107,17 +111,17 @@ function ChosenCalendar({ calendars }: Pick<CalendarAccess, 'calendars'>) {
       </>
     );
   }
-  const description = joinParts(chosen.title, !chosen.isWritable && 'Read-only');
+  const description = joinParts(chosenCalendar.title, !chosenCalendar.isWritable && 'Read-only');
   return (
     <>
       <ChipGroup>
         <MenuChip
           text={description}
           label={`Calendar, ${description}`}
-          items={buildCalendarMenuItems(calendars, chosen.id, chooseCalendar)}
+          items={buildCalendarMenuItems(calendars, chosenCalendar.id, chooseCalendar)}
         />
       </ChipGroup>
-      <AgendaList calendarInfo={chosen} />
+      <AgendaList calendarInfo={chosenCalendar} />
     </>
   );
 }
@@ -125,6 +129,7 @@ function ChosenCalendar({ calendars }: Pick<CalendarAccess, 'calendars'>) {
 export function CalendarScreen() {
   const { openScreen } = useNavigator();
   const { data: access, hasError, retry } = useCalendarQuery(getCalendarAccess);
+  const { maxWidth } = useColumnLayout();
   return (
     <Screen
       title="Calendar"
@@ -138,7 +143,7 @@ export function CalendarScreen() {
         />
       }
     >
-      <ScrollContent>
+      <ScrollContent maxWidth={maxWidth}>
         {hasError && <ErrorState title="Your calendars couldn’t be loaded" onRetry={retry} />}
         {access?.permission === 'undetermined' && <PermissionExplanation />}
         {access?.permission === 'denied' && <AccessDenied />}

@@ -11,6 +11,7 @@ import type { RecordOf } from '../../domain/records';
 import { validateRecord } from '../../domain/validation';
 import { ContactPickerRow } from '../../records/ContactPickerRow';
 import { useDiscardGuard } from '../../records/form/useDiscardGuard';
+import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useServices } from '../../services/ServicesContext';
 import { Card } from '../../ui/Card';
 import { RowContent } from '../../ui/Row';
@@ -48,6 +49,7 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
   const navigation = useNavigation();
   const { clock, dialogs } = useServices();
   const saveSchedule = useSaveSchedule();
+  const isEntityVisible = useIsEntityVisible();
   const [openedAt] = useState(() => clock.getNow());
   const [edits, setEdits] = useState<Partial<ScheduleValues>>({});
   const [contactId, setContactId] = useState(initialContactId);
@@ -76,10 +78,11 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
   ).title;
   // A calendar that cannot be read still lets the user save the task.
   const isLoaded = context !== undefined || hasError;
-  const canHaveEvent = context?.permission !== 'denied';
+  // Without an event, saving keeps no location or length, and no new title of an existing task.
+  const canHaveEvent = !context || context.permission === 'undetermined' || target !== undefined;
   const editValues = (edit: Partial<ScheduleValues>) => setEdits({ ...edits, ...edit });
 
-  async function save() {
+  async function submitForm() {
     setIsSubmitted(true);
     if (titleError || !isLoaded || !isContactLoaded || isSavingRef.current) return;
     isSavingRef.current = true;
@@ -105,22 +108,26 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
   return (
     <SheetScreen
       title={event ? 'Reschedule' : 'Schedule'}
-      confirm={{ label: 'Save', onPress: () => void save() }}
+      confirm={{ label: 'Save', onPress: () => void submitForm() }}
     >
       <ScrollContent>
         {context && <ScheduleNotice context={context} preferredId={values.calendarId} />}
         {isLoaded && (
           <>
             <Card>
-              <TextField
-                label="Title"
-                placeholder="Meeting, call or visit"
-                value={values.title}
-                onChangeText={(title) => editValues({ title })}
-                error={isSubmitted ? titleError : undefined}
-                autoFocus={!task && !initialContactId}
-                enterKeyHint="done"
-              />
+              {task && !canHaveEvent ? (
+                <RowContent title={task.title} lineCount={3} />
+              ) : (
+                <TextField
+                  label="Title"
+                  placeholder="Meeting, call or visit"
+                  value={values.title}
+                  onChangeText={(title) => editValues({ title })}
+                  error={isSubmitted ? titleError : undefined}
+                  autoFocus={!task && !initialContactId}
+                  enterKeyHint="done"
+                />
+              )}
               {canHaveEvent && (
                 <TextField
                   label="Location"
@@ -130,7 +137,7 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
                   enterKeyHint="done"
                 />
               )}
-              {!task && (
+              {!task && isEntityVisible('contact') && (
                 <ContactPickerRow
                   label="Contact"
                   detail={contact?.links.organization?.name}
@@ -139,7 +146,7 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
                 />
               )}
             </Card>
-            <Group footer={target && footer}>
+            <Group footer={target && isEntityVisible('task') ? footer : undefined}>
               <Card>
                 <TimeRows values={values} hasDuration={canHaveEvent} onEdit={editValues} />
                 {target && event && <RowContent title="Calendar" trailing={target.title} />}

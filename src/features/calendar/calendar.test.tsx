@@ -17,13 +17,19 @@ const getInstant = (day, hours, minutes = 0) =>
   new Date(2027, 0, day, hours, minutes).toISOString();
 const LUNCH = { title: 'Lunch', start: getInstant(12, 12), end: getInstant(12, 13) };
 
-function renderCalendarApp({ permission = 'granted', calendarId = 'work', events = [] } = {}) {
+function renderCalendarApp({
+  permission = 'granted',
+  calendarId = 'work',
+  events = [],
+  hiddenAreas = [],
+} = {}) {
   const services = createFakeServices();
   services.calendar.state.permission = permission;
   events.forEach(services.calendar.addEvent);
   setStoredValue(services.keyValueStore, STORED_CALENDAR_ID, calendarId);
   return renderApp({
     services,
+    preferences: { hiddenAreas },
     arrange: (database) => database.createRecord('contact', { firstName: 'Maya' }),
   });
 }
@@ -79,6 +85,14 @@ describe('permission', () => {
     await press('Open Settings');
 
     expect(services.calendar.settingsOpenCount).toBe(1);
+  });
+
+  test('with Tasks hidden, the denied screen offers no task', async () => {
+    await openCalendar({ permission: 'denied', hiddenAreas: ['tasks'] });
+
+    await screen.findByText('Calendar access is off');
+
+    expect(screen.queryByRole('button', { name: 'Schedule a task' })).not.toBeOnTheScreen();
   });
 
   test('the screen recovers on return from the system settings', async () => {
@@ -223,6 +237,39 @@ describe('Schedule', () => {
     expect(services.calendar.state.events).toMatchObject([{ calendarId: 'work' }]);
   });
 
+  test('with no writable calendar, asks for no location', async () => {
+    const { services } = await renderCalendarApp();
+    jest.spyOn(services.calendar, 'getCalendars').mockResolvedValue([]);
+    await openArea('Calendar');
+
+    await press('New event');
+
+    await screen.findByText('No calendar accepts new events');
+    expect(screen.queryByLabelText('Location')).not.toBeOnTheScreen();
+  });
+
+  test('from a task and without permission, asks for no event title', async () => {
+    const app = await renderCalendarApp({ permission: 'denied' });
+    const database = await app.getDatabase();
+    await act(() => database.createRecord('task', { title: 'Demo' }));
+    await openArea('Tasks');
+    await press(/^Demo/);
+
+    await press('Schedule');
+
+    await screen.findByText('Calendar access is off');
+    expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen();
+  });
+
+  test('with Contacts hidden, offers no contact', async () => {
+    await openCalendar({ hiddenAreas: ['contacts'] });
+
+    await press('New event');
+
+    await screen.findByLabelText('Title');
+    expect(screen.queryByRole('button', { name: /^Contact, / })).not.toBeOnTheScreen();
+  });
+
   test('requires a title', async () => {
     await openScheduleSheet();
 
@@ -240,7 +287,8 @@ describe('Schedule', () => {
 
   test('from a task, gives it an event at its new time', async () => {
     const app = await renderCalendarApp();
-    await (await app.getDatabase()).createRecord('task', { title: 'Demo', dueAt: '2027-01-15' });
+    const database = await app.getDatabase();
+    await act(() => database.createRecord('task', { title: 'Demo', dueAt: '2027-01-15' }));
     await openArea('Tasks');
     await press(/^Demo/);
 

@@ -6,16 +6,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { useRecord } from '../../data/hooks/useRecords';
-import { getContactName } from '../../domain/entities/contact';
 import { MAX_HISTORY_SUBJECT_LENGTH } from '../../domain/entities/history';
 import { MAX_LONG_TEXT_LENGTH } from '../../domain/fields';
-import { getLinkValues } from '../../records/linkValues';
-import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useCopyText } from '../../records/useOpenUrl';
-import { useNavigator } from '../../routes/NavigatorContext';
-import { requestScreenResult } from '../../routes/screenResults';
 import type { ScreenProps } from '../../routes/screens';
-import type { ComposeResult } from '../../services/mailComposer';
 import { useServices } from '../../services/ServicesContext';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
@@ -25,12 +19,12 @@ import { Group } from '../../ui/Section';
 import { ActionRow } from '../../ui/SettingRows';
 import { SheetScreen } from '../../ui/SheetScreen';
 import { TextField } from '../../ui/TextField';
-import { showToast } from '../../ui/Toast';
 import { hasContent } from './mailDrafts';
 import { getRecipientAddress, RecipientRows } from './RecipientRows';
 import { useDeleteMailDraft } from './useDeleteMailDraft';
 import { useMailDraft } from './useMailDraft';
-import { NO_ACCOUNT_TITLE, useSendMail } from './useSendMail';
+import { NO_ACCOUNT_TITLE } from './useSendMail';
+import { useSubmitMailDraft } from './useSubmitMailDraft';
 
 /** Is undefined until the system has answered. */
 function useHasMailAccount(): boolean | undefined {
@@ -44,17 +38,12 @@ function useHasMailAccount(): boolean | undefined {
 
 export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
   const navigation = useNavigation();
-  const { openScreen } = useNavigator();
-  const { dialogs } = useServices();
   const { draft, editDraft, hasWriteFailed, allowClosing } = useMailDraft(route.params);
   const contactQuery = useRecord('contact', draft.contactId);
   const hasAccount = useHasMailAccount();
-  const sendMail = useSendMail();
   const deleteDraft = useDeleteMailDraft();
   const copyText = useCopyText();
-  const canLog = useIsEntityVisible()('history');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const isSendingRef = useRef(false);
   const bodyRef = useRef<TextInputInstance>(null);
   const contact = contactQuery.data ?? null;
   const address = getRecipientAddress(draft, contact);
@@ -64,66 +53,15 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
     navigation.goBack();
   }
 
-  const discardDraft = () => editDraft({ subject: '', body: '' });
+  const { canLog, sendDraft, logAsSent } = useSubmitMailDraft({
+    draft,
+    discardDraft: () => editDraft({ subject: '', body: '' }),
+    closeSheet,
+  });
 
-  /** Opens the history form, where the subject stays editable. Resolves with the saved entry's id. */
-  function openHistoryForm() {
-    const subject = draft.subject.trim();
-    const initialValues = {
-      ...(contact && getLinkValues('contact', contact)),
-      ...(subject && { subject }),
-      type: 'email',
-      body: draft.body.trim() || null,
-    };
-    return requestScreenResult((requestId) =>
-      openScreen('HistoryForm', { initialValues, requestId }),
-    );
-  }
-
-  function finishSending(shouldLog: boolean) {
-    discardDraft();
-    closeSheet();
-    if (shouldLog) void openHistoryForm();
-  }
-
-  /** No mail app is known to have a copy, so the draft stays until the entry is saved. */
-  async function logAsSent() {
-    closeSheet();
-    if (await openHistoryForm()) discardDraft();
-  }
-
-  async function handleResult(result: ComposeResult, recipientName: string) {
-    const logAction = { value: 'log', label: 'Log email' };
-    if (result === 'saved') showToast({ message: 'Saved to your drafts in Mail' });
-    if (result === 'sent' && !canLog) {
-      finishSending(false);
-      showToast({ message: 'Email sent' });
-    } else if (result === 'sent') {
-      const choice = await dialogs.showAlert({
-        title: 'Email sent',
-        message: `Log it in the history of ${recipientName}?`,
-        actions: [logAction],
-        cancelLabel: 'Don’t log',
-      });
-      finishSending(choice === 'log');
-    } else if (result === 'undetermined') {
-      const choice = await dialogs.showAlert({
-        title: 'Did you send the email?',
-        message: 'Solo CRM can’t see what happens in another app.',
-        actions: [...(canLog ? [logAction] : []), { value: 'close', label: 'Sent, don’t log' }],
-        cancelLabel: 'Not yet',
-      });
-      if (choice) finishSending(choice === 'log');
-    }
-  }
-
-  async function send() {
+  function submitForm() {
     setIsSubmitted(true);
-    if (!contact || !address || !contactQuery.isCurrent || isSendingRef.current) return;
-    isSendingRef.current = true;
-    const result = await sendMail({ address, subject: draft.subject.trim(), body: draft.body });
-    await handleResult(result, getContactName(contact));
-    isSendingRef.current = false;
+    if (contact && address && contactQuery.isCurrent) void sendDraft(contact, address);
   }
 
   const isLoaded = contactQuery.data !== undefined && hasAccount !== undefined;
@@ -131,7 +69,7 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
     <SheetScreen
       title="New email"
       closeLabel={hasContent(draft) ? 'Close' : 'Cancel'}
-      confirm={{ label: 'Continue', onPress: () => void send() }}
+      confirm={{ label: 'Continue', onPress: submitForm }}
     >
       <ScrollContent>
         {Boolean(contactQuery.error) && <ErrorState onRetry={contactQuery.retry} />}
@@ -199,7 +137,7 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
                   <ActionRow
                     title="Log as sent"
                     glyph={SquarePen}
-                    onPress={() => void logAsSent()}
+                    onPress={() => void logAsSent(contact)}
                   />
                 )}
                 <ActionRow

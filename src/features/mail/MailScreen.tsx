@@ -43,7 +43,11 @@ export function MailScreen() {
       glyph={Mail}
       hue="blue"
       title="No emails yet"
-      message="Write to a contact from here. Your drafts and the emails you log stay in one list."
+      message={
+        isHistoryVisible
+          ? 'Write to a contact from here. Your drafts and the emails you log stay in one list.'
+          : 'Write to a contact from here. Your drafts stay in this list.'
+      }
     >
       <Button label="Write an email" glyph={SquarePen} onPress={composeEmail} />
     </EmptyState>

@@ -216,6 +216,18 @@ describe('without a mail account', () => {
     ]);
   });
 
+  test('with History hidden, the question offers no log', async () => {
+    await writeEmail({
+      composer: { isAccountConfigured: false },
+      preferences: { hiddenAreas: ['history'] },
+    });
+
+    await press('Continue');
+    await press('Open default mail app');
+
+    expect(await screen.findByRole('button', { name: 'Sent' })).toBeOnTheScreen();
+  });
+
   test('answering "Not yet" keeps the draft', async () => {
     const { services } = await writeWithoutAccount();
 

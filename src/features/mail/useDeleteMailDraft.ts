@@ -1,4 +1,4 @@
-import { showWriteError } from '../../records/useRunCommand';
+import { useTryWrite } from '../../records/useTryWrite';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../ui/Toast';
 import { removeMailDraft, saveMailDraft, type MailDraft } from './mailDrafts';
@@ -6,16 +6,7 @@ import { removeMailDraft, saveMailDraft, type MailDraft } from './mailDrafts';
 /** Returns a function that asks, deletes a draft and offers Undo. It resolves with whether it did. */
 export function useDeleteMailDraft() {
   const { dialogs, keyValueStore } = useServices();
-
-  function tryWrite(write: () => void): boolean {
-    try {
-      write();
-      return true;
-    } catch (error) {
-      void showWriteError(dialogs, error);
-      return false;
-    }
-  }
+  const tryWrite = useTryWrite();
 
   return async (draft: MailDraft): Promise<boolean> => {
     const choice = await dialogs.showAlert({

@@ -11,6 +11,7 @@ import {
 } from '../../import-export/mapping/importMapping';
 import { listTargets, SKIP, type Target } from '../../import-export/mapping/targets';
 import { getSampleValues } from '../../import-export/readers/table';
+import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/format/FormatterContext';
@@ -50,6 +51,10 @@ function useQuestions({ table, customFields, mapping: { recordType, targets } }:
 export function ColumnsStep({ flow, input }: { flow: ImportFlow; input: TableInput }) {
   const { table, mapping, customFields } = input;
   const { formatCount } = useFormatter();
+  const isEntityVisible = useIsEntityVisible();
+  const recordTypes = RECORD_TYPES.filter(
+    (recordType) => isEntityVisible(recordType) || recordType === mapping.recordType,
+  );
   const { questions, isCurrent } = useQuestions(input);
   const openQuestionCount = questions.filter(({ id }) => !mapping.answers[id]).length;
   const targetOptions = listTargets(mapping.recordType, customFields);
@@ -83,7 +88,7 @@ export function ColumnsStep({ flow, input }: { flow: ImportFlow; input: TableInp
             <MenuRow
               title="Import as"
               value={upperFirst(getDefinition(mapping.recordType).pluralLabel)}
-              items={RECORD_TYPES.map((recordType) => ({
+              items={recordTypes.map((recordType) => ({
                 label: upperFirst(getDefinition(recordType).pluralLabel),
                 isSelected: recordType === mapping.recordType,
                 onSelect: () => void flow.changeRecordType(input, recordType),

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useDatabaseSelection } from '../../data/hooks/contexts';
 import { getDefinition } from '../../domain/records';
 import { useDiscardGuard } from '../../records/form/useDiscardGuard';
+import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import type { ScreenProps } from '../../routes/screens';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { ProgressState } from '../../ui/ProgressState';
@@ -10,6 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { ColumnsStep } from './ColumnsStep';
 import { DeviceContactsStep } from './DeviceContactsStep';
+import { hasPendingChoices } from './importSteps';
 import { PreviewStep } from './PreviewStep';
 import { ResultStep } from './ResultStep';
 import { SourceStep } from './SourceStep';
@@ -21,7 +23,8 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const initialRecordType = route.params?.entityType;
   const flow = useImportFlow(initialRecordType);
   const { step, progress } = flow;
-  useDiscardGuard(step.name === 'columns' || step.name === 'preview');
+  const areContactsVisible = useIsEntityVisible()('contact');
+  useDiscardGuard(hasPendingChoices(step));
 
   function closeSheet() {
     const destination = step.name === 'result' ? step.plan.destination : undefined;
@@ -52,11 +55,13 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
           <SourceStep
             flow={flow}
             refusal={step.refusal}
-            offersDeviceContacts={(initialRecordType ?? 'contact') === 'contact'}
+            offersDeviceContacts={
+              areContactsVisible && (initialRecordType ?? 'contact') === 'contact'
+            }
           />
         );
       case 'deviceContacts':
-        return <DeviceContactsStep onConfirm={(cards) => void flow.chooseCards(cards)} />;
+        return <DeviceContactsStep flow={flow} selectedIds={step.selectedIds} />;
       case 'columns':
         return <ColumnsStep flow={flow} input={step.input} />;
       case 'preview':

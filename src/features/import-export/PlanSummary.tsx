@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { getDefinition } from '../../domain/records';
 import { CONTENT_TYPES } from '../../import-export/json/format';
 import type { ImportPlan } from '../../import-export/planning/importPlan';
+import { formatRecordCount } from '../../records/useDeleteRecords';
 import { Card } from '../../ui/Card';
 import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
@@ -12,14 +12,10 @@ import type { ColorName } from '../../ui/theme/theme';
 import type { ImportInput } from './importSteps';
 
 /** Returns "3,010 contacts", or "3,010 records" for a whole database. */
-export function formatRecordCount(
-  count: number,
-  input: ImportInput,
-  { formatCount }: Formatter,
-): string {
-  if (input.kind === 'json') return formatCount(count, 'record');
-  const { singularLabel, pluralLabel } = getDefinition(input.mapping.recordType);
-  return formatCount(count, singularLabel, pluralLabel);
+export function formatImportCount(formatter: Formatter, input: ImportInput, count: number): string {
+  return input.kind === 'json'
+    ? formatter.formatCount(count, 'record')
+    : formatRecordCount(formatter, input.mapping.recordType, count);
 }
 
 function listNotes(
@@ -33,9 +29,8 @@ function listNotes(
   if (input.kind === 'table') {
     const additions = CONTENT_TYPES.flatMap((entityType) => {
       const count = plan.createdCountsByType[entityType];
-      const { singularLabel, pluralLabel } = getDefinition(entityType);
       return count && entityType !== input.mapping.recordType
-        ? formatCount(count, singularLabel, pluralLabel)
+        ? formatRecordCount(formatter, entityType, count)
         : [];
     });
     if (additions.length > 0)
@@ -44,7 +39,7 @@ function listNotes(
       );
   }
   if (plan.unchangedCount > 0)
-    notes.push(`Already up to date: ${formatRecordCount(plan.unchangedCount, input, formatter)}.`);
+    notes.push(`Already up to date: ${formatImportCount(formatter, input, plan.unchangedCount)}.`);
   if (plan.unresolvedLinkCount > 0)
     notes.push(
       `Not found: ${formatCount(plan.unresolvedLinkCount, 'linked record')}. Import those, then this file again, to link them.`,

@@ -14,7 +14,7 @@ import { RadioRow } from '../../ui/SettingRows';
 import { ActionBar } from './ActionBar';
 import { FileRow } from './FileRow';
 import type { ImportInput, JsonInput, TableInput } from './importSteps';
-import { formatRecordCount, PlanSummary } from './PlanSummary';
+import { formatImportCount, PlanSummary } from './PlanSummary';
 import { SkippedRows } from './SkippedRows';
 import { StepIndicator } from './StepIndicator';
 import type { ImportFlow } from './useImportFlow';
@@ -94,7 +94,7 @@ export function PreviewStep({ flow, input, plan }: PreviewProps<ImportInput>) {
   const writeCount = plan.createdCount + plan.updatedCount;
   const hasChanges = plan.changes.length > 0;
   const importLabel =
-    writeCount > 0 ? `Import ${formatRecordCount(writeCount, input, formatter)}` : 'Import';
+    writeCount > 0 ? `Import ${formatImportCount(formatter, input, writeCount)}` : 'Import';
   return (
     <>
       <ScrollContent>

@@ -9,7 +9,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { ActionBar } from './ActionBar';
 import type { ImportStep } from './importSteps';
-import { formatRecordCount, PlanSummary } from './PlanSummary';
+import { formatImportCount, PlanSummary } from './PlanSummary';
 import { SkippedRows } from './SkippedRows';
 import { StepIndicator } from './StepIndicator';
 import type { ImportFlow } from './useImportFlow';
@@ -38,7 +38,7 @@ export function ResultStep({
           <View role="alert" accessible style={styles.texts}>
             <Text variant="section" weight="bold" isCentered>
               {writeCount > 0
-                ? `${formatRecordCount(writeCount, input, formatter)} imported`
+                ? `${formatImportCount(formatter, input, writeCount)} imported`
                 : 'Import complete'}
             </Text>
             <Text variant="secondary" color="secondaryText" isCentered>

@@ -77,7 +77,7 @@ export function SourceStep({ flow, refusal, offersDeviceContacts }: SourceStepPr
               lineCount={2}
               leading={<IconTile glyph={BookUser} hue="green" />}
               hasChevron
-              onPress={flow.openDeviceContacts}
+              onPress={() => flow.selectDeviceContacts(new Set())}
             />
           )}
         </Card>

@@ -144,6 +144,49 @@ describe('import', () => {
     ]);
   });
 
+  test('going back from the preview keeps the picked device contacts', async () => {
+    const app = await openImport();
+    app.services.deviceContacts.setCards([{ firstName: 'Ada' }, { firstName: 'Bo' }]);
+    await press(/^Pick from Contacts/);
+    await press('Bo', 'checkbox');
+    await press('Preview 1 contact');
+    await screen.findByRole('button', { name: 'Import 1 contact' });
+
+    await press('Previous step');
+    await press('Previous step');
+
+    expect(await screen.findByRole('checkbox', { name: 'Bo' })).toBeChecked();
+  });
+
+  test('a hidden area is not offered as the record type', async () => {
+    const app = await openImport('Contacts', { preferences: { hiddenAreas: ['assets'] } });
+    await chooseFile(app, CONTACTS_CSV);
+
+    await press('Import as, Contacts');
+
+    await screen.findByRole('menuitem', { name: 'Cases' });
+    expect(screen.queryByRole('menuitem', { name: 'Assets' })).not.toBeOnTheScreen();
+  });
+
+  test('with Contacts hidden, the device’s contacts are not offered', async () => {
+    await renderApp({ preferences: { hiddenAreas: ['contacts'] } });
+    await openArea('Settings');
+
+    await press('Import');
+
+    await screen.findByRole('button', { name: /^Choose a file/ });
+    expect(screen.queryByRole('button', { name: /^Pick from Contacts/ })).not.toBeOnTheScreen();
+  });
+
+  test('a file that the picker cannot open is reported', async () => {
+    const { services } = await openImport();
+    jest.spyOn(services.files, 'pickFile').mockRejectedValue(new Error('File is not downloaded'));
+
+    await press(/^Choose a file/);
+
+    expect(await screen.findByText('Couldn’t open the file')).toBeOnTheScreen();
+  });
+
   test('denied contacts access offers the system settings', async () => {
     const app = await openImport();
     app.services.deviceContacts.setAccess('denied');
@@ -184,6 +227,21 @@ describe('export', () => {
     await press('Export 2 contacts');
 
     expect((await readSharedText(app)).match(/^FN:\w+/gm)).toEqual(['FN:Sam', 'FN:Kim']);
+  });
+
+  test('Settings exports the whole database as JSON', async () => {
+    const app = await renderApp({
+      arrange: (database) => database.createRecord('organization', { name: 'Northwind' }),
+    });
+    await openArea('Settings');
+    await press('Export');
+
+    await press('Export database');
+
+    expect(JSON.parse(await readSharedText(app))).toMatchObject({
+      formatVersion: 1,
+      organizations: [{ name: 'Northwind' }],
+    });
   });
 
   test('a full disk is reported', async () => {

@@ -13,6 +13,8 @@ export interface TableInput {
   mapping: ImportMapping;
   /** The destination's custom fields for `mapping.recordType`. */
   customFields: CustomField[];
+  /** Set when `table` holds people picked from the device's contacts. */
+  deviceContactIds?: ReadonlySet<string>;
 }
 
 export interface JsonInput {
@@ -26,7 +28,22 @@ export type ImportInput = TableInput | JsonInput;
 
 export type ImportStep =
   | { name: 'source'; refusal?: { fileName: string; error: ImportFileError } }
-  | { name: 'deviceContacts' }
+  | { name: 'deviceContacts'; selectedIds: ReadonlySet<string> }
   | { name: 'columns'; input: TableInput }
   | { name: 'preview'; input: ImportInput; plan: ImportPlan }
   | { name: 'result'; input: ImportInput; plan: ImportPlan; completedImport: CompletedImport };
+
+/** Returns the step that Back leads to from `step`, with the choices that were made there. */
+export function getPreviousStep(step: ImportStep): ImportStep {
+  if (step.name === 'preview' && step.input.kind === 'table')
+    return { name: 'columns', input: step.input };
+  if (step.name === 'columns' && step.input.deviceContactIds)
+    return { name: 'deviceContacts', selectedIds: step.input.deviceContactIds };
+  return { name: 'source' };
+}
+
+/** Returns whether closing the sheet at `step` would lose choices that are not imported yet. */
+export function hasPendingChoices(step: ImportStep): boolean {
+  if (step.name === 'deviceContacts') return step.selectedIds.size > 0;
+  return step.name === 'columns' || step.name === 'preview';
+}

@@ -19,7 +19,7 @@ import type { ContactCard } from '../../services/deviceContacts';
 import type { ReadableFile } from '../../services/files';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../ui/Toast';
-import type { ImportInput, ImportStep, TableInput } from './importSteps';
+import { getPreviousStep, type ImportInput, type ImportStep, type TableInput } from './importSteps';
 
 const JOBS = {
   read: {
@@ -52,7 +52,7 @@ const JOBS = {
 /** The state and commands of the import sheet. `initialRecordType` is the list that opened it. */
 export function useImportFlow(initialRecordType: RecordType | undefined) {
   const store = useStore();
-  const { files, haptics, locale } = useServices();
+  const { dialogs, files, haptics, locale } = useServices();
   const { database, databases } = useDatabaseSelection();
   const { progress, runJob } = useJob();
   const [step, setStep] = useState<ImportStep>({ name: 'source' });
@@ -108,8 +108,21 @@ export function useImportFlow(initialRecordType: RecordType | undefined) {
     setStep({ name: 'columns', input: await buildTableInput(file.name, table, recordType) });
   }
 
+  /** Resolves with null if the user cancels, or after reporting that the picker failed. */
+  async function pickFile(): Promise<ReadableFile | null> {
+    try {
+      return await files.pickFile();
+    } catch {
+      await dialogs.showAlert({
+        title: 'Couldn’t open the file',
+        message: 'If it’s in cloud storage, download it to this device, then try again.',
+      });
+      return null;
+    }
+  }
+
   async function chooseFile() {
-    const file = await files.pickFile();
+    const file = await pickFile();
     if (!file) return;
     await runJob(JOBS.read, (control) =>
       openFile(file, control).catch((error: unknown) => {
@@ -119,17 +132,13 @@ export function useImportFlow(initialRecordType: RecordType | undefined) {
     );
   }
 
-  function goBack() {
-    const input = step.name === 'preview' ? step.input : undefined;
-    setStep(input?.kind === 'table' ? { name: 'columns', input } : { name: 'source' });
-  }
-
   return {
     step,
     progress,
     chooseFile,
-    goBack,
-    openDeviceContacts: () => setStep({ name: 'deviceContacts' }),
+    goBack: () => setStep(getPreviousStep(step)),
+    selectDeviceContacts: (selectedIds: ReadonlySet<string>) =>
+      setStep({ name: 'deviceContacts', selectedIds }),
     chooseCards: (cards: ContactCard[]) =>
       runJob(JOBS.plan, async (control) => {
         const input = await buildTableInput(
@@ -137,7 +146,8 @@ export function useImportFlow(initialRecordType: RecordType | undefined) {
           buildCardTable(cards),
           'contact',
         );
-        await openPreview(input, control);
+        const deviceContactIds = new Set(cards.map(({ id }) => id));
+        await openPreview({ ...input, deviceContactIds }, control);
       }),
     editInput: (input: TableInput) => setStep({ name: 'columns', input }),
     changeRecordType: ({ fileName, table }: TableInput, recordType: RecordType) =>

@@ -42,7 +42,7 @@ function BackupList({ group, onRestore }: { group: BackupGroup; onRestore(backup
             label={`Restore ${group.databaseName} from ${formatDayAndTime(backup.createdAt)}`}
             title={formatDayAndTime(backup.createdAt)}
             subtitle={formatSize(backup.file.byteCount)}
-            leading={<IconTile glyph={ArchiveRestore} hue="teal" />}
+            leading={<IconTile glyph={ArchiveRestore} hue="amber" />}
             trailing={
               <Text variant="secondary" weight="medium" color="accent">
                 Restore
@@ -104,16 +104,13 @@ export function BackupsScreen() {
       return (
         <EmptyState
           glyph={ArchiveRestore}
-          hue="teal"
+          hue="amber"
           title="No backups yet"
           message={EXPLANATION}
         />
       );
     return (
       <>
-        <Text variant="secondary" color="secondaryText">
-          {EXPLANATION}
-        </Text>
         {groups.map((group) => (
           <BackupList
             key={group.databaseId}
@@ -121,7 +118,9 @@ export function BackupsScreen() {
             onRestore={(backup) => void confirmRestore(group, backup)}
           />
         ))}
-        <Group footer="Deleting the app deletes these backups. Export a copy to keep one somewhere else.">
+        <Group
+          footer={`${EXPLANATION} Deleting the app deletes them, so export a copy to keep one somewhere else.`}
+        >
           <Card>
             <ActionRow title="Export a copy" glyph={Share} onPress={() => openScreen('Export')} />
           </Card>
@@ -138,7 +137,7 @@ export function BackupsScreen() {
             glyph={TriangleAlert}
             hue="amber"
             title="Today’s backup couldn’t be made"
-            message="Earlier backups are safe. Check that this device has free storage."
+            message={`${groups?.length ? 'Earlier backups are safe. ' : ''}Check that this device has free storage.`}
             action={{ label: 'Try again', onPress: retry }}
           />
         )}

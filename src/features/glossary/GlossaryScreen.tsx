@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDatabaseId } from '../../data/hooks/contexts';
 import { useRecordCount } from '../../data/hooks/useRecords';
 import { getHtmlPreview } from '../../domain/richText';
@@ -26,7 +25,6 @@ function GlossaryTermRow({ record }: EntityRowProps<'glossaryTerm'>) {
       title={<Text weight="semibold">{record.term}</Text>}
       subtitle={preview}
       lineCount={2}
-      accessory={<View style={styles.letterIndexGap} />}
     />
   );
 }
@@ -69,5 +67,3 @@ export function GlossaryScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ letterIndexGap: { width: 4 } });

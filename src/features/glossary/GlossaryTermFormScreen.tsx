@@ -69,7 +69,7 @@ export function GlossaryTermFormScreen({ route }: ScreenProps<'GlossaryTermForm'
       <View style={styles.termField}>
         <TextField
           label="Term"
-          placeholder="Lead time, RMA, Net 30…"
+          placeholder="Lead time, RMA…"
           value={term}
           onChangeText={handleChangeTerm}
           error={termError}

@@ -21,6 +21,7 @@ import { Row } from '../../ui/Row';
 import { SwipeActions } from '../../ui/SwipeActions';
 import { Text } from '../../ui/Text';
 import { TOUCH_TARGET } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/theme/useTheme';
 import { getTreeIconProps } from './treeIcon';
 import { useAddToFolder } from './useAddToFolder';
 import { useCollapsedFolders } from './useCollapsedFolders';
@@ -30,12 +31,14 @@ export function FolderRow({ folder }: { folder: FolderItem }) {
   const store = useStore();
   const databaseId = useDatabaseId();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { openScreen } = useNavigator();
   const runCommand = useRunCommand();
   const deleteRecords = useDeleteRecords();
   const { addNote, addFolder } = useAddToFolder(id);
   const { expandFolders, collapseFolders } = useCollapsedFolders();
 
+  const noteCountText = formatRecordCount(formatter, 'note', noteCount);
   const moveFolder = () => openScreen('MoveToFolder', { entityType: 'noteFolder', id });
 
   async function deleteFolder() {
@@ -64,15 +67,18 @@ export function FolderRow({ folder }: { folder: FolderItem }) {
       ]}
     >
       <Row
-        label={`${name}, folder, ${formatRecordCount(formatter, 'note', noteCount)}`}
+        label={`${name}, folder, ${noteCountText}`}
         title={<Text weight="semibold">{name}</Text>}
+        subtitle={isLargeText && noteCountText}
         lineCount={2}
         {...getTreeIconProps(isExpanded ? FolderOpen : Folder, 'accent', depth)}
         accessory={
           <View style={styles.disclosure}>
-            <Text variant="secondary" color="secondaryText" isTabular>
-              {formatter.formatNumber(noteCount)}
-            </Text>
+            {!isLargeText && (
+              <Text variant="secondary" color="secondaryText" isTabular>
+                {formatter.formatNumber(noteCount)}
+              </Text>
+            )}
             <Icon glyph={isExpanded ? ChevronDown : ChevronRight} size={18} color="accent" />
           </View>
         }

@@ -44,7 +44,7 @@ export function NoteFolderFormScreen({ route }: ScreenProps<'NoteFolderForm'>) {
         <Card>
           <TextField
             label="Name"
-            placeholder="Call scripts, Pricing, Projects…"
+            placeholder="Call scripts, Pricing…"
             value={name}
             onChangeText={setName}
             error={isSubmitted ? nameError : undefined}

@@ -1,13 +1,13 @@
 import type { ComponentProps } from 'react';
 import type { LinkedRecord } from '../../data/links';
 import { CASE_PRIORITY_LABELS, CASE_STATUS_LABELS } from '../../domain/entities/case';
-import { convertHtmlToText } from '../../domain/text';
+import { getHtmlPreview } from '../../domain/richText';
 import { CASE_PRIORITY_HUES, getCaseIcon } from '../../records/casePresentation';
 import { describeCustomer } from '../../records/linkValues';
 import { HISTORY_TYPE_ICONS } from '../../records/rows/HistoryRow';
 import type { DetailType } from '../../routes/entityRoutes';
 import type { Formatter } from '../../ui/format/formatter';
-import { IconTile } from '../../ui/IconTile';
+import type { IconTile } from '../../ui/IconTile';
 import type { Hue } from '../../ui/theme/theme';
 
 export interface RecordSummary {
@@ -17,13 +17,6 @@ export interface RecordSummary {
   fact?: { text: string; hue?: Hue };
   /** Replaces the entity type's icon. */
   icon?: ComponentProps<typeof IconTile>;
-}
-
-const MAX_PREVIEW_HTML_LENGTH = 1000;
-
-function getFirstLine(html: string): string {
-  const leadingHtml = html.slice(0, MAX_PREVIEW_HTML_LENGTH).replace(/<[^>]*$/, '');
-  return convertHtmlToText(leadingHtml).split('\n')[0] ?? '';
 }
 
 const SUMMARIZERS: {
@@ -39,10 +32,10 @@ const SUMMARIZERS: {
   }),
   case: (supportCase) => {
     const { links, status, priority, isOpen } = supportCase;
-    const isPressing = isOpen && (priority === 'urgent' || priority === 'high');
+    const hasHighPriority = isOpen && (priority === 'urgent' || priority === 'high');
     return {
       context: describeCustomer(links),
-      fact: isPressing
+      fact: hasHighPriority
         ? { text: CASE_PRIORITY_LABELS[priority], hue: CASE_PRIORITY_HUES[priority] }
         : { text: CASE_STATUS_LABELS[status] },
       icon: getCaseIcon(supportCase),
@@ -61,8 +54,8 @@ const SUMMARIZERS: {
     fact: { text: formatDayOrTime(occurredAt) },
     icon: { ...HISTORY_TYPE_ICONS[type], shape: 'circle' },
   }),
-  note: ({ contentHtml }) => ({ context: getFirstLine(contentHtml) }),
-  glossaryTerm: ({ definitionHtml }) => ({ context: getFirstLine(definitionHtml) }),
+  note: ({ contentHtml }) => ({ context: getHtmlPreview(contentHtml) }),
+  glossaryTerm: ({ definitionHtml }) => ({ context: getHtmlPreview(definitionHtml) }),
 };
 
 export function summarizeRecord<Type extends DetailType>(

@@ -2,11 +2,11 @@ import { getRandomValues } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Storage } from 'expo-sqlite/kv-store';
 import { loadCloudSyncModule } from '../../modules/cloud-sync';
-import { systemClock } from '../services/clock';
 import { createIdGenerator } from '../services/idGenerator';
 import { createKeyValueStore } from '../services/keyValueStore';
 import type { Services } from '../services/services';
 import { deviceCalendar } from './calendar';
+import { createDeviceClock } from './clock';
 import { createDeviceCloudKeyValueStore } from './cloudKeyValueStore';
 import { createDeviceCloudStore } from './cloudStore';
 import { deviceContacts } from './deviceContacts';
@@ -34,6 +34,7 @@ export function createDeviceServices(): Services {
   // The splash screen stays until `appearance.hideSplashScreen`, when the first screen is ready.
   void preventAutoHideAsync();
   const cloudSyncModule = loadCloudSyncModule();
+  const clock = createDeviceClock(deviceLifecycle);
   return {
     sqlDriver: deviceSqlDriver,
     keyValueStore: createKeyValueStore({
@@ -41,8 +42,8 @@ export function createDeviceServices(): Services {
       setItem: (key, value) => Storage.setItemSync(key, value),
       removeItem: (key) => Storage.removeItemSync(key),
     }),
-    clock: systemClock,
-    createId: createIdGenerator(getRandomValues, systemClock),
+    clock,
+    createId: createIdGenerator(getRandomValues, clock),
     locale: getDeviceLocale(),
     haptics: deviceHaptics,
     lifecycle: deviceLifecycle,

@@ -1,17 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DatabaseSwitcher } from '../../records/DatabaseSwitcher';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useNavigator } from '../../routes/NavigatorContext';
+import { useColumnLayout } from '../../ui/Columns';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
-import { SPLIT_BREAKPOINT } from '../../ui/theme/metrics';
-import { useIsLargeText, useIsWideWindow } from '../../ui/theme/useTheme';
+import { useIsWideWindow } from '../../ui/theme/useTheme';
 import { DueTodaySection } from './DueTodaySection';
 import { FirstStepsSection } from './FirstStepsSection';
 import { LatestHistorySection } from './LatestHistorySection';
@@ -20,15 +20,12 @@ import { OpenCasesSection } from './OpenCasesSection';
 import { PipelineSection } from './PipelineSection';
 import { SyncBanner } from './SyncBanner';
 
-const MAX_TWO_COLUMN_WIDTH = 1200;
-
 export function DashboardScreen() {
   const { openScreen } = useNavigator();
   const { today, formatLongDay } = useFormatter();
   const isEntityVisible = useIsEntityVisible();
   const hasSidebar = useIsWideWindow();
-  const isLargeText = useIsLargeText();
-  const hasTwoColumns = useWindowDimensions().width >= SPLIT_BREAKPOINT && !isLargeText;
+  const { hasTwoColumns, maxWidth } = useColumnLayout();
 
   const dueToday = isEntityVisible('task') && <DueTodaySection />;
   const pipeline = isEntityVisible('opportunity') && <PipelineSection />;
@@ -55,7 +52,7 @@ export function DashboardScreen() {
       leading={!hasSidebar && <DatabaseSwitcher />}
       actions={actions}
     >
-      <ScrollContent isRefreshable maxWidth={hasTwoColumns ? MAX_TWO_COLUMN_WIDTH : undefined}>
+      <ScrollContent isRefreshable maxWidth={maxWidth}>
         <Text variant="secondary" color="secondaryText" style={styles.date}>
           {formatLongDay(today)}
         </Text>

@@ -11,7 +11,7 @@ import { setStoredValue } from '../../data/storedValue';
 import { NotificationPermissionBanner } from '../../records/NotificationPermissionBanner';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useNotificationPermission } from '../../records/useReminderPermission';
-import { showWriteError } from '../../records/useRunCommand';
+import { useTryWrite } from '../../records/useTryWrite';
 import { useServices } from '../../services/ServicesContext';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
@@ -64,19 +64,17 @@ function SummaryTimeRow({ time, onChange }: { time: Time; onChange(time: Time): 
 }
 
 export function ReminderSettingsScreen() {
-  const { keyValueStore, dialogs } = useServices();
+  const { keyValueStore } = useServices();
+  const tryWrite = useTryWrite();
   const settings = useStoredValue(STORED_REMINDER_SETTINGS);
   const { requestPermission } = useNotificationPermission();
   const areTasksVisible = useIsEntityVisible()('task');
 
   function updateSettings(edit: Partial<ReminderSettings>) {
-    try {
-      setStoredValue(keyValueStore, STORED_REMINDER_SETTINGS, { ...settings, ...edit });
-    } catch (error) {
-      void showWriteError(dialogs, error);
-      return;
-    }
-    if (edit.hasTaskReminders || edit.hasMorningSummary) void requestPermission();
+    const isSaved = tryWrite(() =>
+      setStoredValue(keyValueStore, STORED_REMINDER_SETTINGS, { ...settings, ...edit }),
+    );
+    if (isSaved && (edit.hasTaskReminders || edit.hasMorningSummary)) void requestPermission();
   }
 
   return (

@@ -63,7 +63,8 @@ function quoteToken(token: string): string {
 
 /**
  * Returns the DDL of a contentless FTS5 table whose rowids are those of `tableName`. Merging 12
- * segments at a time, not the default 4, halves the cost of indexing an import.
+ * segments at a time, not the default 4, halves the cost of indexing an import. A segment is
+ * rewritten when half of it is deleted, not a tenth, which does the same for a bulk delete.
  */
 export function buildSearchIndexDdl(tableName: string): string {
   const index = buildTableSql(getIndexName(tableName)).text;
@@ -72,7 +73,7 @@ export function buildSearchIndexDdl(tableName: string): string {
       scope, title, body,
       content = '', contentless_delete = 1, detail = column, tokenize = ascii, prefix = '1 2'
     );
-    INSERT INTO ${index} (${index}, rank) VALUES ('automerge', 12);
+    INSERT INTO ${index} (${index}, rank) VALUES ('automerge', 12), ('deletemerge', 50);
     CREATE VIRTUAL TABLE "${getVocabularyName(tableName)}" USING fts5vocab (${index}, row);
   `;
 }

@@ -5,7 +5,7 @@ import { databaseDefinition } from '../../domain/entities/database';
 import { instantSchema } from '../../domain/fields';
 import { getUntypedDefinition } from '../../domain/records';
 import { ImportFileError, quoteValue } from '../errors';
-import { JOB_BATCH_SIZE, yieldToEventLoop, type JobControl } from '../job';
+import { JOB_BATCH_SIZE, JobCancelledError, yieldToEventLoop, type JobControl } from '../job';
 import { MEGABYTE } from '../limits';
 import { decodeText } from '../readers/decodeText';
 import {
@@ -15,6 +15,7 @@ import {
   getChildTypes,
   type ContentType,
 } from './format';
+import { parseInSlices } from './parseInSlices';
 
 type JsonObject = Record<string, unknown>;
 
@@ -57,13 +58,14 @@ const databaseSchema = z.object({
 
 const isObject = (value: unknown): value is JsonObject => isPlainObject(value);
 
-function parseBytes(bytes: Uint8Array): unknown {
+async function parseBytes(bytes: Uint8Array, control: JobControl): Promise<unknown> {
   try {
     if (bytes.length <= MAX_DETECTED_BYTE_COUNT) return JSON.parse(decodeText(bytes));
-    return JSON.parse(
-      new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes),
-    );
+    const encoding = getBOMEncoding(bytes) ?? 'utf-8';
+    if (encoding === 'utf-8') return await parseInSlices(bytes, control);
+    return JSON.parse(new TextDecoder(encoding, { fatal: true }).decode(bytes));
   } catch (error) {
+    if (error instanceof JobCancelledError) throw error;
     const detail = error instanceof Error ? error.message : String(error);
     throw new ImportFileError(
       'This file isn’t valid JSON in UTF-8. It may be incomplete or edited.',
@@ -151,7 +153,7 @@ async function collectRecords(
 
 /** Reads and validates a whole export. Throws `ImportFileError` with the first 20 errors. */
 export async function readJson(bytes: Uint8Array, control: JobControl = {}): Promise<JsonDocument> {
-  const root = parseBytes(bytes);
+  const root = await parseBytes(bytes, control);
   checkFormatVersion(root);
   const mapTypes = <Value>(createValue: () => Value) =>
     Object.fromEntries(CONTENT_TYPES.map((type) => [type, createValue()])) as Record<

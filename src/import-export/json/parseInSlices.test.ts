@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+import { parseInSlices } from './parseInSlices';
+
+const OPTIONS = { seed: 1, numRuns: 200 };
+
+const parseText = (text, sliceByteCount) =>
+  parseInSlices(new TextEncoder().encode(text), {}, sliceByteCount);
+
+const documents = fc.dictionary(
+  fc.string(),
+  fc.oneof(
+    fc.array(fc.jsonValue({ maxDepth: 2 }), { maxLength: 4 }),
+    fc.jsonValue({ maxDepth: 2 }),
+  ),
+  { maxKeys: 3 },
+);
+
+test('the result equals that of JSON.parse, with any slice size', () =>
+  fc.assert(
+    fc.asyncProperty(documents, fc.nat(40), async (document, sliceByteCount) => {
+      const text = JSON.stringify(document, null, 1);
+
+      expect(await parseText(text, sliceByteCount)).toEqual(JSON.parse(text));
+    }),
+    OPTIONS,
+  ));
+
+test('brackets, commas and escaped quotes inside strings are text', async () => {
+  const document = { 'a[': ['],"[', 'ends with \\', '伟, 😀'] };
+
+  expect(await parseText(JSON.stringify(document), 0)).toEqual(document);
+});
+
+test.each([
+  '{"a":[1,]}',
+  '{"a":[,1]}',
+  '{"a":[1,,2]}',
+  '{"a":[1,2',
+  '{"a":[1,2]',
+  '{"a":[1,2}}',
+  '{"a":[1,2},"b":[3]}',
+  '{"a":{]}',
+  '{"a":["b]}',
+])('%s is rejected', async (text) => {
+  await expect(parseText(text, 0)).rejects.toThrow(/JSON|array item/);
+});

@@ -9,19 +9,19 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Hue } from './theme/theme';
 
-interface EmptyStateProps {
-  glyph: IconGlyph;
-  hue: Hue;
+interface CenteredStateProps {
+  icon: ReactNode;
   title: string;
   message: string;
   /** Buttons that say what to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ glyph, hue, title, message, children }: EmptyStateProps) {
+/** The layout of a state that fills a screen. */
+export function CenteredState({ icon, title, message, children }: CenteredStateProps) {
   return (
     <View style={styles.container}>
-      <IconTile glyph={glyph} hue={hue} size={80} />
+      {icon}
       <View style={styles.texts}>
         <Text role="heading" variant="section" weight="bold" isCentered>
           {title}
@@ -33,6 +33,14 @@ export function EmptyState({ glyph, hue, title, message, children }: EmptyStateP
       <View style={styles.actions}>{children}</View>
     </View>
   );
+}
+
+export function EmptyState({
+  glyph,
+  hue,
+  ...props
+}: Omit<CenteredStateProps, 'icon'> & { glyph: IconGlyph; hue: Hue }) {
+  return <CenteredState {...props} icon={<IconTile glyph={glyph} hue={hue} size={80} />} />;
 }
 
 export function ErrorState({

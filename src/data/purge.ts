@@ -39,6 +39,21 @@ export async function isPurged(
   return record?._deleted === true;
 }
 
+/** Returns the latest `deletedAt` among the tombstones of `databaseId`. It scans every table. */
+export async function findLastPurgedDeletionTime(
+  reader: Reader,
+  databaseId: string,
+): Promise<string | null> {
+  let lastDeletedAt: string | null = null;
+  for (const entityType of ENTITY_TYPES) {
+    const [row] = await reader.sql.query<{ deletedAt: string | null }>(sql`
+      SELECT max(${buildFieldSql('deletedAt')}) AS deletedAt FROM ${buildTableSql(entityType)}
+      WHERE ${compileSelector({ _deleted: true, databaseId })}`);
+    if (row?.deletedAt && row.deletedAt > (lastDeletedAt ?? '')) lastDeletedAt = row.deletedAt;
+  }
+  return lastDeletedAt;
+}
+
 /** Stores `writes`, and requests a compaction if a tombstone among them replaces content. */
 export async function writeRecordsOrTombstones(
   transaction: Transaction,

@@ -18,6 +18,7 @@ async function openBackedUpDatabase() {
   return {
     ...database,
     files,
+    contactId: contact.id,
     editContact: (title) => database.updateRecord('contact', contact.id, { title }),
     deleteDatabase: () =>
       deleteRecords(database.store, {
@@ -102,4 +103,25 @@ test('a purged database’s backups go with it', async () => {
   await makeDailyBackups(store, files);
 
   expect(await files.listFiles('backups')).toEqual([]);
+});
+
+test('a backup that holds a purged record is deleted', async () => {
+  const { store, files, clock, databaseId, contactId } = await openBackedUpDatabase();
+  await deleteRecords(store, { entityType: 'contact', databaseId, ids: [contactId] });
+  clock.advance(31 * millisecondsInDay);
+  await purgeLocally(store);
+
+  await makeDailyBackups(store, files);
+
+  expect(await listBackups(files)).toMatchObject([{ createdAt: clock.getNow().toISOString() }]);
+});
+
+test('an old backup stays if no record was purged', async () => {
+  const { store, files, clock, editContact } = await openBackedUpDatabase();
+  clock.advance(31 * millisecondsInDay);
+  await editContact('Buyer');
+
+  await makeDailyBackups(store, files);
+
+  expect(await listBackups(files)).toHaveLength(2);
 });

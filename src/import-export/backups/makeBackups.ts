@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { findDatabases } from '../../data/databases';
 import { getFingerprint } from '../../data/fingerprint';
+import { findLastPurgedDeletionTime, RETENTION_MILLISECONDS } from '../../data/purge';
 import type { Store } from '../../data/store';
 import { formatIsoDate, getLocalDate } from '../../domain/dates';
 import type { FileLocation, Files } from '../../services/files';
@@ -8,7 +9,7 @@ import { getDocumentsById } from '../../storage/documentTable';
 import type { JobControl } from '../job';
 import { CONTENT_TYPES } from '../json/format';
 import { writeJson } from '../json/writeJson';
-import { deleteBackup, formatBackupName, listBackups } from './backupFiles';
+import { deleteBackup, formatBackupName, listBackups, type Backup } from './backupFiles';
 
 export const KEPT_BACKUP_COUNT = 7;
 
@@ -16,6 +17,19 @@ const TEMPORARY_FILE: FileLocation = { directory: 'backups', name: 'incomplete.t
 
 /** Runs share `TEMPORARY_FILE`, so they take turns. */
 const mutex = new Mutex();
+
+/**
+ * Deletes those of `backups`, all of one database, that predate the deletion of a purged record and
+ * so can hold its text. A purge changes the fingerprint, so a new backup and this call follow it.
+ */
+async function deleteBackupsWithPurgedRecords(store: Store, files: Files, backups: Backup[]) {
+  const cutoff = store.clock.getNow().getTime() - RETENTION_MILLISECONDS;
+  const oldBackups = backups.filter(({ createdAt }) => Date.parse(createdAt) <= cutoff);
+  if (!oldBackups[0]) return;
+  const deletedAt = await findLastPurgedDeletionTime(store, oldBackups[0].databaseId);
+  for (const backup of oldBackups)
+    if (deletedAt && backup.createdAt <= deletedAt) await deleteBackup(files, backup);
+}
 
 async function backUpDatabase(
   store: Store,
@@ -39,6 +53,7 @@ async function backUpDatabase(
     await files.deleteFile(TEMPORARY_FILE);
   }
   for (const backup of backups.slice(KEPT_BACKUP_COUNT - 1)) await deleteBackup(files, backup);
+  await deleteBackupsWithPurgedRecords(store, files, backups.slice(0, KEPT_BACKUP_COUNT - 1));
 }
 
 /** Deletes the backups of each database that has a tombstone. Those of an unknown database stay. */

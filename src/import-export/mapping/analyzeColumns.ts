@@ -15,7 +15,7 @@ export interface Column {
   index: number;
   header: string;
   target: Target;
-  field?: FieldKind;
+  field?: FieldKind & { label?: string };
   qualifiedHeader: QualifiedHeader | null;
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;

@@ -13,7 +13,11 @@ interface HeaderMatch {
 
 const MAX_HEADER_LENGTH = 100;
 /** "Call Type" holds a direction (inbound or outbound), not a history type. */
-const DIRECTION_HEADER_KEY = 'calltype';
+const DIRECTION_HEADER_KEYS = parseAliases(
+  "call type, anruftyp, anrufart, type d'appel, type de l'appel, tipo de llamada",
+);
+/** The words between a field and a type noun, as in "Statut de la requête". */
+const CONNECTORS = parseAliases("of, der, des, de, du, d', de la, de l', del");
 
 const getMatchesByKey = memoize((recordType: RecordType) => {
   const matchesByKey = new Map<string, HeaderMatch[]>();
@@ -31,12 +35,16 @@ const getMatchesByKey = memoize((recordType: RecordType) => {
 
 const getTypeNouns = memoize((recordType: RecordType) => parseAliases(TYPE_NOUNS[recordType]));
 
-/** Returns the key of `header`, then its keys without a unit in brackets and a leading type noun. */
+const getTypeSuffixes = memoize((recordType: RecordType) =>
+  getTypeNouns(recordType).flatMap((noun) => CONNECTORS.map((connector) => connector + noun)),
+);
+
+/** Returns the key of `header`, then its keys without a unit in brackets and without a type noun. */
 function getHeaderKeys(header: string, recordType: RecordType): string[] {
   if (header.length > MAX_HEADER_LENGTH) return [];
   const withoutUnit = header.replace(/\s*([([].*[)\]]|\b(in |en )?(EUR|USD|GBP|CHF))\s*$/, '');
   const keys = [createTextKey(header), createTextKey(withoutUnit)];
-  if (keys[0] === DIRECTION_HEADER_KEY) return [];
+  if (keys.some((key) => DIRECTION_HEADER_KEYS.includes(key))) return [];
   const unprefixedKeys = keys.flatMap((key) =>
     getTypeNouns(recordType)
       .filter((noun) => key.startsWith(noun))
@@ -46,7 +54,12 @@ function getHeaderKeys(header: string, recordType: RecordType): string[] {
         return rest.startsWith(noun) ? [rest, rest.slice(noun.length)] : [rest];
       }),
   );
-  return [...new Set([...keys, ...unprefixedKeys])];
+  const unsuffixedKeys = keys.flatMap((key) =>
+    getTypeSuffixes(recordType)
+      .filter((suffix) => key.endsWith(suffix))
+      .map((suffix) => key.slice(0, -suffix.length)),
+  );
+  return [...new Set([...keys, ...unprefixedKeys, ...unsuffixedKeys])];
 }
 
 export function getQualifiedHeader(header: string, recordType: RecordType): QualifiedHeader | null {

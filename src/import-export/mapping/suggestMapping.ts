@@ -33,6 +33,9 @@ const MAX_LABEL_LENGTH = 100;
 /** Marks an exported custom field whose label is also a standard column header. */
 export const CUSTOM_HEADER_SUFFIX = ' (custom)';
 
+/** A product can spread one of these over columns of which a row fills one: "Contact" or "Lead". */
+const ALTERNATING_TARGETS = new Set(['contact.name', 'website', 'closedAt']);
+
 const isDate = (value: string) => parseDateParts(value) !== null;
 
 /** For headers with several meanings: whether a column's sample values suit the target. */
@@ -68,6 +71,31 @@ function isLabelHeader(header: string, nextHeader = ''): boolean {
   return series !== undefined && nextHeader.startsWith(series);
 }
 
+/** An unmapped currency column would silently put every amount in the default currency. */
+function isCurrencyColumn(header: string, values: string[]): boolean {
+  return (
+    /currency|wahrung|devise|moneda|divisa/.test(createTextKey(header)) &&
+    !header.endsWith(CUSTOM_HEADER_SUFFIX) &&
+    values.every((value) => /^[A-Z]{3}( - \D+)?$/.test(value))
+  );
+}
+
+function areColumnsDisjoint({ rows }: Table, leftIndex: number, rightIndex: number): boolean {
+  return rows.every(({ cells }) => !cells[leftIndex] || !cells[rightIndex]);
+}
+
+/** Beside first and last names a full name is not read, so it must not hide other values. */
+function holdsOtherNames(table: Table, targets: (Target | undefined)[], index: number): boolean {
+  const partIndexes = [targets.indexOf('firstName'), targets.indexOf('lastName')];
+  if (partIndexes.includes(-1)) return false;
+  const agreements = table.rows.slice(0, SAMPLE_COUNT).flatMap(({ cells }) => {
+    const parts = partIndexes.flatMap((partIndex) => cells[partIndex] || []);
+    const fullName = cells[index];
+    return fullName && parts.length > 0 ? parts.some((part) => fullName.includes(part)) : [];
+  });
+  return agreements.filter(Boolean).length < agreements.length / 2;
+}
+
 /** Returns one target for each column of `table`. Only a column without data is skipped. */
 function suggestTargets(
   table: Table,
@@ -83,7 +111,12 @@ function suggestTargets(
   function assignTarget(index: number, target: Target) {
     const isSingleValued =
       !acceptsManyColumns(target) || (recordType === 'organization' && target === 'phone');
-    if (!(isSingleValued && targets.includes(target))) targets[index] ??= target;
+    const isTaken = targets.some(
+      (otherTarget, otherIndex) =>
+        otherTarget === target &&
+        !(ALTERNATING_TARGETS.has(target) && areColumnsDisjoint(table, index, otherIndex)),
+    );
+    if (!(isSingleValued && isTaken)) targets[index] ??= target;
   }
 
   function assignCustomField(index: number, label: string) {
@@ -113,9 +146,19 @@ function suggestTargets(
   )) {
     // Beside "Job Title", even an empty one, "Title" is an honorific.
     if (recordType === 'contact' && target === 'title' && hasJobTitleHeader && rank > 0) continue;
+    if (target === 'fullName' && holdsOtherNames(table, targets, index)) continue;
+    // Zoho writes a related record's name under "Parent ID", and its id under "Parent ID.id".
+    if (target === 'related.id' && headers.includes(`${headers[index]}.id`))
+      assignTarget(index, 'related.name');
     const isExactLabel = rank === 0 && target === 'title';
     if (isExactLabel || (VALUE_CHECKS[target]?.(samples[index] ?? []) ?? true))
       assignTarget(index, target);
+  }
+
+  if (recordType === 'opportunity') {
+    headers.forEach((header, index) => {
+      if (isCurrencyColumn(header, samples[index] ?? [])) assignTarget(index, 'currency');
+    });
   }
 
   headers.forEach((header, index) =>

@@ -30,6 +30,7 @@ export const VALUE_LABEL = 'valueLabel';
 const SPECIAL_TARGET_LABELS: Record<Target, string> = {
   id: 'ID',
   fullName: 'Full name',
+  secondLastName: 'Second last name',
   timeOfDay: 'Time of day',
   outcome: 'Won or lost',
   createdAt: 'Created',

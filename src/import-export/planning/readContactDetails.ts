@@ -1,11 +1,8 @@
-import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { formatAddress } from '../../domain/addresses';
 import { emailSchema } from '../../domain/fields';
 import type { LabeledValue } from '../../services/deviceContacts';
 import { quoteValue, RowError } from '../errors';
-import { joinAddresses } from '../values/addresses';
 import { isMissingValue } from '../values/cells';
 import { isFaxLabel, splitEmails, splitPhones } from '../values/lists';
 import { splitFullName } from '../values/names';
@@ -61,48 +58,13 @@ export function readEmails(draft: RowDraft, cells: Cell[]): void {
 
 export function readPhones(draft: RowDraft, cells: Cell[]): void {
   const entries = listEntries(cells, splitPhones);
-  const primaryEntry = entries.find(({ label }) => !isFaxLabel(label));
+  const primaryEntry = entries.find(({ label }) => !isFaxLabel(label) && label !== 'Assistant');
   const otherEntries = entries.filter((entry) => entry !== primaryEntry);
   if (primaryEntry) draft.values.phone = primaryEntry.value;
   if (otherEntries.length === 0) return;
   if (draft.recordType === 'contact')
     draft.values.additionalPhones = [...otherEntries, ...getEntries(draft, 'additionalPhones')];
   else draft.noteParagraphs.push(...otherEntries.map(({ value }) => `Phone: ${value}`));
-}
-
-function buildAddress(cells: Cell[]): string {
-  const getBase = ({ column }: Cell) => column.qualifiedHeader?.base ?? 'formatted';
-  const joinTexts = (source: Cell[], base: string) =>
-    source
-      .filter((cell) => getBase(cell) === base)
-      .map(({ text }) => text)
-      .join('\n');
-  const formatted = joinTexts(cells, 'formatted');
-  // Some products write the whole address and then each part again.
-  const parts = cells.filter(({ text }) => !formatted.includes(text));
-  const assembled = formatAddress({
-    street: joinTexts(parts, 'street'),
-    city: joinTexts(parts, 'city'),
-    region: joinTexts(parts, 'region'),
-    postalCode: joinTexts(parts, 'postalCode'),
-    country: joinTexts(parts, 'country'),
-  });
-  const otherTexts = ['email', 'phone', 'mobile', 'fax'].map((base) => joinTexts(parts, base));
-  return [formatted, assembled, ...otherTexts].filter(Boolean).join('\n');
-}
-
-export function readAddress(draft: RowDraft, cells: Cell[]): void {
-  const groups = groupBy(
-    sortBy(cells, ({ column }) => column.qualifiedHeader?.rank),
-    ({ column }) => `${column.qualifiedHeader?.label}:${column.qualifiedHeader?.seriesNumber}`,
-  );
-  const address = joinAddresses(
-    Object.values(groups).map((groupCells) => ({
-      label: groupCells[0]?.column.qualifiedHeader?.label ?? '',
-      value: buildAddress(groupCells),
-    })),
-  );
-  if (address) draft.values.address = address;
 }
 
 /**

@@ -10,11 +10,13 @@ import type { Table, TableRow } from '../readers/table';
 import { isMissingValue } from '../values/cells';
 import { findCurrency } from '../values/currencies';
 import { parseTimeParts } from '../values/dates';
+import { convertHtmlCell } from '../values/htmlCells';
 import { parseTags } from '../values/lists';
 import { splitMailbox } from '../values/names';
 import { parseNumberParts } from '../values/numbers';
+import { readAddress } from './readAddress';
 import { readCell, type CellContext } from './readCell';
-import { readAddress, readEmails, readFullName, readPhones } from './readContactDetails';
+import { readEmails, readFullName, readPhones } from './readContactDetails';
 import type { Cell, LinkKind, LinkReference, RowDraft } from './rowDraft';
 
 interface RowReaderOptions {
@@ -31,13 +33,14 @@ const COMBINED_TARGETS = new Set([
   'phone',
   'address',
   'fullName',
+  'secondLastName',
   'timeOfDay',
   'outcome',
   VALUE_LABEL,
 ]);
 /** Columns that can name several records, separated by semicolons. */
 const LIST_HEADER =
-  /^associated|^(contacts|companies|participants|asistentes)$|attendees|teilnehmer/i;
+  /^(associated|zugehörige|zugeordnete)|(associée?|asociad[oa])s?$|^(contacts|companies|participants|asistentes)$|attendees|teilnehmer/i;
 const DERIVED_SUBJECT_LENGTH = 80;
 
 /** Products export each kind of activity to its own file, whose headers show the kind. */
@@ -70,7 +73,13 @@ function readLinkCell(draft: RowDraft, { column, text }: Cell): void {
     reference.name = name || undefined;
     reference.email ??= email || undefined;
   } else if (reference[part] === undefined) reference[part] = firstItem;
-  else if (reference[part] !== firstItem) draft.noteParagraphs.push(`${column.header}: ${text}`);
+  else if (reference[part] !== firstItem && firstItem === text)
+    draft.noteParagraphs.push(`${column.header}: ${text}`);
+}
+
+/** Under the header of this app's own export, markup is text that the user typed. */
+function readNoteCell({ column, text }: Cell): string {
+  return column.header === column.field?.label ? text : convertHtmlCell(text);
 }
 
 function readSingleCell(draft: RowDraft, cell: Cell, context: CellContext): void {
@@ -79,7 +88,8 @@ function readSingleCell(draft: RowDraft, cell: Cell, context: CellContext): void
   if (target === 'id') draft.id = text;
   else if (target === 'tags')
     draft.values.tags = uniq([...((draft.values.tags ?? []) as string[]), ...parseTags(text)]);
-  else if (target === getNotesFieldName(draft.recordType)) draft.noteParagraphs.push(text);
+  else if (target === getNotesFieldName(draft.recordType))
+    draft.noteParagraphs.push(readNoteCell(cell));
   else if (target === APPEND_TO_NOTES) draft.noteParagraphs.push(`${column.header}: ${text}`);
   else if (target.includes('.') && !target.startsWith(CUSTOM_PATH_PREFIX))
     readLinkCell(draft, cell);
@@ -153,9 +163,16 @@ export function createRowReader(options: RowReaderOptions): (row: TableRow) => R
       table.headers.some((header) => pattern.test(header)),
     ) ?? [];
 
+  const isSubjectOptional = columns.every(
+    ({ target, header }) => target !== 'subject' || /^note title$/i.test(header),
+  );
+
   function completeContact(draft: RowDraft, cells: Cell[]): RowDraft {
     const fullName = cells.find(({ column }) => column.target === 'fullName')?.text;
     if (fullName) readFullName(draft, fullName, mappedTargets);
+    const secondLastName = cells.find(({ column }) => column.target === 'secondLastName')?.text;
+    if (secondLastName)
+      draft.values.lastName = [draft.values.lastName, secondLastName].filter(Boolean).join(' ');
     const hasName = Boolean(draft.values.firstName || draft.values.lastName);
     if (!hasName && table.format === 'cards' && draft.links.organization)
       return convertToOrganization(draft, cells);
@@ -170,9 +187,9 @@ export function createRowReader(options: RowReaderOptions): (row: TableRow) => R
 
   function completeHistory({ values, noteParagraphs }: RowDraft): void {
     if (!mappedTargets.has('type')) values.type = impliedHistoryType;
-    // An export of notes has text but no subject.
+    // An export of notes has text, and either no subject or an optional "Note Title".
     const firstLine = noteParagraphs[0]?.split('\n')[0];
-    if (!mappedTargets.has('subject') && firstLine)
+    if (!values.subject && isSubjectOptional && firstLine)
       values.subject = [...firstLine].slice(0, DERIVED_SUBJECT_LENGTH).join('');
   }
 

@@ -20,6 +20,8 @@ const DETAIL_LABELS = new Map([
 /** Properties that have a field, or that hold only data for the exporting program. */
 const NOT_FOR_NOTES =
   /^(n|fn|org|title|email|tel|adr|label|note|categories|uid|version|prodid|rev|photo|logo|sound|key|kind|class|source|fburl|sort-string|x-ab(label|adr|uid|showas)|x-(ms|fc|fcencoded|apple|image(type|hash)|addressing|addressbookserver|shared|etag|id|irmc|android|evolution)(-.*)?|vnd-.*)$/;
+/** Google Contacts and macOS put every card in these. */
+const DEFAULT_GROUPS = ['myContacts', 'card'];
 const UNINFORMATIVE_TYPES = ['internet', 'voice', 'postal', 'parcel', 'dom', 'intl'];
 
 function getLabel(property: VCardProperty, properties: VCardProperty[]): string {
@@ -93,7 +95,7 @@ function buildCard(properties: VCardProperty[]): ContactCard {
       .filter(Boolean)
       .join('\n'),
     tags: findAll('categories').flatMap(({ values }) =>
-      values.filter((tag) => tag && tag !== 'myContacts'),
+      values.filter((tag) => tag && !DEFAULT_GROUPS.includes(tag)),
     ),
     details: [
       { label: 'Middle name', value: middleName },

@@ -1,5 +1,6 @@
 import findLastIndex from 'lodash/findLastIndex';
 import maxBy from 'lodash/maxBy';
+import takeWhile from 'lodash/takeWhile';
 import { ImportFileError } from '../errors';
 import { iterateBatches, type JobControl } from '../job';
 import { checkRowCount, MAX_COLUMN_COUNT } from '../limits';
@@ -34,6 +35,11 @@ const TOTAL_LABEL =
 const FOOTER_TEXT =
   /^(copyright\b|©|confidential information|(report )?(generated|exported|printed) (by|on|at|from)\b|end of report|page \d+ of \d+|source:|\d+ (records|rows)\b)/i;
 
+/** A Salesforce report names each line of a total in a column without a header. */
+const AGGREGATE_LABEL = /^(count|sum|avg|min|max|anzahl|summe|nombre|somme|recuento|suma)$/i;
+/** Marks a column that a Salesforce report groups by. Only a group's first row has its value. */
+const GROUP_MARK = /\s*[↑↓]$/;
+
 function countFilledCells(cells: readonly string[]): number {
   return cells.filter(Boolean).length;
 }
@@ -60,19 +66,26 @@ export function findHeaderRow(rawRows: readonly string[][]): HeaderCandidate {
 
 function isTotalRow({ cells }: TableRow): boolean {
   const [label = '', ...values] = cells.filter(Boolean);
-  return TOTAL_LABEL.test(label) && values.every((value) => !/\p{L}{4}|^[+(]\d+[ )]/u.test(value));
+  return (
+    TOTAL_LABEL.test(label) &&
+    values.every((value) => AGGREGATE_LABEL.test(value) || !/\p{L}{4}|^[+(]\d+[ )]/u.test(value))
+  );
 }
 
 /** Returns `rows` without the closing lines of a report: its totals, title and copyright. */
-function removeFooter(rows: TableRow[], columnCount: number): TableRow[] {
-  const isNote = (row: TableRow) => columnCount > 1 && countFilledCells(row.cells.slice(1)) === 0;
+function removeFooter(rows: TableRow[], headerCells: string[]): TableRow[] {
+  const firstIndex = Math.max(0, headerCells.findIndex(Boolean));
+  const hasManyColumns = countFilledCells(headerCells) > 1;
+  const isNote = ({ cells }: TableRow) =>
+    hasManyColumns && countFilledCells(cells.slice(firstIndex + 1)) === 0;
+  const hasFooterText = ({ cells }: TableRow) => FOOTER_TEXT.test(cells.find(Boolean) ?? '');
   const lastRecordIndex = findLastIndex(rows, (row) => !isNote(row) && !isTotalRow(row));
   const tail = rows.slice(lastRecordIndex + 1);
-  const lastFooterTextIndex = findLastIndex(tail, (row) => FOOTER_TEXT.test(row.cells[0] ?? ''));
+  const lastFooterTextIndex = findLastIndex(tail, hasFooterText);
   const footerIndex = tail.findIndex((row, index) => {
     const previousRow = rows[lastRecordIndex + index];
     if (!previousRow) return false;
-    if (isTotalRow(row) || FOOTER_TEXT.test(row.cells[0] ?? '')) return true;
+    if (isTotalRow(row) || hasFooterText(row)) return true;
     const followsBlankRow = row.rowNumber > previousRow.rowNumber + 1;
     const hasNoDelimiter = row.cells.length === 1 && previousRow.cells.length > 1;
     return followsBlankRow && (hasNoDelimiter || index < lastFooterTextIndex);
@@ -84,11 +97,26 @@ function isDecorationRow(cells: string[], headerCells: string[]): boolean {
   const isRuleOrUnits = cells.every((cell) => /^[-=_*`$€£%]*$/.test(cell));
   const isRepeatedHeader =
     headerCells.length > 1 && headerCells.every((header, index) => header === cells[index]);
-  return (
-    isRuleOrUnits ||
-    isRepeatedHeader ||
-    /^(subtotal|zwischensumme|sous-total)$/i.test(cells.find(Boolean) ?? '')
-  );
+  const labelIndex = cells.findIndex(Boolean);
+  const label = cells[labelIndex] ?? '';
+  const isSubtotal =
+    /^(subtotal|zwischensumme|sous-total)$/i.test(label) ||
+    (!headerCells[labelIndex] && AGGREGATE_LABEL.test(label));
+  return isRuleOrUnits || isRepeatedHeader || isSubtotal;
+}
+
+function fillGroupColumns(rows: TableRow[], headerCells: string[]): void {
+  // Group columns come first. A later column has the mark only because the report is sorted by it.
+  const leadingHeaders = takeWhile(headerCells, (header) => !header || GROUP_MARK.test(header));
+  leadingHeaders.forEach((header, index) => {
+    if (!header) return;
+    let groupValue = '';
+    for (const { cells } of rows) {
+      groupValue = cells[index] || groupValue;
+      // A report writes a hyphen for the group of records without a value.
+      cells[index] = groupValue === '-' ? '' : groupValue;
+    }
+  });
 }
 
 /** Finds the header and the records among `rawRows`, which holds every row of a file or sheet. */
@@ -116,14 +144,16 @@ export async function buildTable(
     }
     checkRowCount(bodyRows.length - HEADER_SEARCH_ROW_COUNT);
   }
-  const rows = removeFooter(bodyRows, countFilledCells(headerCells));
+  const rows = removeFooter(bodyRows, headerCells);
+  fillGroupColumns(rows, headerCells);
   checkRowCount(rows.length);
   if (filledRowCount === 0) throw new ImportFileError('This file is empty.');
   if (rows.length === 0) throw new ImportFileError('This file has a header row but no records.');
   return {
     format,
     headers: headerCells.map(
-      (header, index) => header.replace(/\s+/g, ' ') || `Column ${index + 1}`,
+      (header, index) =>
+        header.replace(GROUP_MARK, '').replace(/\s+/g, ' ') || `Column ${index + 1}`,
     ),
     rows,
     ignoredRowCount: filledRowCount - rows.length - 1,

@@ -39,7 +39,9 @@ function decodeQuotedPrintable(value: string, charset = ''): string {
   const bytes = Uint8Array.from(tokens, (token) =>
     token.length > 1 ? parseInt(token.slice(1), 16) : token.charCodeAt(0),
   );
-  return legacyHookDecode(bytes, normalizeEncoding(charset) ?? 'utf-8').replace(/\r\n?|\n/g, '\\n');
+  const text = legacyHookDecode(bytes, normalizeEncoding(charset) ?? 'utf-8');
+  // Version 2.1 escapes only separators, so any other backslash is text, as in a Windows path.
+  return text.replace(/\\(?![;,])/g, '\\\\').replace(/\r\n?|\n/g, '\\n');
 }
 
 /** Rewrites a line of any version as a version 3.0 text property. Returns null for binary data. */

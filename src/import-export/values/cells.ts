@@ -1,9 +1,11 @@
 /** A spreadsheet evaluates a cell that starts with one of these. Apostrophes before it are data. */
 export const FORMULA_START = /^'*[=+\-@\t\r]/;
 
-/** Outlook's empty date and HubSpot's empty property. */
-const EMPTY_PLACEHOLDER = /^(0{1,2}[/.]0{1,2}[/.]00|0000-00-00( 00:00:00)?|\(no value\))$/i;
-const MISSING_VALUE = /^(-+|–|—|\?|n\/a|na|n\.a\.|k\.a\.|#n\/a|#nv|null|nan|none|tbd|unknown)$/i;
+/** Outlook's empty dates, HubSpot's empty property and Zoho's empty choice. */
+const EMPTY_PLACEHOLDER =
+  /^(0{1,2}[/.]0{1,2}[/.]00|0000-00-00( 00:00:00)?|0?1[/.]0?1[/.]4501|\((no value|kein wert|aucune valeur|sin valor)\)|-none-)$/i;
+const MISSING_VALUE =
+  /^(-+|–|—|\?|n\/a|na|n\.a\.|k\.a\.|#n\/a|#nv|null|nan|tbd|unknown|none|keine?|keine angabe|ohne|aucune?|ninguno|ninguna)$/i;
 
 /** Returns the text that a cell stands for, without padding or formula protection. */
 export function cleanCell(cell: string): string {

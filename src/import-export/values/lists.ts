@@ -21,7 +21,8 @@ export function splitEmails(text: string): string[] {
 
 export function splitPhones(text: string): string[] {
   return splitText(text, / ::: |\n/).flatMap((line) => {
-    const parts = splitText(line, /[,;]/);
+    // LinkedIn puts a backslash before the comma.
+    const parts = splitText(line, /\\?[,;]/);
     // A comma before a few digits is a dialling pause, not a second number.
     const areNumbers = parts.every(
       (part) => part.replace(/\D/g, '').length >= MIN_PHONE_DIGIT_COUNT,

@@ -54,6 +54,27 @@ for (const [currentValue, choice, expectedValue] of [
   });
 }
 
+test('swiping a card with a pointer reveals Delete without opening the card', async ({
+  app,
+  page,
+}) => {
+  await openSampleArea(app, 'Opportunities');
+  const card = app.getControl(/^Dock crane inspection/);
+  const { y, height } = await card.boundingBox();
+
+  await page.mouse.move(340, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(150, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+  // Swipe actions are hidden from assistive technology, so this one has no role to query.
+  await card
+    .locator('xpath=ancestor::*[.//*[@aria-label="Delete"]][1]')
+    .getByLabel('Delete', { exact: true })
+    .click();
+
+  await expect(app.getControl('Delete “Dock crane inspection”?', 'alertdialog')).toBeVisible();
+});
+
 test.describe('the board in a wide window', () => {
   test.use({ viewport: TABLET_VIEWPORT });
 

@@ -111,6 +111,12 @@ export const scenarios: Scenarios = {
     await app.search('blade');
     await app.getControl(/^Blade guard/).waitFor();
   },
+  'case-list-caught-up': async (app) => {
+    await app.launchWithDatabase();
+    await app.callHook('createRecords', 'case', [{ subject: 'Leak', status: 'resolved' }]);
+    await app.openArea('Cases');
+    await app.getControl('No open cases', 'heading').waitFor();
+  },
   'case-empty': (app) => openEmptyArea(app, 'Cases'),
   'case-detail': (app) => openSampleRecord(app, 'Cases', 'Leak in north bay'),
   'case-detail-resolved': async (app) => {
@@ -120,6 +126,11 @@ export const scenarios: Scenarios = {
   'case-form': async (app) => {
     await openSampleRecord(app, 'Assets', 'Booster pump');
     await app.press('Open a case');
+  },
+  'case-form-resolution': async (app) => {
+    await openSampleRecord(app, 'Cases', 'Compressor trips');
+    await app.chooseMenuItem('Status, New', 'Resolved');
+    await app.press('Add resolution');
   },
   'asset-list': (app) => openSampleArea(app, 'Assets'),
   'asset-empty': (app) => openEmptyArea(app, 'Assets'),

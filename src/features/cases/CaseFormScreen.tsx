@@ -1,25 +1,33 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStore } from '../../data/hooks/contexts';
-import { OPEN_CASE_STATUSES, type CaseStatus } from '../../domain/entities/case';
+import { caseDefinition, OPEN_CASE_STATUSES } from '../../domain/entities/case';
 import { FieldGroup, MoreFields } from '../../records/form/FieldGroup';
+import { FieldInput } from '../../records/form/FieldInput';
 import { RecordForm } from '../../records/form/RecordForm';
 import type { ScreenProps } from '../../routes/screens';
 
-/** The resolution is a rare field while the case is open, and a main one afterwards. */
+/**
+ * The resolution is a rare field while the case is open, and a main one afterwards. A finished case
+ * without one opens with it focused.
+ */
 function CaseFields() {
-  const status: CaseStatus = useWatch({ name: 'status' });
+  const [status, resolution] = useWatch({ name: ['status', 'resolution'] });
   const isOpen = OPEN_CASE_STATUSES.includes(status);
+  const [needsResolution] = useState(!isOpen && !resolution);
   return (
     <>
-      <FieldGroup names={['subject', 'description']} autoFocus />
+      <FieldGroup names={['subject', 'description']} autoFocus>
+        {!isOpen && (
+          <FieldInput
+            path="resolution"
+            field={caseDefinition.fields.resolution}
+            autoFocus={needsResolution}
+          />
+        )}
+      </FieldGroup>
       <FieldGroup names={['organizationId', 'contactId', 'assetId']} />
-      <FieldGroup
-        names={
-          isOpen
-            ? ['priority', 'status', 'openedAt']
-            : ['priority', 'status', 'resolution', 'openedAt']
-        }
-      />
+      <FieldGroup names={['priority', 'status', 'openedAt']} />
       <MoreFields names={isOpen ? ['resolution'] : []} />
     </>
   );

@@ -105,3 +105,12 @@ test('a new case without a customer is an inline error', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Choose an organization or a contact');
 });
+
+test('Add resolution focuses the resolution', async () => {
+  await openSampleCase();
+  await chooseMenuItem('Status, Working', 'Resolved');
+
+  await press('Add resolution');
+
+  expect(await screen.findByLabelText('Resolution')).toHaveProp('autoFocus', true);
+});

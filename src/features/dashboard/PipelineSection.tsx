@@ -99,17 +99,18 @@ export function PipelineSection() {
   const totals = data.filter((total) => OPEN_STAGES.includes(total.stage));
 
   if (totals.length === 0) {
+    const chartsAction = {
+      text: 'Charts',
+      label: 'Pipeline charts',
+      onPress: () => openScreen('PipelineCharts'),
+    };
+    const addAction = {
+      text: 'Add',
+      label: 'Add to the pipeline',
+      onPress: () => void addRecord('opportunity'),
+    };
     return (
-      <Section
-        title="Pipeline"
-        actions={[
-          {
-            text: 'Add',
-            label: 'Add to the pipeline',
-            onPress: () => void addRecord('opportunity'),
-          },
-        ]}
-      >
+      <Section title="Pipeline" actions={data.length > 0 ? [chartsAction, addAction] : [addAction]}>
         <Card>
           <RowContent
             title="No open opportunities"

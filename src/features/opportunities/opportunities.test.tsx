@@ -68,6 +68,19 @@ describe('board', () => {
     expect(await findHeading('No opportunities yet')).toBeOnTheScreen();
   });
 
+  test('the board opens on the first stage that has a card', async () => {
+    await renderApp({
+      arrange: ({ createRecord }) =>
+        createRecord('opportunity', { name: 'Refit', currency: 'USD', stage: 'proposal' }),
+    });
+
+    await openArea('Opportunities');
+
+    expect(
+      await screen.findByRole('radio', { name: /^Proposal 1/, checked: true }),
+    ).toBeOnTheScreen();
+  });
+
   test('a stage shows its count and one total per currency', async () => {
     await openSampleBoard({
       arrange: ({ createRecord }) =>

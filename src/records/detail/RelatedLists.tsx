@@ -118,7 +118,10 @@ export function RelatedLists({
   const { data: lists = [], error, retry } = useLiveQuery(observeRelatedCounts, queries);
   if (error) return <ErrorState onRetry={retry} />;
 
-  const emptyTypes = lists.filter(({ count }) => count === 0).map(({ query }) => query.entityType);
+  // History needs no chip, because every detail that lists it has a "Log history" tile.
+  const emptyTypes = lists
+    .filter(({ query, count }) => count === 0 && query.entityType !== 'history')
+    .map(({ query }) => query.entityType);
   return (
     <>
       {lists

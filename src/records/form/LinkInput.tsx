@@ -69,7 +69,7 @@ export function LinkInput({ path, label, linkedType }: LinkInputProps) {
   const value = (
     <View style={styles.value}>
       {linked && <RecordIcon entityType={linkedType} id={linked.id} title={title} size={26} />}
-      <Text color="secondaryText" numberOfLines={2} style={styles.title}>
+      <Text variant="secondary" color="secondaryText" numberOfLines={2} style={styles.title}>
         {title}
       </Text>
     </View>

@@ -1,4 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListFilterIcon from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
@@ -132,8 +133,8 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
     if (!listFilter.isFiltered) {
       return (
         <EmptyState
-          glyph={glyph}
-          hue={hue}
+          glyph={CircleCheck}
+          hue="green"
           title={`No ${listFilter.preset.label.toLowerCase()} ${pluralLabel}`}
           message="You’re all caught up."
         >

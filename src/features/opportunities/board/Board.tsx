@@ -4,7 +4,7 @@ import ListFilterIcon from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import type { Stage } from '../../../domain/entities/opportunity';
+import { OPEN_STAGES, type Stage } from '../../../domain/entities/opportunity';
 import { useNavigator } from '../../../routes/NavigatorContext';
 import type { ListParameters } from '../../../routes/recordParameters';
 import { HeaderButton } from '../../../ui/HeaderButton';
@@ -14,7 +14,15 @@ import { useIsLargeText } from '../../../ui/theme/useTheme';
 import { useSelectView } from '../opportunityView';
 import { BoardColumns } from './BoardColumns';
 import { BoardPage } from './BoardPage';
-import { useBoard } from './useBoard';
+import { useBoard, type BoardState } from './useBoard';
+
+/** Holds the stage of the page. It starts at the first open stage that has a card. */
+function usePageStage(board: BoardState) {
+  const [stage, setStage] = useState<Stage | null>(null);
+  if (stage === null && board.totals.data)
+    setStage(OPEN_STAGES.find((open) => board.getSummary(open).count > 0) ?? 'prospect');
+  return [stage ?? 'prospect', setStage] as const;
+}
 
 /** The opportunities by stage: columns in a wide window, and otherwise one stage per page. */
 export function Board({ parameters }: { parameters: ListParameters }) {
@@ -23,7 +31,7 @@ export function Board({ parameters }: { parameters: ListParameters }) {
   const board = useBoard(parameters);
   const isLargeText = useIsLargeText();
   const hasColumns = useWindowDimensions().width >= SPLIT_BREAKPOINT && !isLargeText;
-  const [pageStage, setPageStage] = useState<Stage>('prospect');
+  const [pageStage, setPageStage] = usePageStage(board);
   const [isFilterBarOpen, setIsFilterBarOpen] = useState(false);
 
   const actions = (

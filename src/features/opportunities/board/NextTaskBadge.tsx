@@ -14,7 +14,6 @@ import { joinParts } from '../../../domain/text';
 import { formatInlineDay } from '../../../records/inlineDates';
 import { getLinkValues } from '../../../records/linkValues';
 import { useNavigator } from '../../../routes/NavigatorContext';
-import { Badge } from '../../../ui/Badge';
 import type { Formatter } from '../../../ui/format/formatter';
 import { useFormatter } from '../../../ui/format/FormatterContext';
 import { Icon, type IconGlyph } from '../../../ui/Icon';
@@ -22,7 +21,14 @@ import { Text } from '../../../ui/Text';
 import type { Hue } from '../../../ui/theme/theme';
 import { Touchable } from '../../../ui/Touchable';
 
-const NO_TASK = { text: 'Add a next step', hue: 'amber', glyph: Plus } as const;
+interface BadgeContent {
+  title: string;
+  dueText?: string;
+  hue: Hue;
+  glyph: IconGlyph;
+}
+
+const NO_TASK: BadgeContent = { title: 'Add a next step', hue: 'amber', glyph: Plus };
 
 /** Emits the open task of `opportunityId` that is due first, or null if it has none. */
 function observeNextTask(
@@ -37,23 +43,17 @@ function observeNextTask(
   });
 }
 
-function describeTask(
-  formatter: Formatter,
-  { title, dueAt }: RecordOf<'task'>,
-): { text: string; hue: Hue; glyph: IconGlyph } {
-  if (dueAt === null) return { text: title, hue: 'gray', glyph: CircleCheck };
+function describeTask(formatter: Formatter, { title, dueAt }: RecordOf<'task'>): BadgeContent {
+  if (dueAt === null) return { title, hue: 'gray', glyph: CircleCheck };
   const dayCount = formatter.getDaysFromToday(dueAt);
-  if (dayCount < 0) return { text: joinParts(title, 'overdue'), hue: 'red', glyph: CircleAlert };
-  return {
-    text: joinParts(title, formatInlineDay(formatter, dueAt)),
-    hue: dayCount === 0 ? 'green' : 'gray',
-    glyph: CircleCheck,
-  };
+  if (dayCount < 0) return { title, dueText: 'overdue', hue: 'red', glyph: CircleAlert };
+  const dueText = formatInlineDay(formatter, dueAt);
+  return { title, dueText, hue: dayCount === 0 ? 'green' : 'gray', glyph: CircleCheck };
 }
 
 interface NextTaskBadgeProps {
   opportunity: LinkedRecord<'opportunity'>;
-  /** Wraps the text where a badge would cut off the due day. */
+  /** Fills the width and wraps. On one line, only the title is truncated, never the due day. */
   isMultiline?: boolean;
 }
 
@@ -64,7 +64,9 @@ export function NextTaskBadge({ opportunity, isMultiline }: NextTaskBadgeProps) 
   const { data: task } = useLiveQuery(observeNextTask, opportunity.databaseId, opportunity.id);
   if (task === undefined) return null;
 
-  const { text, hue, glyph } = task ? describeTask(formatter, task) : NO_TASK;
+  const { title, dueText, hue, glyph } = task ? describeTask(formatter, task) : NO_TASK;
+  const text = joinParts(title, dueText);
+  const textProps = { variant: 'footnote', weight: 'semibold', color: hue } as const;
 
   function openTask() {
     if (task) openRecord('task', task.id);
@@ -77,38 +79,29 @@ export function NextTaskBadge({ opportunity, isMultiline }: NextTaskBadgeProps) 
       onPress={openTask}
       style={styles.target}
     >
-      {isMultiline ? (
-        <View style={styles.block(hue)}>
-          <Icon glyph={glyph} color={hue} size={13} />
-          <Text
-            variant="footnote"
-            weight="semibold"
-            color={hue}
-            numberOfLines={3}
-            style={styles.text}
-          >
-            {text}
-          </Text>
-        </View>
-      ) : (
-        <Badge text={text} hue={hue} glyph={glyph} />
-      )}
+      <View style={[styles.badge(hue), isMultiline && styles.block]}>
+        <Icon glyph={glyph} color={hue} size={13} />
+        <Text {...textProps} numberOfLines={isMultiline ? 3 : 1} style={styles.text}>
+          {isMultiline ? text : title}
+        </Text>
+        {!isMultiline && dueText !== undefined && <Text {...textProps}>· {dueText}</Text>}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   target: { maxWidth: '100%', justifyContent: 'center', alignItems: 'flex-start' },
-  block: (hue: Hue) => ({
-    alignSelf: 'stretch',
+  badge: (hue: Hue) => ({
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    marginVertical: 8,
+    gap: 4,
     paddingHorizontal: 8,
-    paddingVertical: 5,
-    borderRadius: 10,
+    paddingVertical: 2,
+    borderRadius: 8,
     backgroundColor: theme.tints[hue],
   }),
-  text: { flex: 1 },
+  block: { alignSelf: 'stretch', gap: 6, marginVertical: 8, paddingVertical: 5 },
+  text: { flexShrink: 1 },
 }));

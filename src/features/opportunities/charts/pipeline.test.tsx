@@ -24,6 +24,17 @@ describe('Dashboard', () => {
     expect(await findButton('€600 weighted of €1,000')).toBeOnTheScreen();
   });
 
+  test('the charts stay reachable once every opportunity is closed', async () => {
+    await renderApp({
+      arrange: ({ createRecord }) =>
+        createRecord('opportunity', { name: 'Refit', currency: 'USD', stage: 'won' }),
+    });
+
+    await press('Pipeline charts');
+
+    expect(await screen.findByRole('img', { name: /^Win rate/ })).toBeOnTheScreen();
+  });
+
   test('a bar opens the opportunities of its stage and currency', async () => {
     await renderApp({ database: 'sample', arrange: addEuroOpportunity });
 

@@ -16,6 +16,7 @@ import {
 import { loadRecordIndex, type IndexEntry, type RecordIndex } from '../planning/recordIndex';
 import { CONTENT_TYPES, LINKED_TYPES, type ContentType } from './format';
 import type { JsonDocument, JsonRecord } from './readJson';
+import { renameCustomKeys } from './renameCustomKeys';
 
 interface PlannerContext {
   store: Store;
@@ -149,9 +150,10 @@ export async function planJsonImport(
     1,
     Object.values(document.records).reduce((count, records) => count + records.length, 0),
   );
+  const recordsByType = await renameCustomKeys(store, destination.databaseId, document);
   let plannedCount = 0;
   for (const entityType of CONTENT_TYPES) {
-    const records = document.records[entityType];
+    const records = recordsByType[entityType];
     const phaseControl = createPhaseControl(
       control,
       plannedCount / totalCount,

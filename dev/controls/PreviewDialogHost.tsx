@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     maxHeight: '100%',
     overflow: 'hidden',
     borderRadius: 32,
-    boxShadow: '0 16px 48px rgba(0, 0, 0, 0.25)',
+    boxShadow: '0 0 0 1px rgba(128, 128, 128, 0.2), 0 16px 48px rgba(0, 0, 0, 0.25)',
   },
   content: { gap: 18, padding: 16 },
   texts: { gap: 6, paddingHorizontal: 8, paddingTop: 8 },

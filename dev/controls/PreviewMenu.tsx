@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     paddingVertical: 8,
     borderRadius: 24,
-    boxShadow: '0 10px 40px rgba(0, 0, 0, 0.25)',
+    boxShadow: '0 0 0 1px rgba(128, 128, 128, 0.2), 0 10px 40px rgba(0, 0, 0, 0.25)',
   },
   item: {
     flexDirection: 'row',

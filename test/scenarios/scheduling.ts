@@ -132,6 +132,12 @@ export const scenarios: Scenarios = {
     await openScheduleSheet(app);
     await answerCalendarPrompt(app, 'Don’t Allow');
   },
+  'schedule-task-denied': async (app) => {
+    await openSampleArea(app, 'Tasks');
+    await app.press(/^Confirm site visit/);
+    await app.press('Schedule');
+    await answerCalendarPrompt(app, 'Don’t Allow');
+  },
   'schedule-read-only': async (app) => {
     await openAgenda(app, 'Holidays, Read-only');
     await app.press('New event');

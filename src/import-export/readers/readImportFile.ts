@@ -16,8 +16,7 @@ import { readVCard } from './readVCard';
 import { readXlsx } from './readXlsx';
 import type { Table } from './table';
 
-type ImportSource =
-  { kind: 'table'; table: Table } | { kind: 'json'; document: JsonDocument };
+type ImportSource = { kind: 'table'; table: Table } | { kind: 'json'; document: JsonDocument };
 
 const SIGNATURE_LENGTH = 64;
 

@@ -5,7 +5,7 @@ const ALLOWED_IMPORTS = {
   storage: ['services'],
   data: ['domain', 'services', 'storage'],
   sync: ['data', 'domain', 'services', 'storage'],
-  'import-export': ['data', 'domain', 'services', 'storage'],
+  'import-export': ['data', 'domain', 'services', 'storage', 'sync'],
   ui: ['domain', 'services'],
   routes: ['data', 'domain', 'services', 'ui'],
   records: ['data', 'domain', 'import-export', 'routes', 'services', 'storage', 'sync', 'ui'],

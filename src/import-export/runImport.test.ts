@@ -40,6 +40,17 @@ test('Undo restores the values that an import replaced', async () => {
   expect(await database.getStoredRecord('contact', id)).toMatchObject({ title: 'Buyer' });
 });
 
+test('notes that sync in between the preview and the import are kept as a conflicted copy', async () => {
+  const database = await openTestDatabase();
+  const { id } = await database.createRecord('contact', { firstName: 'Sam', notes: 'Original' });
+  const plan = await planFile(database, `ID,Notes\n${id},Imported`);
+  await database.updateRecord('contact', id, { notes: 'Synced in' });
+
+  await runImport(database.store, plan);
+
+  expect(await listRecords(database, 'note')).toMatchObject([{ contentHtml: '<p>Synced in</p>' }]);
+});
+
 test('nested JSON without ids links children to their parents', async () => {
   const database = await openTestDatabase();
 

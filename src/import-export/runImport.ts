@@ -4,6 +4,7 @@ import { deleteRecords } from '../data/deletion';
 import type { Store } from '../data/store';
 import { runTransaction, type Transaction } from '../data/transaction';
 import type { Change } from '../domain/changes';
+import { buildOverwrittenTextCopies } from '../sync/commitEdit';
 import { iterateBatches, type JobControl } from './job';
 import type { ImportDestination, ImportPlan } from './planning/importPlan';
 
@@ -19,6 +20,17 @@ function shareDeletionBatchId(transaction: Transaction): Transaction {
   return { ...transaction, createId: () => deletionBatchId };
 }
 
+/** Long text that synced in after the plan was made, and that the plan replaces, becomes a conflicted copy. */
+async function keepSyncedText(transaction: Transaction, plan: ImportPlan): Promise<void> {
+  const copies: Change[] = [];
+  for (const change of plan.changes) {
+    const baseValues = plan.baseValuesById.get(change.id);
+    if (change.kind === 'update' && baseValues)
+      copies.push(...(await buildOverwrittenTextCopies(transaction, change, baseValues)));
+  }
+  await applyChanges(transaction, copies);
+}
+
 /** Writes all of `plan` in one transaction. A cancellation, error or crash writes none of it. */
 export function runImport(
   store: Store,
@@ -32,6 +44,7 @@ export function runImport(
       await applyChanges(transaction, [
         buildDatabaseChange(destination.databaseId, destination.newDatabase),
       ]);
+    await keepSyncedText(transaction, plan);
     const undoBatches: Change[][] = [];
     for await (const changes of iterateBatches(plan.changes, control)) {
       const { undoChanges } = await applyChanges(transaction, changes);

@@ -8,15 +8,17 @@ import type { AnyRecord } from '../domain/records';
 import { buildConflictedCopyChange } from './conflictedCopy';
 import { getLongTextFields } from './textHistory';
 
-async function buildOverwrittenTextCopies(
+/** Returns a conflicted copy of each long text that the edit replaces and that differs from `baseValues`. */
+export async function buildOverwrittenTextCopies(
   reader: Reader,
   { entityType, id, edit }: UpdateChange,
   baseValues: Record<string, unknown>,
 ): Promise<Change[]> {
+  const editedFields = getLongTextFields(entityType).filter((name) => edit[name] !== undefined);
+  if (editedFields.length === 0) return [];
   const [stored]: AnyRecord[] = await getStoredRecords(reader, entityType, [id]);
   if (!stored) return [];
-  return getLongTextFields(entityType)
-    .filter((fieldName) => edit[fieldName] !== undefined)
+  return editedFields
     .filter((fieldName) => ![baseValues[fieldName], edit[fieldName]].includes(stored[fieldName]))
     .flatMap((fieldName) => buildConflictedCopyChange(entityType, stored, fieldName) ?? []);
 }

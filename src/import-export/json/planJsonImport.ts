@@ -123,7 +123,7 @@ async function planRecords(
         // Without a matching id, the file knows nothing of the stored notes and lists, so they stay.
         const keepsStoredValues = isRecordType(entityType) && !entriesByRecord?.has(record);
         const incoming = keepsStoredValues ? mergeCollections(entityType, stored, values) : values;
-        addUpdate(plan, entityType, id, buildEdit(stored, incoming));
+        addUpdate(plan, entityType, id, stored, buildEdit(stored, incoming));
       } else {
         if (isRecordType(entityType) && externalId) values.externalId = externalId;
         addCreation(plan, entityType, id, values, pick(record, 'createdAt', 'updatedAt'));

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import type { Change } from '../../domain/changes';
 import type { EntityType, RecordType } from '../../domain/entityTypes';
 import type { TableRow } from '../readers/table';
@@ -25,6 +26,8 @@ interface PreviewRecord {
 export interface ImportPlan {
   destination: ImportDestination;
   changes: Change[];
+  /** The values that each update replaces, by record id, as they were when the plan was made. */
+  baseValuesById: Map<string, Record<string, unknown>>;
   /** These counts cover the file's own records, not related records that are added for them. */
   createdCount: number;
   updatedCount: number;
@@ -43,6 +46,7 @@ export function createEmptyPlan(destination: ImportDestination): ImportPlan {
   return {
     destination,
     changes: [],
+    baseValuesById: new Map(),
     createdCount: 0,
     updatedCount: 0,
     unchangedCount: 0,
@@ -71,6 +75,7 @@ export function addUpdate(
   plan: ImportPlan,
   entityType: EntityType,
   id: string,
+  baseValues: Record<string, unknown>,
   edit: Record<string, unknown>,
 ): void {
   if (Object.keys(edit).length === 0) {
@@ -78,5 +83,9 @@ export function addUpdate(
     return;
   }
   plan.changes.push({ kind: 'update', entityType, id, edit });
+  plan.baseValuesById.set(id, {
+    ...pick(baseValues, Object.keys(edit)),
+    ...plan.baseValuesById.get(id),
+  });
   plan.updatedCount += 1;
 }

@@ -145,7 +145,7 @@ export async function planRow(context: PlannerContext, draft: RowDraft): Promise
   validateRow({ recordType, values, isNew: false, customFields, links, now });
   const edit = buildEdit(stored, incoming);
   addMissingRecords(context, links);
-  addUpdate(plan, recordType, entry.id, edit);
+  addUpdate(plan, recordType, entry.id, stored, edit);
   entry.isClaimed = true;
   if (Object.keys(edit).length > 0) context.plannedValues.set(entry.id, values);
   addPreviewRecord(plan, entry.id, draft, values);

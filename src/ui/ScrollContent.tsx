@@ -35,11 +35,13 @@ export function useRefreshControl() {
 /** Scrolls the enclosing `ScrollContent` so that `view` is near its top. */
 export const ScrollToViewContext = createContext<(view: ViewInstance) => void>(() => undefined);
 
+const SCROLL_EVENT_INTERVAL_MS = 50;
 const SCROLL_TARGET_OFFSET = 80;
 
 interface ScrollContentProps {
   isRefreshable?: boolean;
   maxWidth?: number;
+  onScroll?(offset: number): void;
   children: ReactNode;
 }
 
@@ -47,6 +49,7 @@ interface ScrollContentProps {
 export function ScrollContent({
   isRefreshable,
   maxWidth = MAX_CONTENT_WIDTH,
+  onScroll,
   children,
 }: ScrollContentProps) {
   const scrollViewRef = useRef<ScrollViewInstance>(null);
@@ -65,6 +68,8 @@ export function ScrollContent({
   return (
     <ScrollView
       ref={scrollViewRef}
+      onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       contentInsetAdjustmentBehavior="automatic"
       // On any keyboard event, the adjustment would scroll the content up under a translucent bar.
       automaticallyAdjustKeyboardInsets={!isUnderBar}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import upperFirst from 'lodash/upperFirst';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useDatabaseId } from '../../data/hooks/contexts';
 import { useRecord } from '../../data/hooks/useRecords';
 import type { LinkedRecord } from '../../data/links';
@@ -19,6 +19,9 @@ import { HeaderButton, HeaderMenu } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { useDeleteRecords } from '../useDeleteRecords';
+
+/** Past this scroll offset, the record's name has left the screen and moves to the navigation bar. */
+const HEADER_HEIGHT = 120;
 
 export function DeletedRecordState({ entityType }: { entityType: EntityType }) {
   const { openScreen } = useNavigator();
@@ -69,6 +72,7 @@ export function RecordDetail<Type extends RecordType>({
   const { data: record, error, retry } = useRecord(entityType, id);
   const { singularLabel } = getDefinition(entityType);
   const title = record ? getRecordTitle(entityType, record) : upperFirst(singularLabel);
+  const [isHeaderHidden, setIsHeaderHidden] = useState(false);
   useMarkRecordOpened(entityType, id);
 
   async function deleteRecord() {
@@ -97,8 +101,8 @@ export function RecordDetail<Type extends RecordType>({
   );
 
   return (
-    <Screen title={title} titleStyle="hidden" actions={actions}>
-      <ScrollContent>
+    <Screen title={title} titleStyle={isHeaderHidden ? 'inline' : 'hidden'} actions={actions}>
+      <ScrollContent onScroll={(offset) => setIsHeaderHidden(offset > HEADER_HEIGHT)}>
         {Boolean(error) && <ErrorState onRetry={retry} />}
         {record === null && <DeletedRecordState entityType={entityType} />}
         {record && children(record)}

@@ -18,6 +18,7 @@ import type { Formatter } from '../../../ui/format/formatter';
 import { useFormatter } from '../../../ui/format/FormatterContext';
 import { Icon, type IconGlyph } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
+import { TOUCH_TARGET } from '../../../ui/theme/metrics';
 import type { Hue } from '../../../ui/theme/theme';
 import { Touchable } from '../../../ui/Touchable';
 
@@ -62,7 +63,8 @@ export function NextTaskBadge({ opportunity, isMultiline }: NextTaskBadgeProps) 
   const { openScreen, openRecord } = useNavigator();
   const formatter = useFormatter();
   const { data: task } = useLiveQuery(observeNextTask, opportunity.databaseId, opportunity.id);
-  if (task === undefined) return null;
+  // The blank has the badge's height, so that the card does not grow when the task loads.
+  if (task === undefined) return <View style={[styles.target, styles.blank]} />;
 
   const { title, dueText, hue, glyph } = task ? describeTask(formatter, task) : NO_TASK;
   const text = joinParts(title, dueText);
@@ -91,6 +93,7 @@ export function NextTaskBadge({ opportunity, isMultiline }: NextTaskBadgeProps) 
 }
 
 const styles = StyleSheet.create((theme) => ({
+  blank: { minHeight: TOUCH_TARGET },
   target: { maxWidth: '100%', justifyContent: 'center', alignItems: 'flex-start' },
   badge: (hue: Hue) => ({
     maxWidth: '100%',

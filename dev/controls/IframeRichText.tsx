@@ -44,8 +44,9 @@ async function addPreviewFont(page: Document): Promise<void> {
 }
 
 /** Runs the real editor page in an iframe, in place of the device's WebView. */
-export function IframeRichText({ label, editor, onMessage }: RichTextViewProps) {
+export function IframeRichText({ label, editor, onMessage, onTerminate }: RichTextViewProps) {
   const iframeRef = useRef<HTMLIFrameElement>(null);
+  const hasStartedRef = useRef(false);
   const [pageGlobals] = useState(() => getPageGlobals(editor));
 
   useWebViewHandle(editor, {
@@ -72,6 +73,9 @@ export function IframeRichText({ label, editor, onMessage }: RichTextViewProps) 
 
   function startPage({ contentDocument: page }: HTMLIFrameElement) {
     if (!page) return;
+    // A browser reloads an iframe that moves in the DOM, and `pageGlobals` holds the opening text.
+    if (hasStartedRef.current) return onTerminate();
+    hasStartedRef.current = true;
     runScript(
       page,
       `window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, parent.origin) };

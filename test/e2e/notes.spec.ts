@@ -3,6 +3,8 @@ import { getRichText, openNote } from '../scenarios/notes';
 import {
   test as previewTest,
   expect,
+  PHONE_VIEWPORT,
+  TABLET_VIEWPORT,
   testOnPhoneAndTablet,
   type PreviewApp,
 } from '../support/previewApp';
@@ -190,3 +192,15 @@ testOnPhoneAndTablet(
     await expect(app.getControl('Churn, Customers who leave')).toBeVisible();
   },
 );
+
+test('resizing from tablet to phone keeps the typed text in the editor', async ({ app, page }) => {
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await app.launchWithDatabase();
+  await openNote(app, 'Plan', '<p>terms</p>');
+  await getRichText(app).pressSequentially('New ');
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await app.getControl('More', 'tab').waitFor();
+
+  await expect(getRichText(app)).toHaveText('New terms');
+});

@@ -84,7 +84,7 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
 
   async function submitForm() {
     setIsSubmitted(true);
-    if (titleError || !isLoaded || !isContactLoaded || isSavingRef.current) return;
+    if (titleError || isSavingRef.current) return;
     isSavingRef.current = true;
     const result = await saveSchedule({ values, task, contact });
     isSavingRef.current = result !== null;
@@ -108,7 +108,11 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
   return (
     <SheetScreen
       title={event ? 'Reschedule' : 'Schedule'}
-      confirm={{ label: 'Save', onPress: () => void submitForm() }}
+      confirm={{
+        label: 'Save',
+        isDisabled: !isLoaded || !isContactLoaded,
+        onPress: () => void submitForm(),
+      }}
     >
       <ScrollContent>
         {context && <ScheduleNotice context={context} preferredId={values.calendarId} />}

@@ -270,6 +270,15 @@ describe('Schedule', () => {
     expect(screen.queryByRole('button', { name: /^Contact, / })).not.toBeOnTheScreen();
   });
 
+  test('Save is disabled until the calendars have loaded', async () => {
+    const { services } = await openCalendar();
+    jest.spyOn(services.calendar, 'getCalendars').mockReturnValue(new Promise(() => undefined));
+
+    await press('New event');
+
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
   test('requires a title', async () => {
     await openScheduleSheet();
 

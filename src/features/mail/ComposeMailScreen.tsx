@@ -61,7 +61,7 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
 
   function submitForm() {
     setIsSubmitted(true);
-    if (contact && address && contactQuery.isCurrent) void sendDraft(contact, address);
+    if (contact && address) void sendDraft(contact, address);
   }
 
   const isLoaded = contactQuery.data !== undefined && hasAccount !== undefined;
@@ -69,7 +69,7 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
     <SheetScreen
       title="New email"
       closeLabel={hasContent(draft) ? 'Close' : 'Cancel'}
-      confirm={{ label: 'Continue', onPress: submitForm }}
+      confirm={{ label: 'Continue', isDisabled: !contactQuery.isCurrent, onPress: submitForm }}
     >
       <ScrollContent>
         {Boolean(contactQuery.error) && <ErrorState onRetry={contactQuery.retry} />}

@@ -15,7 +15,7 @@ import { useFormatter } from '../../ui/format/FormatterContext';
 import { IconTile } from '../../ui/IconTile';
 import { RowContent } from '../../ui/Row';
 import { GroupHeading } from '../../ui/Section';
-import { useIsLargeText } from '../../ui/theme/useTheme';
+import { useHasRoomForIcon } from '../../ui/useHasRoomForIcon';
 import {
   describeBatchContents,
   describeRemainingDays,
@@ -33,7 +33,7 @@ function BatchRow({ batch, onRestored }: BatchRowProps) {
   const store = useStore();
   const formatter = useFormatter();
   const runCommand = useRunCommand();
-  const isLargeText = useIsLargeText();
+  const hasIcon = useHasRoomForIcon();
   const [isRestoring, setIsRestoring] = useState(false);
   const { subject } = batch;
 
@@ -56,7 +56,7 @@ function BatchRow({ batch, onRestored }: BatchRowProps) {
       title={subject.title}
       subtitle={describeBatchContents(formatter, batch)}
       lineCount={4}
-      leading={!isLargeText && icon}
+      leading={hasIcon && icon}
       trailing={
         <Chip
           text={isRestoring ? 'Restoring…' : 'Restore'}

@@ -1,6 +1,5 @@
 import isEqual from 'lodash/isEqual';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useWindowDimensions } from 'react-native';
 import { usePreferences, useVisibleAreas } from '../../data/hooks/usePreferences';
 import { AREAS, getOrderedAreas, getVisibleAreas, type Area } from '../../domain/preferences';
 import { useUpdatePreferences } from '../../records/useUpdatePreferences';
@@ -13,19 +12,17 @@ import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { ActionRow, SwitchRow } from '../../ui/SettingRows';
-import { useIsLargeText, useIsWideWindow } from '../../ui/theme/useTheme';
+import { useIsWideWindow } from '../../ui/theme/useTheme';
+import { useHasRoomForIcon } from '../../ui/useHasRoomForIcon';
 
 const ICON_SIZE = 32;
-/** In a narrower window, the icon gives its space to the label. */
-const MIN_WIDTH_WITH_ICON = 375;
 
 function AreaRow({ area }: { area: Area }) {
   const { hiddenAreas } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const visibleAreas = useVisibleAreas();
   const hasSidebar = useIsWideWindow();
-  const { width } = useWindowDimensions();
-  const hasIcon = !useIsLargeText() && width >= MIN_WIDTH_WITH_ICON;
+  const hasIcon = useHasRoomForIcon();
   const { label, glyph, hue } = AREA_INFO[area];
   const isVisible = visibleAreas.includes(area);
   const hasTab = !hasSidebar && getTabAreas(visibleAreas).includes(area);

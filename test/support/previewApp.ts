@@ -21,6 +21,8 @@ export function createPreviewApp(page: Page) {
     tapCount: 0,
     async press(name: string | RegExp, role: Role = 'button') {
       app.tapCount += 1;
+      // Scrolling to a control can collapse the large title, which would move it under the click.
+      await getControl(name, role).hover();
       await getControl(name, role).click();
     },
     fillIn: (label: string, text: string) => getControl(label, 'textbox').fill(text),

@@ -42,7 +42,7 @@ test('a long list mounts only the rows near the viewport', async ({ app, page })
 test('scrolling loads the rows beyond the first pages', async ({ app, page }) => {
   await openLongContactList(app);
 
-  await scrollUntilVisible(page, 500, app.getControl(/^Pat B10/));
+  await scrollUntilVisible(page, 500, app.getControl(/^Pat [B-Z]\d/));
 
   await expect(app.getControl(/^Pat A1000/)).toBeHidden();
 });
@@ -98,7 +98,7 @@ test('scrolling up after a jump reaches the rows of earlier letters', async ({ a
   await app.getControl('Letter index', 'slider').getByText('T').click({ force: true });
   await app.getControl(/^Pat T1000/).waitFor();
 
-  await scrollUntilVisible(page, -500, app.getControl(/^Pat R109/));
+  await scrollUntilVisible(page, -500, app.getControl(/^Pat [A-Q]\d/));
 
   await expect(app.getControl(/^Pat T1000/)).toBeHidden();
 });

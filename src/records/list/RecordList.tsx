@@ -65,6 +65,9 @@ function BrowsedList<Type extends EntityType>({
       .then(() => setJump((latest) => (latest === jump ? null : latest)));
   }, [jump, scrollIndex]);
 
+  // FlashList reports visible positions only when they change, but a new start changes their rows.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [startIndex]);
+
   async function jumpToLetter(letter: string, topInset: number) {
     const boundary = letter === '#' ? NON_LETTER_SORT_PREFIX : letter.toLowerCase();
     const index = await countRecords(store, {

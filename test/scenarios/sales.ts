@@ -31,7 +31,7 @@ async function launchWithMixedCurrencies(app: PreviewApp) {
 
 async function openCharts(app: PreviewApp) {
   await app.press(/weighted of/);
-  await app.getControl(/^Closing in/).waitFor();
+  await app.getControl(/^Closing (in|later)/).waitFor();
 }
 
 export const scenarios: Scenarios = {

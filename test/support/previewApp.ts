@@ -8,6 +8,9 @@ export const TABLET_VIEWPORT = { width: 1180, height: 820 };
 /** Tuesday, January 12, 2027 at 09:41 in the browser's time zone. The clock runs on from there. */
 const START_TIME = new Date('2027-01-12T09:41:00-08:00');
 
+/** react-native-web cancels a press during a scroll, which it considers ended after 100 ms. */
+const SCROLL_SETTLE_TIME_MS = 150;
+
 type Role = Parameters<Page['getByRole']>[0];
 
 /** Drives the preview through roles and labels, as a user would. */
@@ -23,6 +26,7 @@ export function createPreviewApp(page: Page) {
       app.tapCount += 1;
       // Scrolling to a control can collapse the large title, which would move it under the click.
       await getControl(name, role).hover();
+      await page.waitForTimeout(SCROLL_SETTLE_TIME_MS);
       await getControl(name, role).click();
     },
     fillIn: (label: string, text: string) => getControl(label, 'textbox').fill(text),

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AREA_INFO } from '../routes/areas';
+import { RouteStateProvider } from '../routes/routeState';
 import { useServices } from '../services/ServicesContext';
 import { STACK_SCREENS } from './features';
 import { getPresentationProps } from './presentation';
@@ -21,7 +22,11 @@ export function AreaStack() {
     <Stack.Navigator
       {...getPresentationProps(controls.stackPresentation)}
       initialRouteName={tab === MORE_TAB ? 'More' : AREA_INFO[tab].rootScreen}
-      layout={(props) => <SplitView {...props} />}
+      layout={(props) => (
+        <RouteStateProvider routes={props.state.routes}>
+          <SplitView {...props} />
+        </RouteStateProvider>
+      )}
     >
       {SCREENS.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />

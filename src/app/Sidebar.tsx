@@ -1,5 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
+import { useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -16,17 +18,9 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { SidebarSyncStatus } from './SidebarSyncStatus';
-import { findAreaByRootScreen, MORE_TAB, selectTab } from './tabs';
+import { getCurrentArea, isMoreScreenShown, selectTab } from './tabs';
 
 const MAX_TEXT_SCALE = 1.3;
-
-/** After a resize, the More tab may still show the area that was pushed onto it. */
-function getSelectedArea({ state }: BottomTabBarProps): string | undefined {
-  const route = state.routes[state.index];
-  return route?.name === MORE_TAB
-    ? findAreaByRootScreen(route.state?.routes[1]?.name)
-    : route?.name;
-}
 
 export function Sidebar(props: BottomTabBarProps) {
   const { openScreen } = useNavigator();
@@ -34,11 +28,19 @@ export function Sidebar(props: BottomTabBarProps) {
   // The corner adaptation keeps the header below the window controls of iPadOS.
   const insets = useSafeAreaInsets({ cornerAdaptation: 'vertical' });
   const visibleAreas = useVisibleAreas();
-  const selectedArea = getSelectedArea(props);
+  const selectedArea = getCurrentArea(props);
   const counts: Partial<Record<Area, number>> = {
     tasks: useRecordCount({ entityType: 'task', selector: buildDueSelector(today) }).data,
     cases: useRecordCount({ entityType: 'case', selector: { isOpen: true } }).data,
   };
+
+  // The sidebar replaces the More screen, so a resize that finds it open switches to the first area.
+  // It waits while a sheet is open, because switching would close the sheet.
+  const { navigation } = props;
+  const replacementArea = useIsFocused() && isMoreScreenShown(props) ? visibleAreas[0] : undefined;
+  useEffect(() => {
+    if (replacementArea) navigation.navigate(replacementArea);
+  }, [navigation, replacementArea]);
 
   return (
     <View style={styles.sidebar(insets.top, insets.bottom, insets.left)}>

@@ -8,6 +8,7 @@ import {
   type RouteProp,
   type StackNavigationState,
 } from '@react-navigation/native';
+import compact from 'lodash/compact';
 import { createContext, use, useMemo, type ComponentType, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -17,8 +18,9 @@ import { NavigatorContext, useNavigator } from '../routes/NavigatorContext';
 import type { ListParameters } from '../routes/recordParameters';
 import type { ScreenName } from '../routes/screens';
 import { EmptyState } from '../ui/EmptyState';
-import { DetailRootKeyContext, ListPaneContext, Screen } from '../ui/Screen';
+import { ListPaneContext, RootRouteKeysContext, Screen } from '../ui/Screen';
 import { SPLIT_BREAKPOINT } from '../ui/theme/metrics';
+import { useIsWideWindow } from '../ui/theme/useTheme';
 import { buildNavigator, isSheet } from './createNavigator';
 import { STACK_SCREENS, type RouteComponent } from './features';
 import { findAreaByRootScreen } from './tabs';
@@ -110,7 +112,14 @@ export function SplitView({ state, descriptors, children }: SplitViewProps) {
     [listRouteKey, area],
   );
   const navigation = listRouteKey && descriptors[listRouteKey]?.navigation;
-  const { id: selectedId = null } = (state.routes[listIndex + 1]?.params ?? {}) as { id?: string };
+  const detailRoute = state.routes[listIndex + 1];
+  const { id: selectedId = null } = (detailRoute?.params ?? {}) as { id?: string };
+  const areaRootKey = useIsWideWindow() && area ? listRoute?.key : undefined;
+  const detailRootKey = listRouteKey && detailRoute?.key;
+  const rootRouteKeys = useMemo(
+    () => compact([areaRootKey, detailRootKey]),
+    [areaRootKey, detailRootKey],
+  );
 
   return (
     <View style={styles.container}>
@@ -124,9 +133,7 @@ export function SplitView({ state, descriptors, children }: SplitViewProps) {
       ) : null}
       <View style={styles.stack}>
         <SplitContext value={split}>
-          <DetailRootKeyContext value={listRouteKey && state.routes[listIndex + 1]?.key}>
-            {children}
-          </DetailRootKeyContext>
+          <RootRouteKeysContext value={rootRouteKeys}>{children}</RootRouteKeysContext>
         </SplitContext>
       </View>
     </View>

@@ -13,6 +13,14 @@ export function TabBar(props: BottomTabBarProps) {
   const tabs: Tab[] = [...getTabAreas(useVisibleAreas()), MORE_TAB];
   const currentName = props.state.routes[props.state.index]?.name;
   const selectedTab = tabs.find((tab) => tab === currentName) ?? MORE_TAB;
+
+  function pressTab(tab: Tab) {
+    // More is also selected for an area that the sidebar opened before a resize, and leads out of it.
+    if (tab === selectedTab && tab !== currentName)
+      props.navigation.navigate(MORE_TAB, { screen: 'More', pop: true });
+    else selectTab(props, tab);
+  }
+
   return (
     <View role="tablist" style={styles.bar(props.insets.bottom)}>
       {tabs.map((tab) => {
@@ -27,7 +35,7 @@ export function TabBar(props: BottomTabBarProps) {
             aria-selected={tab === selectedTab}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
-            onPress={() => selectTab(props, tab)}
+            onPress={() => pressTab(tab)}
             style={styles.tab}
           >
             <Icon glyph={glyph} size={24} color={color} />

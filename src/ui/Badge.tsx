@@ -1,17 +1,30 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { joinParts } from '../domain/text';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import type { Hue } from './theme/theme';
 
+export interface BadgeProps {
+  text: string;
+  /** Follows `text`, and is never truncated on one line. */
+  detail?: string;
+  hue: Hue;
+  glyph?: IconGlyph;
+  /** Fills the width and wraps. */
+  isMultiline?: boolean;
+}
+
 /** A short status on its hue's tint. */
-export function Badge({ text, hue, glyph }: { text: string; hue: Hue; glyph?: IconGlyph }) {
+export function Badge({ text, detail, hue, glyph, isMultiline = false }: BadgeProps) {
+  const textProps = { variant: 'footnote', weight: 'semibold', color: hue } as const;
   return (
-    <View style={styles.badge(hue)}>
+    <View style={[styles.badge(hue), isMultiline && styles.multiline]}>
       {glyph && <Icon glyph={glyph} color={hue} size={13} />}
-      <Text variant="footnote" weight="semibold" color={hue} numberOfLines={1} style={styles.text}>
-        {text}
+      <Text {...textProps} numberOfLines={isMultiline ? 3 : 1} style={styles.text}>
+        {isMultiline ? joinParts(text, detail) : text}
       </Text>
+      {!isMultiline && detail !== undefined && <Text {...textProps}>· {detail}</Text>}
     </View>
   );
 }
@@ -27,5 +40,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: 8,
     backgroundColor: theme.tints[hue],
   }),
+  multiline: { alignSelf: 'stretch', gap: 6, paddingVertical: 5 },
   text: { flexShrink: 1 },
 }));

@@ -18,8 +18,8 @@ import { useSearchBarRef } from './useSearchBarRef';
 /** Set inside the list pane of a split view. `selectedId` is the record in the detail pane. */
 export const ListPaneContext = createContext<{ selectedId: string | null } | null>(null);
 
-/** The key of the first route in a split view's detail pane. It has no back button. */
-export const DetailRootKeyContext = createContext<string | undefined>(undefined);
+/** The keys of the routes that have no way back, because the sidebar or the list pane replaces it. */
+export const RootRouteKeysContext = createContext<string[]>([]);
 
 const FILL_STYLE = { flex: 1 };
 
@@ -57,7 +57,7 @@ function NativeHeader({
 }: HeaderProps) {
   const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
   const { colors } = useTheme();
-  const isDetailRoot = use(DetailRootKeyContext) === useRoute().key;
+  const isRoot = use(RootRouteKeysContext).includes(useRoute().key);
   const searchBarRef = useSearchBarRef(search?.text);
   useLayoutEffect(() => {
     const options: NativeStackNavigationOptions = {
@@ -67,7 +67,8 @@ function NativeHeader({
       contentStyle: { backgroundColor: colors[background] },
       // On iOS 26, a background color hides a large title.
       headerStyle: titleStyle === 'large' ? undefined : { backgroundColor: colors[background] },
-      headerBackVisible: isDetailRoot ? false : undefined,
+      headerBackVisible: isRoot ? false : undefined,
+      gestureEnabled: !isRoot,
       unstable_headerLeftItems: buildHeaderItems(leading),
       unstable_headerRightItems: buildHeaderItems(actions),
       headerSearchBarOptions: search && {
@@ -92,7 +93,7 @@ function NativeHeader({
     search,
     background,
     colors,
-    isDetailRoot,
+    isRoot,
     searchBarRef,
   ]);
   return null;

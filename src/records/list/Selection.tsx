@@ -1,7 +1,7 @@
-import { useRoute } from '@react-navigation/native';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { createContext, use, useMemo } from 'react';
+import { useRouteState } from '../../routes/routeState';
 import { Icon } from '../../ui/Icon';
 import { ListPaneContext } from '../../ui/Screen';
 
@@ -13,17 +13,9 @@ export const SelectionContext = createContext<{
   toggleId(id: string): void;
 } | null>(null);
 
-/** A resize between the stack and the list pane remounts the list, and its selection is read from here. */
-const selectedIdsByRouteKey = new Map<string, SelectedIds>();
-
 /** `setSelectedIds` starts multi-select mode with a set, and ends it with null. */
 export function useSelection() {
-  const { key: routeKey } = useRoute();
-  const [ids, setSelectedIds] = useState(selectedIdsByRouteKey.get(routeKey) ?? null);
-  useEffect(() => {
-    if (ids) selectedIdsByRouteKey.set(routeKey, ids);
-    else selectedIdsByRouteKey.delete(routeKey);
-  }, [routeKey, ids]);
+  const [ids, setSelectedIds] = useRouteState<SelectedIds | null>('selectedIds', null);
   const selection = useMemo(() => {
     function toggleId(id: string) {
       const nextIds = new Set(ids);
@@ -31,7 +23,7 @@ export function useSelection() {
       setSelectedIds(nextIds);
     }
     return ids && { ids, toggleId };
-  }, [ids]);
+  }, [ids, setSelectedIds]);
   return { selection, setSelectedIds };
 }
 

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useLiveQuery } from '../../../data/hooks/useLiveQuery';
 import { observeStageTotals } from '../../../data/opportunityTotals';
 import { buildSearchCondition } from '../../../data/search';
@@ -6,6 +5,7 @@ import { OPEN_STAGES, type Stage } from '../../../domain/entities/opportunity';
 import { useListFilter } from '../../../records/list/useListFilter';
 import { useAddRecord } from '../../../records/useAddRecord';
 import type { ListParameters } from '../../../routes/recordParameters';
+import { useRouteState } from '../../../routes/routeState';
 import { useServices } from '../../../services/ServicesContext';
 import { useFormatter } from '../../../ui/format/FormatterContext';
 import { SORT_BY_CLOSED_AT } from '../sorts';
@@ -17,7 +17,7 @@ export function useBoard(parameters: ListParameters) {
   const { locale } = useServices();
   const addRecord = useAddRecord();
   const listFilter = useListFilter({ entityType: 'opportunity', parameters });
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useRouteState('searchText', '');
   const isSearching = searchText.trim() !== '';
   const { conditions = [] } = listFilter.filter;
   const filter = {

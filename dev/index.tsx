@@ -1,5 +1,6 @@
 import '../src/ui/theme/configure';
 import '@expo/metro-runtime';
+import './accessibilityInfo';
 import './preview.css';
 import './refreshInitialTheme';
 import { registerRootComponent } from 'expo';

@@ -1,6 +1,7 @@
 import type { MatchReason } from '../domain/duplicates';
+import { formatList } from '../ui/format/formatList';
 
 /** "same email and name" */
 export function describeMatch(reasons: MatchReason[]): string {
-  return `same ${[reasons.slice(0, -1).join(', '), reasons.at(-1)].filter(Boolean).join(' and ')}`;
+  return `same ${formatList(reasons)}`;
 }

@@ -8,6 +8,7 @@ import type { IconGlyph } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Hue } from './theme/theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface CenteredStateProps {
   icon: ReactNode;
@@ -52,6 +53,7 @@ export function ErrorState({
   message?: string;
   onRetry(): void;
 }) {
+  useAnnouncement(title);
   return (
     <EmptyState glyph={CircleAlert} hue="red" title={title} message={message}>
       <Button label="Retry" onPress={onRetry} />

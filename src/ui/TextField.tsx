@@ -1,24 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type Ref } from 'react';
-import {
-  AccessibilityInfo,
-  TextInput,
-  View,
-  type TextInputInstance,
-  type TextInputProps,
-} from 'react-native';
+import type { Ref } from 'react';
+import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Separator } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { MARGIN } from './theme/metrics';
 import { useTheme } from './theme/useTheme';
+import { useAnnouncement } from './useAnnouncement';
 
 /** An error under its field. VoiceOver announces it when it appears. */
 export function FieldError({ message }: { message: string | undefined }) {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibilityWithOptions?.(message, { queue: true });
-  }, [message]);
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" accessible style={styles.error}>

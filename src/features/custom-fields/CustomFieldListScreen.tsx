@@ -44,6 +44,14 @@ function CustomFieldRow({ customField }: { customField: RecordOf<'customField'> 
   );
 }
 
+function getFooter(fieldCount: number): string | undefined {
+  if (fieldCount >= MAX_CUSTOM_FIELD_COUNT)
+    return `A record type can have ${MAX_CUSTOM_FIELD_COUNT} custom fields. To add another, delete one.`;
+  if (fieldCount > 1)
+    return 'Forms and details follow this order. Drag or tap a handle to change it.';
+  return undefined;
+}
+
 export function CustomFieldListScreen({ route }: ScreenProps<'CustomFieldList'>) {
   const { recordType } = route.params;
   const { openScreen } = useNavigator();
@@ -80,13 +88,7 @@ export function CustomFieldListScreen({ route }: ScreenProps<'CustomFieldList'>)
           </EmptyState>
         )}
         {customFields && fieldCount > 0 && (
-          <Group
-            footer={
-              fieldCount > 1
-                ? 'Forms and details follow this order. Drag or tap a handle to change it.'
-                : undefined
-            }
-          >
+          <Group footer={getFooter(fieldCount)}>
             <Card>
               <ReorderableRows
                 items={customFields}

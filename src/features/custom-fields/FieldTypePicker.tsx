@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { CUSTOM_FIELD_TYPE_LABELS } from '../../domain/entities/customField';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
-import { RowContent } from '../../ui/Row';
 import { Group } from '../../ui/Section';
 import { RadioRow } from '../../ui/SettingRows';
+import { StaticRow } from '../../ui/StaticRow';
 import { FIELD_TYPE_INFO, type CustomFieldType } from './fieldTypes';
 
 const FIELD_TYPES = Object.keys(FIELD_TYPE_INFO) as CustomFieldType[];
@@ -34,7 +34,7 @@ export function FieldTypePicker({ value, isFixed, onChange }: FieldTypePickerPro
     >
       <Card>
         {isFixed ? (
-          <RowContent {...getRowProps(value)} />
+          <StaticRow {...getRowProps(value)} />
         ) : (
           <View role="radiogroup" aria-label="Type">
             {FIELD_TYPES.map((type) => (

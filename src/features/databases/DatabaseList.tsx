@@ -35,6 +35,9 @@ function DatabaseRow({
   const { openScreen } = useNavigator();
   const formatter = useFormatter();
   const { id, name, lastOpenedAt } = database;
+  const subtitle = lastOpenedAt
+    ? `Last opened ${formatInlineDayAndTime(formatter, lastOpenedAt)}`
+    : 'Not opened yet';
   const items = [
     { label: 'Rename or recolor', onSelect: () => openScreen('DatabaseForm', { id }) },
     {
@@ -49,11 +52,8 @@ function DatabaseRow({
         <Row
           title={name}
           titleAccessory={isOpen && <Badge text="Open" hue="accent" />}
-          subtitle={
-            lastOpenedAt
-              ? `Last opened ${formatInlineDayAndTime(formatter, lastOpenedAt)}`
-              : 'Not opened yet'
-          }
+          subtitle={subtitle}
+          label={[name, subtitle, isOpen && 'Open'].filter(Boolean).join(', ')}
           leading={<IconTile glyph={Database} hue={getDatabaseHue(database)} />}
           hasSeparator={false}
           onPress={onPress}
@@ -70,7 +70,7 @@ function DatabaseRow({
 }
 
 export function DatabaseList({ onSelect }: { onSelect(id: string): void }) {
-  const { databases, database: openDatabase } = useDatabaseSelection();
+  const { databases, database: currentDatabase } = useDatabaseSelection();
   const { openScreen } = useNavigator();
   const openSampleDatabase = useOpenSampleDatabase();
   return (
@@ -82,7 +82,7 @@ export function DatabaseList({ onSelect }: { onSelect(id: string): void }) {
             <DatabaseRow
               key={database.id}
               database={database}
-              isOpen={database.id === openDatabase?.id}
+              isOpen={database.id === currentDatabase?.id}
               onPress={() => onSelect(database.id)}
             />
           ))}

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { chooseMenuItem, fillIn, press, renderApp } from '../../../test/support/renderApp';
 import { addDatabase } from '../../../test/support/testStore';
 
-async function openDeleteSheet() {
-  await renderApp();
+async function openDeleteSheet(options = {}) {
+  await renderApp(options);
   await press('Sales, switch database');
   await chooseMenuItem('Actions for Sales', 'Delete database');
 }
@@ -65,6 +65,26 @@ test('deleting the only database returns to the first screen', async () => {
   expect(
     await screen.findByRole('button', { name: 'Create your first database' }),
   ).toBeOnTheScreen();
+});
+
+test('deleting the open database lists the others', async () => {
+  await openDeleteSheet({ arrange: ({ store }) => addDatabase(store, 'Support') });
+
+  await fillIn('Database name', 'Sales');
+  await press('Delete database');
+
+  expect(
+    await screen.findByRole('button', { name: 'Restore a deleted database' }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Support, Not opened yet' })).toBeOnTheScreen();
+});
+
+test('the row of the open database says that it is open', async () => {
+  await renderApp();
+
+  await press('Sales, switch database');
+
+  expect(await screen.findByRole('button', { name: /^Sales, .*, Open$/ })).toBeOnTheScreen();
 });
 
 test('launch reopens the last opened database', async () => {

@@ -1,15 +1,7 @@
-import upperFirst from 'lodash/upperFirst';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { RECORD_TYPES } from '../../domain/entityTypes';
-import { getDefinition } from '../../domain/records';
-import { JobCancelledError } from '../../import-export/job';
-import { analyzeColumns } from '../../import-export/mapping/analyzeColumns';
-import {
-  changeTarget,
-  type ImportMapping,
-  type Question,
-} from '../../import-export/mapping/importMapping';
-import { listTargets, SKIP, type Target } from '../../import-export/mapping/targets';
+import { changeTarget, type ImportMapping } from '../../import-export/mapping/importMapping';
+import { listTargets, SKIP } from '../../import-export/mapping/targets';
 import { getSampleValues } from '../../import-export/readers/table';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { Button } from '../../ui/Button';
@@ -23,30 +15,13 @@ import { ActionBar } from './ActionBar';
 import { FileRow } from './FileRow';
 import type { TableInput } from './importSteps';
 import { QuestionCard } from './QuestionCard';
+import { RecordTypeRow } from './RecordTypeRow';
 import { StepIndicator } from './StepIndicator';
 import type { ImportFlow } from './useImportFlow';
+import { useQuestions } from './useQuestions';
 
 const SAMPLE_COUNT = 3;
 const MAX_SAMPLE_LENGTH = 60;
-
-/** Finds the questions that the current targets raise. `isCurrent` is false while that runs. */
-function useQuestions({ table, customFields, mapping: { recordType, targets } }: TableInput) {
-  const [result, setResult] = useState<{ targets?: Target[]; questions: Question[] }>({
-    questions: [],
-  });
-  useEffect(() => {
-    const controller = new AbortController();
-    const mapping = { recordType, targets, answers: {}, usesEmailAsName: false };
-    analyzeColumns(table, mapping, customFields, { signal: controller.signal }).then(
-      ({ questions }) => !controller.signal.aborted && setResult({ targets, questions }),
-      (error: unknown) => {
-        if (!(error instanceof JobCancelledError)) throw error;
-      },
-    );
-    return () => controller.abort();
-  }, [table, customFields, recordType, targets]);
-  return { questions: result.questions, isCurrent: result.targets === targets };
-}
 
 export function ColumnsStep({ flow, input }: { flow: ImportFlow; input: TableInput }) {
   const { table, mapping, customFields } = input;
@@ -85,14 +60,11 @@ export function ColumnsStep({ flow, input }: { flow: ImportFlow; input: TableInp
         <Card>
           <FileRow input={input} />
           {table.format !== 'cards' && (
-            <MenuRow
+            <RecordTypeRow
               title="Import as"
-              value={upperFirst(getDefinition(mapping.recordType).pluralLabel)}
-              items={recordTypes.map((recordType) => ({
-                label: upperFirst(getDefinition(recordType).pluralLabel),
-                isSelected: recordType === mapping.recordType,
-                onSelect: () => void flow.changeRecordType(input, recordType),
-              }))}
+              recordTypes={recordTypes}
+              value={mapping.recordType}
+              onChange={(recordType) => void flow.changeRecordType(input, recordType)}
             />
           )}
         </Card>

@@ -42,8 +42,10 @@ export function DeviceContactsStep({
             glyph={BookUser}
             hue="green"
             title="No contacts on this device"
-            message="Go back and choose a file instead."
-          />
+            message="You can import them from a file instead."
+          >
+            <Button label="Choose a file" onPress={() => void flow.chooseFile()} />
+          </EmptyState>
         );
       case 'denied':
       case 'limited':

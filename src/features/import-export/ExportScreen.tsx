@@ -1,7 +1,3 @@
-import upperFirst from 'lodash/upperFirst';
-import BookUser from 'lucide-react-native/icons/book-user';
-import FileBraces from 'lucide-react-native/icons/file-braces';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useDatabaseId, useDatabaseSelection, useStore } from '../../data/hooks/contexts';
@@ -20,51 +16,20 @@ import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/format/FormatterContext';
-import { IconTile } from '../../ui/IconTile';
 import { ProgressState } from '../../ui/ProgressState';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
-import { MenuRow, RadioRow } from '../../ui/SettingRows';
+import { RadioRow } from '../../ui/SettingRows';
 import { SheetScreen } from '../../ui/SheetScreen';
 import { ActionBar } from './ActionBar';
-
-const FORMATS = [
-  {
-    fileType: 'json',
-    title: 'JSON',
-    subtitle: 'The whole database',
-    glyph: FileBraces,
-    hue: 'violet',
-  },
-  {
-    fileType: 'csv',
-    title: 'CSV',
-    subtitle: 'One record type, for spreadsheets',
-    glyph: FileSpreadsheet,
-    hue: 'green',
-  },
-  {
-    fileType: 'vcf',
-    title: 'vCard',
-    subtitle: 'Contacts, for address books',
-    glyph: BookUser,
-    hue: 'blue',
-  },
-] as const;
-
-const FORMAT_NOTES: Record<SharedFileType, string> = {
-  json: 'Holds every record, link, note, glossary term and custom field. Import it to get the same database back.',
-  csv: 'Opens in Excel, Numbers and other CRMs, with custom fields and the names of related records.',
-  vcf: 'Opens in Apple Contacts, Google Contacts and Outlook. Custom fields are not included.',
-};
+import { ExportFormatPicker } from './ExportFormatPicker';
+import { RecordTypeRow } from './RecordTypeRow';
 
 const EXPORT_JOB = {
   title: 'Preparing the file…',
   message: 'You choose where it goes next.',
   failureTitle: 'Couldn’t export',
 };
-
-const getTypeLabel = (recordType: RecordType) => upperFirst(getDefinition(recordType).pluralLabel);
 
 export function ExportScreen({ route }: ScreenProps<'Export'>) {
   const { entityType: listType, filter: listFilter } = route.params ?? {};
@@ -123,31 +88,14 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
   return (
     <SheetScreen title="Export" closeLabel="Close">
       <ScrollContent>
-        <Group title="Format" footer={FORMAT_NOTES[fileType]}>
-          <Card>
-            {FORMATS.map((format) => (
-              <RadioRow
-                key={format.fileType}
-                title={format.title}
-                subtitle={format.subtitle}
-                lineCount={2}
-                leading={<IconTile glyph={format.glyph} hue={format.hue} />}
-                isSelected={format.fileType === fileType}
-                onPress={() => setFileType(format.fileType)}
-              />
-            ))}
-          </Card>
-        </Group>
+        <ExportFormatPicker value={fileType} onChange={setFileType} />
         {fileType === 'csv' && (
           <Card>
-            <MenuRow
+            <RecordTypeRow
               title="Record type"
-              value={getTypeLabel(csvType)}
-              items={RECORD_TYPES.map((recordType) => ({
-                label: getTypeLabel(recordType),
-                isSelected: recordType === csvType,
-                onSelect: () => setCsvType(recordType),
-              }))}
+              recordTypes={RECORD_TYPES}
+              value={csvType}
+              onChange={setCsvType}
             />
           </Card>
         )}

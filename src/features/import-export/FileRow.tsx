@@ -7,7 +7,7 @@ import { getSampleValues } from '../../import-export/readers/table';
 import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { IconTile } from '../../ui/IconTile';
-import { RowContent } from '../../ui/Row';
+import { StaticRow } from '../../ui/StaticRow';
 import type { ImportInput, TableInput } from './importSteps';
 
 function describeTable(
@@ -29,7 +29,7 @@ export function FileRow({ input }: { input: ImportInput }) {
   const formatter = useFormatter();
   if (input.kind === 'json')
     return (
-      <RowContent
+      <StaticRow
         title={input.fileName}
         subtitle="Solo CRM database"
         leading={<IconTile glyph={FileBraces} hue="violet" />}
@@ -37,7 +37,7 @@ export function FileRow({ input }: { input: ImportInput }) {
     );
   const glyph = input.table.format === 'cards' ? BookUser : FileSpreadsheet;
   return (
-    <RowContent
+    <StaticRow
       title={input.fileName}
       subtitle={describeTable(input, formatter)}
       lineCount={2}

@@ -4,6 +4,7 @@ import { CONTENT_TYPES } from '../../import-export/json/format';
 import type { ImportPlan } from '../../import-export/planning/importPlan';
 import { formatRecordCount } from '../../records/useDeleteRecords';
 import { Card } from '../../ui/Card';
+import { formatList } from '../../ui/format/formatList';
 import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { Group } from '../../ui/Section';
@@ -34,9 +35,7 @@ function listNotes(
         : [];
     });
     if (additions.length > 0)
-      notes.push(
-        `Also ${isDone ? 'added' : 'adds'} ${additions.join(', ').replace(/, (?!.*, )/, ' and ')}.`,
-      );
+      notes.push(`Also ${isDone ? 'added' : 'adds'} ${formatList(additions)}.`);
   }
   if (plan.unchangedCount > 0)
     notes.push(`Already up to date: ${formatImportCount(formatter, input, plan.unchangedCount)}.`);

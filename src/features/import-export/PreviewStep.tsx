@@ -7,10 +7,10 @@ import { RecordIcon } from '../../records/RecordIcon';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/format/FormatterContext';
-import { RowContent } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { RadioRow } from '../../ui/SettingRows';
+import { StaticRow } from '../../ui/StaticRow';
 import { ActionBar } from './ActionBar';
 import { FileRow } from './FileRow';
 import type { ImportInput, JsonInput, TableInput } from './importSteps';
@@ -33,7 +33,7 @@ function TableDetails({ flow, input, plan }: PreviewProps<TableInput>) {
         <Group title="First records">
           <Card>
             {plan.firstRecords.map(({ recordType, id, title, detail }, index) => (
-              <RowContent
+              <StaticRow
                 key={index}
                 title={title}
                 subtitle={detail}
@@ -76,7 +76,7 @@ function JsonDetails({ flow, input }: PreviewProps<JsonInput>) {
         <Group title="In this file">
           <Card>
             {entityTypes.map((entityType) => (
-              <RowContent
+              <StaticRow
                 key={entityType}
                 title={upperFirst(getDefinition(entityType).pluralLabel)}
                 trailing={formatNumber(records[entityType].length)}

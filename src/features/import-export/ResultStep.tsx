@@ -7,6 +7,7 @@ import { useFormatter } from '../../ui/format/FormatterContext';
 import { IconTile } from '../../ui/IconTile';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ActionBar } from './ActionBar';
 import type { ImportStep } from './importSteps';
 import { formatImportCount, PlanSummary } from './PlanSummary';
@@ -29,6 +30,11 @@ export function ResultStep({
   const { database } = useDatabaseSelection();
   const { newDatabase } = plan.destination;
   const writeCount = plan.createdCount + plan.updatedCount;
+  const headline =
+    writeCount > 0
+      ? `${formatImportCount(formatter, input, writeCount)} imported`
+      : 'Import complete';
+  useAnnouncement(headline);
   return (
     <>
       <ScrollContent>
@@ -37,9 +43,7 @@ export function ResultStep({
           <IconTile glyph={Check} hue="green" size={72} shape="circle" />
           <View role="alert" accessible style={styles.texts}>
             <Text variant="section" weight="bold" isCentered>
-              {writeCount > 0
-                ? `${formatImportCount(formatter, input, writeCount)} imported`
-                : 'Import complete'}
+              {headline}
             </Text>
             <Text variant="secondary" color="secondaryText" isCentered>
               {newDatabase

@@ -7,9 +7,9 @@ import type { ImportPlan } from '../../import-export/planning/importPlan';
 import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { Icon } from '../../ui/Icon';
-import { RowContent } from '../../ui/Row';
 import { Group } from '../../ui/Section';
 import { ActionRow } from '../../ui/SettingRows';
+import { StaticRow } from '../../ui/StaticRow';
 import type { TableInput } from './importSteps';
 import type { ImportFlow } from './useImportFlow';
 
@@ -33,7 +33,7 @@ export function SkippedRows({ flow, input, plan, isDone }: SkippedRowsProps) {
     <Group title={`${rowNoun}s that ${isDone ? 'were' : 'will be'} skipped`}>
       <Card>
         {plan.skippedRows.slice(0, shownCount).map(({ row, reason }) => (
-          <RowContent
+          <StaticRow
             key={row.rowNumber}
             title={`${rowNoun} ${formatNumber(row.rowNumber)}`}
             subtitle={reason}

@@ -11,6 +11,7 @@ import { Row } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { StepIndicator } from './StepIndicator';
 import type { ImportFlow } from './useImportFlow';
 
@@ -36,14 +37,16 @@ function Introduction() {
 
 export function SourceStep({ flow, refusal, offersDeviceContacts }: SourceStepProps) {
   const details = refusal?.error.details ?? [];
+  const refusalTitle = refusal && `“${refusal.fileName}” can’t be imported`;
+  useAnnouncement(refusalTitle);
   return (
     <ScrollContent>
       <StepIndicator currentLabel="File" />
-      {refusal ? (
+      {refusalTitle ? (
         <Banner
           glyph={CircleAlert}
           hue="red"
-          title={`“${refusal.fileName}” can’t be imported`}
+          title={refusalTitle}
           message={refusal.error.message}
         />
       ) : (

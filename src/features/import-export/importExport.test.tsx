@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createReadableFile } from '../../../test/fakes/files';
 import { listRecords } from '../../../test/support/importing';
 import {
@@ -116,6 +117,16 @@ describe('import', () => {
     expect(await screen.findByText('organizations[0].name: Name is required')).toBeOnTheScreen();
   });
 
+  test('a refused file is announced', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+
+    await chooseFile(await openImport(), '{"formatVersion":1,"organizations":[{}]}', 'Broken.json');
+
+    await waitFor(() =>
+      expect(announce).toHaveBeenCalledWith('“Broken.json” can’t be imported', { queue: true }),
+    );
+  });
+
   test('a first launch imports into a new database and opens it', async () => {
     const app = await renderApp({ database: 'none' });
     await press('Import a file');
@@ -185,6 +196,17 @@ describe('import', () => {
     await press(/^Choose a file/);
 
     expect(await screen.findByText('Couldn’t open the file')).toBeOnTheScreen();
+  });
+
+  test('an empty address book offers a file instead', async () => {
+    const app = await openImport();
+    app.services.deviceContacts.setCards([]);
+    await press(/^Pick from Contacts/);
+    await screen.findByRole('heading', { name: 'No contacts on this device' });
+
+    await chooseFile(app, CONTACTS_CSV);
+
+    expect(await screen.findByRole('button', { name: 'Import as, Contacts' })).toBeOnTheScreen();
   });
 
   test('denied contacts access offers the system settings', async () => {

@@ -9,8 +9,8 @@ import { findRefusedRecords } from '../../sync/syncSummary';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/format/FormatterContext';
-import { RowContent } from '../../ui/Row';
 import { Group } from '../../ui/Section';
+import { StaticRow } from '../../ui/StaticRow';
 
 const MAX_LISTED_COUNT = 20;
 
@@ -40,7 +40,7 @@ export function SyncProblems() {
         >
           <Card>
             {refusedRecords.map(({ id, entityType, title }) => (
-              <RowContent
+              <StaticRow
                 key={id}
                 title={title}
                 subtitle={upperFirst(getDefinition(entityType).singularLabel)}

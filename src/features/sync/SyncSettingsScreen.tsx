@@ -10,10 +10,10 @@ import { SyncDetailRows } from '../../records/sync/SyncDetailRows';
 import { SyncNotice } from '../../records/sync/SyncNotice';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
-import { RowContent } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
+import { StaticRow } from '../../ui/StaticRow';
 import { Text } from '../../ui/Text';
 import { SyncProblems } from './SyncProblems';
 
@@ -60,7 +60,7 @@ export function SyncSettingsScreen() {
         <Group title="How it works">
           <Card>
             {EXPLANATIONS.map((explanation) => (
-              <RowContent
+              <StaticRow
                 key={explanation.title}
                 title={explanation.title}
                 subtitle={explanation.text}

@@ -1,20 +1,11 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { View } from 'react-native';
 import { isLocalOnly } from '../../sync/syncCondition';
 import { useFormatter } from '../../ui/format/FormatterContext';
-import { getRowLabel, RowContent } from '../../ui/Row';
 import { ActionRow } from '../../ui/SettingRows';
+import { StaticRow } from '../../ui/StaticRow';
 import { showToast } from '../../ui/Toast';
 import { describeSyncStatus } from './describeSyncStatus';
 import { useSyncController, useSyncStatus } from './SyncContext';
-
-function FactRow(content: { title: string; trailing: string }) {
-  return (
-    <View accessible role="group" aria-label={getRowLabel(content)}>
-      <RowContent {...content} />
-    </View>
-  );
-}
 
 /** The last sync time, the count of unsent changes and Sync now, as rows of a `Card`. */
 export function SyncDetailRows() {
@@ -31,11 +22,11 @@ export function SyncDetailRows() {
 
   return (
     <>
-      <FactRow
+      <StaticRow
         title="Last synced"
         trailing={lastSyncedAt ? formatDayAndTime(lastSyncedAt) : 'Never'}
       />
-      <FactRow
+      <StaticRow
         title="Unsent changes"
         trailing={unsentCount > 0 ? formatNumber(unsentCount) : 'None'}
       />

@@ -4,7 +4,7 @@ import type { RecordOf } from '../domain/records';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { RecordIcon } from './RecordIcon';
-import { usePickers } from './usePickers';
+import { usePickContact } from './usePickContact';
 
 interface ContactPickerRowProps {
   /** The contact's role, which starts the accessibility label. */
@@ -19,17 +19,8 @@ interface ContactPickerRowProps {
 /** Shows a contact and opens the contact picker, in a sheet that is not a record form. */
 export function ContactPickerRow(props: ContactPickerRowProps) {
   const { label, contact, detail, hasSeparator, onChange } = props;
-  const { pickRecord } = usePickers();
+  const pickContact = usePickContact(contact?.id, onChange);
   const title = contact ? getContactName(contact) : 'Choose a contact';
-
-  async function pickContact() {
-    const id = await pickRecord({
-      entityType: 'contact',
-      selectedId: contact?.id,
-      canCreate: true,
-    });
-    if (id !== undefined) onChange(id);
-  }
 
   return (
     <Row

@@ -1,17 +1,13 @@
 import { set } from 'date-fns/set';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { formatIsoDate, isDateOnly, parseDateValue } from '../domain/dates';
 import { useServices } from '../services/ServicesContext';
 import { Button } from './Button';
-import { Chip, ChipGroup } from './Chip';
+import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
 import { useFormatter } from './format/FormatterContext';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { MARGIN } from './theme/metrics';
-import { Touchable } from './Touchable';
 
 const DEFAULT_HOUR = 9;
 
@@ -58,44 +54,32 @@ export function DateRow({ label, value, time, isClearable, hasError, onChange }:
   const timeText = hasTime ? formatter.formatDate(value, 'time') : '';
   return (
     <View>
-      <View style={styles.row}>
-        <Text color={hasError ? 'red' : 'text'} style={styles.label}>
-          {label}
-        </Text>
-        <ChipGroup>
-          {value === null && (
-            <Chip text="Add date" label={`${label}, add date`} onPress={addDate} />
-          )}
-          {value !== null && (
-            <Chip
-              text={dayText}
-              label={`${label} date, ${dayText}`}
-              isSelected={pickerMode === 'date'}
-              onPress={() => togglePicker('date')}
-            />
-          )}
-          {hasTime && (
-            <Chip
-              text={timeText}
-              label={`${label} time, ${timeText}`}
-              isSelected={pickerMode === 'time'}
-              onPress={() => togglePicker('time')}
-            />
-          )}
-          {value !== null && !hasTime && time === 'optional' && (
-            <Chip text="Add time" label={`${label}, add time`} onPress={() => addTime(value)} />
-          )}
-          {value !== null && isClearable && (
-            <Touchable
-              label={`Clear ${label}`}
-              onPress={() => replaceValue(null)}
-              style={styles.clear}
-            >
-              <Icon glyph={X} size={18} color="secondaryText" />
-            </Touchable>
-          )}
-        </ChipGroup>
-      </View>
+      <ChipRow
+        label={label}
+        hasError={hasError}
+        onClear={isClearable && value !== null ? () => replaceValue(null) : undefined}
+      >
+        {value === null && <Chip text="Add date" label={`${label}, add date`} onPress={addDate} />}
+        {value !== null && (
+          <Chip
+            text={dayText}
+            label={`${label} date, ${dayText}`}
+            isSelected={pickerMode === 'date'}
+            onPress={() => togglePicker('date')}
+          />
+        )}
+        {hasTime && (
+          <Chip
+            text={timeText}
+            label={`${label} time, ${timeText}`}
+            isSelected={pickerMode === 'time'}
+            onPress={() => togglePicker('time')}
+          />
+        )}
+        {value !== null && !hasTime && time === 'optional' && (
+          <Chip text="Add time" label={`${label}, add time`} onPress={() => addTime(value)} />
+        )}
+      </ChipRow>
       {value !== null && pickerMode && (
         <View style={styles.picker}>
           <controls.DatePicker
@@ -118,16 +102,5 @@ export function DateRow({ label, value, time, isClearable, hasError, onChange }:
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 12,
-    paddingHorizontal: MARGIN,
-    paddingVertical: 4,
-  },
-  label: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
-  clear: { alignItems: 'center', justifyContent: 'center', marginLeft: -8, marginRight: -12 },
   picker: { alignItems: 'center', paddingHorizontal: 8, paddingBottom: 8 },
 });

@@ -1,0 +1,50 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { ChipGroup } from './Chip';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { MARGIN } from './theme/metrics';
+import { Touchable } from './Touchable';
+
+interface ChipRowProps {
+  label: string;
+  hasError?: boolean;
+  /** Adds a Clear button after the chips. */
+  onClear?(): void;
+  children: ReactNode;
+}
+
+/** A form row that shows its value as chips. They wrap below the label when they do not fit. */
+export function ChipRow({ label, hasError, onClear, children }: ChipRowProps) {
+  return (
+    <View style={styles.row}>
+      <Text color={hasError ? 'red' : 'text'} style={styles.label}>
+        {label}
+      </Text>
+      <ChipGroup>
+        {children}
+        {onClear && (
+          <Touchable label={`Clear ${label}`} onPress={() => onClear()} style={styles.clear}>
+            <Icon glyph={X} size={18} color="secondaryText" />
+          </Touchable>
+        )}
+      </ChipGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingHorizontal: MARGIN,
+    paddingVertical: 4,
+  },
+  label: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
+  clear: { alignItems: 'center', justifyContent: 'center', marginLeft: -8, marginRight: -12 },
+});

@@ -4,6 +4,7 @@ import { isDateOnly, parseDateValue } from '../domain/dates';
 import type { NotificationPermission } from '../services/notifications';
 import { createRequiredContext } from '../services/requiredContext';
 import { useServices } from '../services/ServicesContext';
+import { useIsEntityVisible } from './useIsEntityVisible';
 
 export const [NotificationPermissionContext, useNotificationPermission] = createRequiredContext<{
   /** Null until the system has answered. */
@@ -15,9 +16,10 @@ export function useReminderPermission() {
   const { clock } = useServices();
   const { hasTaskReminders } = useStoredValue(STORED_REMINDER_SETTINGS);
   const { requestPermission } = useNotificationPermission();
+  const areRemindersOn = useIsEntityVisible()('task') && hasTaskReminders;
 
   function needsReminder(dueAt: string | null): boolean {
-    if (!hasTaskReminders || dueAt === null || isDateOnly(dueAt)) return false;
+    if (!areRemindersOn || dueAt === null || isDateOnly(dueAt)) return false;
     return parseDateValue(dueAt) > clock.getNow();
   }
 

@@ -112,6 +112,7 @@ export const scenarios: Scenarios = {
     await app.press(/^Contact, /);
     await app.press(/^Jonas Albrecht/, 'radio');
     await app.press('Save');
+    await app.press('Allow');
     await app.getControl(/^Walk through/).waitFor();
   },
   'calendar-empty': async (app) => {

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import isEmpty from 'lodash/isEmpty';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useRef, useState } from 'react';
 import { useRecord } from '../../data/hooks/useRecords';
 import { useStoredValue } from '../../data/hooks/useStoredValue';
@@ -12,6 +10,7 @@ import { validateRecord } from '../../domain/validation';
 import { ContactPickerRow } from '../../records/ContactPickerRow';
 import { useDiscardGuard } from '../../records/form/useDiscardGuard';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
+import { useReminderPermission } from '../../records/useReminderPermission';
 import { useServices } from '../../services/ServicesContext';
 import { Card } from '../../ui/Card';
 import { RowContent } from '../../ui/Row';
@@ -20,9 +19,9 @@ import { Group } from '../../ui/Section';
 import { MenuRow } from '../../ui/SettingRows';
 import { SheetScreen } from '../../ui/SheetScreen';
 import { TextField } from '../../ui/TextField';
-import { showToast } from '../../ui/Toast';
 import { buildCalendarMenuItems } from './CalendarChooser';
 import { STORED_CALENDAR_ID, useCalendarQuery } from './calendarQueries';
+import { reportEventResult } from './reportEventResult';
 import { ScheduleNotice } from './ScheduleNotice';
 import { SameDayEvents, TimeRows } from './ScheduleRows';
 import {
@@ -31,13 +30,7 @@ import {
   getTargetCalendar,
   type ScheduleValues,
 } from './scheduleValues';
-import { useSaveSchedule, type EventFailure } from './useSaveSchedule';
-
-const FAILURE_MESSAGES: Record<EventFailure, string> = {
-  denied: 'Task saved with no event. Calendar access is off.',
-  noWritableCalendar: 'Only the task was saved. The calendar is read-only.',
-  rejected: 'The calendar didn’t accept the event. Open the task and choose Schedule to try again.',
-};
+import { useSaveSchedule } from './useSaveSchedule';
 
 interface ScheduleFormProps {
   /** The task to schedule. Without it, saving creates one. */
@@ -49,6 +42,7 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
   const navigation = useNavigation();
   const { clock, dialogs } = useServices();
   const saveSchedule = useSaveSchedule();
+  const { requestPermissionIfNeeded } = useReminderPermission();
   const isEntityVisible = useIsEntityVisible();
   const [openedAt] = useState(() => clock.getNow());
   const [edits, setEdits] = useState<Partial<ScheduleValues>>({});
@@ -91,15 +85,8 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
     if (!result) return;
     markSaved();
     if (navigation.isFocused()) navigation.goBack();
-
-    if ('eventId' in result)
-      showToast({ message: `Scheduled in ${result.calendarTitle}`, glyph: CalendarCheck });
-    else if (result.failure === 'rejected')
-      void dialogs.showAlert({
-        title: 'Only the task was saved',
-        message: FAILURE_MESSAGES.rejected,
-      });
-    else showToast({ message: FAILURE_MESSAGES[result.failure], glyph: CalendarOff });
+    await reportEventResult(dialogs, result);
+    await requestPermissionIfNeeded(values.start);
   }
 
   const footer = task

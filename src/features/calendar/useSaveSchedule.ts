@@ -16,7 +16,7 @@ import {
 import { buildTaskUrl, type TaskIdentity } from './taskEvents';
 
 /** Why a saved task has no matching event. */
-export type EventFailure = 'denied' | 'noWritableCalendar' | 'rejected';
+type EventFailure = 'denied' | 'noWritableCalendar' | 'rejected';
 
 export type EventResult = { eventId: string; calendarTitle: string } | { failure: EventFailure };
 

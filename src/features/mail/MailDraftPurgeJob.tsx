@@ -5,22 +5,29 @@ import { getStoredRecords } from '../../data/readRecords';
 import type { Store } from '../../data/store';
 import type { KeyValueStore } from '../../services/keyValueStore';
 import { useServices } from '../../services/ServicesContext';
-import { getMailDrafts, removeMailDraft } from './mailDrafts';
+import { clearMailRecipient, getMailDrafts, removeMailDraft } from './mailDrafts';
 
 async function purgeMailDrafts(store: Store, keyValueStore: KeyValueStore): Promise<void> {
-  for (const draft of getMailDrafts(keyValueStore)) {
-    const [database] = await getStoredRecords(store, 'database', [draft.databaseId]);
-    if (!database) removeMailDraft(keyValueStore, draft.id);
+  const isStored = async (entityType: 'database' | 'contact', id: string) =>
+    (await getStoredRecords(store, entityType, [id])).length > 0;
+
+  for (const { id, databaseId, contactId } of getMailDrafts(keyValueStore)) {
+    if (!(await isStored('database', databaseId))) removeMailDraft(keyValueStore, id);
+    else if (contactId && !(await isStored('contact', contactId)))
+      clearMailRecipient(keyValueStore, contactId);
   }
 }
 
-/** Erases the drafts of a purged database. Those of a restorable one stay. */
+/**
+ * Erases the drafts of a purged database, and the address of a purged contact. A draft is unchanged
+ * while they can be restored.
+ */
 export function MailDraftPurgeJob() {
   const store = useStore();
   const { keyValueStore } = useServices();
   useEffect(() => {
-    const subscription = observeRead(store, ['database'], () =>
-      // A failed purge is tried again after the next change to a database.
+    const subscription = observeRead(store, ['database', 'contact'], () =>
+      // A failed purge is tried again after the next commit.
       purgeMailDrafts(store, keyValueStore).catch(() => undefined),
     ).subscribe();
     return () => subscription.unsubscribe();

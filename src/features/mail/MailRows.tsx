@@ -1,6 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRecord } from '../../data/hooks/useRecords';
 import type { Links } from '../../data/links';
 import { getContactName } from '../../domain/entities/contact';
 import { RecordIcon } from '../../records/RecordIcon';
@@ -11,8 +10,8 @@ import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { SwipeActions } from '../../ui/SwipeActions';
 import { Text } from '../../ui/Text';
-import type { MailDraft } from './mailDrafts';
 import { useDeleteMailDraft } from './useDeleteMailDraft';
+import type { ListedDraft } from './useListedDrafts';
 
 const MAX_EXCERPT_LENGTH = 120;
 
@@ -50,18 +49,12 @@ export function LoggedEmailRow({ record: entry }: EntityRowProps<'history'>) {
   return <RecordRow entityType="history" record={entry} {...content} />;
 }
 
-export function DraftRow({ draft }: { draft: MailDraft }) {
+export function DraftRow({ draft, contact }: ListedDraft) {
   const { openScreen } = useNavigator();
   const deleteDraft = useDeleteMailDraft();
-  const contact = useRecord('contact', draft.contactId).data;
   const summary = (draft.subject.trim() || draft.body.trim()).slice(0, MAX_EXCERPT_LENGTH);
-  const content = useMailRowContent(
-    { contact: contact ?? undefined },
-    summary.replace(/\s+/g, ' '),
-    draft.updatedAt,
-  );
+  const content = useMailRowContent({ contact }, summary.replace(/\s+/g, ' '), draft.updatedAt);
   const handleDelete = () => void deleteDraft(draft);
-  if (contact === undefined) return null;
 
   return (
     <SwipeActions actions={[{ label: 'Delete', glyph: Trash, hue: 'red', onPress: handleDelete }]}>

@@ -4,41 +4,23 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDatabaseId } from '../../data/hooks/contexts';
-import { useStoredValue } from '../../data/hooks/useStoredValue';
 import { RecordList } from '../../records/list/RecordList';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
+import { EmptyState, NoResultsState } from '../../ui/EmptyState';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { MARGIN } from '../../ui/theme/metrics';
-import { STORED_MAIL_DRAFTS } from './mailDrafts';
 import { DraftRow, LoggedEmailRow } from './MailRows';
+import { useListedDrafts } from './useListedDrafts';
 
-export function MailScreen() {
-  const { openScreen } = useNavigator();
-  const databaseId = useDatabaseId();
+function NoEmailsState({ onCompose }: { onCompose(): void }) {
   const isHistoryVisible = useIsEntityVisible()('history');
-  const [searchText, setSearchText] = useState('');
-  const drafts = useStoredValue(STORED_MAIL_DRAFTS).filter(
-    (draft) => draft.databaseId === databaseId,
-  );
-  const composeEmail = () => openScreen('ComposeMail', {});
-
-  const draftList = drafts.length > 0 && (
-    <Group title="Drafts">
-      <Card>
-        {drafts.map((draft) => (
-          <DraftRow key={draft.id} draft={draft} />
-        ))}
-      </Card>
-    </Group>
-  );
-  const emptyState = draftList ? null : (
+  return (
     <EmptyState
       glyph={Mail}
       hue="blue"
@@ -49,14 +31,34 @@ export function MailScreen() {
           : 'Write to a contact from here. Your drafts stay in this list.'
       }
     >
-      <Button label="Write an email" glyph={SquarePen} onPress={composeEmail} />
+      <Button label="Write an email" glyph={SquarePen} onPress={onCompose} />
     </EmptyState>
   );
-  const search = {
-    placeholder: 'Search logged emails',
-    text: searchText,
-    onChangeText: setSearchText,
-  };
+}
+
+export function MailScreen() {
+  const { openScreen } = useNavigator();
+  const databaseId = useDatabaseId();
+  const isHistoryVisible = useIsEntityVisible()('history');
+  const [searchText, setSearchText] = useState('');
+  const drafts = useListedDrafts(searchText);
+  const composeEmail = () => openScreen('ComposeMail', {});
+
+  const draftList = drafts?.length ? (
+    <Group title="Drafts">
+      <Card>
+        {drafts.map(({ draft, contact }) => (
+          <DraftRow key={draft.id} draft={draft} contact={contact} />
+        ))}
+      </Card>
+    </Group>
+  ) : undefined;
+
+  function renderEmptyState() {
+    if (drafts?.length !== 0) return null;
+    if (searchText.trim()) return <NoResultsState searchText={searchText} />;
+    return <NoEmailsState onCompose={composeEmail} />;
+  }
 
   return (
     <Screen
@@ -65,7 +67,7 @@ export function MailScreen() {
       actions={
         <HeaderButton label="New email" glyph={SquarePen} isProminent onPress={composeEmail} />
       }
-      search={isHistoryVisible ? search : undefined}
+      search={{ placeholder: 'Search mail', text: searchText, onChangeText: setSearchText }}
     >
       {isHistoryVisible ? (
         <RecordList
@@ -74,15 +76,12 @@ export function MailScreen() {
           Row={LoggedEmailRow}
           layout="grouped"
           getGroup={() => ({ title: 'Logged' })}
-          header={
-            draftList && !searchText.trim() ? (
-              <View style={styles.drafts}>{draftList}</View>
-            ) : undefined
-          }
-          emptyState={emptyState}
+          header={draftList && <View style={styles.drafts}>{draftList}</View>}
+          emptyState={renderEmptyState()}
+          noResultsState={renderEmptyState() ?? <></>}
         />
       ) : (
-        <ScrollContent>{draftList || emptyState}</ScrollContent>
+        <ScrollContent>{draftList ?? renderEmptyState()}</ScrollContent>
       )}
     </Screen>
   );

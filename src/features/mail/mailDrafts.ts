@@ -41,3 +41,11 @@ export function removeMailDraft(keyValueStore: KeyValueStore, id: string): void 
   const drafts = getMailDrafts(keyValueStore).filter((draft) => draft.id !== id);
   setStoredValue(keyValueStore, STORED_MAIL_DRAFTS, drafts);
 }
+
+/** Removes `contactId` and its address from every draft. The subject and body stay. */
+export function clearMailRecipient(keyValueStore: KeyValueStore, contactId: string): void {
+  const drafts = getMailDrafts(keyValueStore).map((draft) =>
+    draft.contactId === contactId ? { ...draft, contactId: null, address: null } : draft,
+  );
+  setStoredValue(keyValueStore, STORED_MAIL_DRAFTS, drafts);
+}

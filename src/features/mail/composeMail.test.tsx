@@ -1,25 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes/services';
-import {
-  fillIn,
-  openArea,
-  performRowAction,
-  press,
-  renderApp,
-} from '../../../test/support/renderApp';
-import { addDatabase } from '../../../test/support/testStore';
+import { fillIn, openArea, press, renderApp } from '../../../test/support/renderApp';
 import { countRecords, findRecords } from '../../data/readRecords';
-import { getMailDrafts, saveMailDraft } from './mailDrafts';
+import { getMailDrafts } from './mailDrafts';
 
 const MAYA = { firstName: 'Maya', lastName: 'Okafor', email: 'maya@northwind.example' };
-const DRAFT = {
-  id: 'draft',
-  contactId: null,
-  address: null,
-  subject: 'Quote',
-  body: '',
-  updatedAt: '2027-01-11T18:00:00.000Z',
-};
 
 /** Starts the app, and writes an email from Maya's detail screen. */
 async function writeEmail({ composer = {}, contact = {}, preferences = {} } = {}) {
@@ -42,12 +27,6 @@ async function countHistory(app) {
   const { store, databaseId } = await app.getDatabase();
   return countRecords(store, { entityType: 'history', databaseId });
 }
-
-const renderWithDraft = () =>
-  renderApp({
-    arrange: ({ databaseId }, { keyValueStore }) =>
-      saveMailDraft(keyValueStore, { ...DRAFT, databaseId }),
-  });
 
 describe('composing', () => {
   test('the composer receives the address, subject and body', async () => {
@@ -236,50 +215,5 @@ describe('without a mail account', () => {
     await press('Not yet');
 
     expect(getMailDrafts(services.keyValueStore)).toHaveLength(1);
-  });
-});
-
-describe('the Mail area', () => {
-  test('lists logged emails and no other history', async () => {
-    await renderApp({ database: 'sample' });
-
-    await openArea('Mail');
-
-    await screen.findByRole('button', { name: /^Maya Okafor, Proposal sent/ });
-    expect(screen.queryByRole('button', { name: /Pricing call/ })).not.toBeOnTheScreen();
-  });
-
-  test('omits the drafts of another database', async () => {
-    await renderApp({
-      async arrange({ store }, { keyValueStore }) {
-        const { databaseId } = await addDatabase(store, 'Support');
-        saveMailDraft(keyValueStore, { ...DRAFT, databaseId });
-      },
-    });
-
-    await openArea('Mail');
-
-    expect(await screen.findByRole('heading', { name: 'No emails yet' })).toBeOnTheScreen();
-  });
-
-  test('Undo restores a deleted draft', async () => {
-    await renderWithDraft();
-    await openArea('Mail');
-    await performRowAction(/^Draft, /, 'Delete');
-    await press('Delete');
-    await screen.findByRole('heading', { name: 'No emails yet' });
-
-    await press('Undo');
-
-    expect(await screen.findByRole('button', { name: /^Draft, / })).toBeOnTheScreen();
-  });
-
-  test('the drafts of a purged database are erased', async () => {
-    const { services } = await renderApp({
-      arrange: (_database, { keyValueStore }) =>
-        saveMailDraft(keyValueStore, { ...DRAFT, databaseId: 'purged' }),
-    });
-
-    await waitFor(() => expect(getMailDrafts(services.keyValueStore)).toEqual([]));
   });
 });

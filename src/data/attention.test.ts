@@ -7,9 +7,11 @@ import { commitChanges } from './commitChanges';
 const TODAY = '2027-01-12';
 const DELETION = { deletedAt: '2027-01-12T08:00:00.000Z' };
 
-function getCounts({ store, databaseId }, today = TODAY) {
+function getCounts({ store, databaseId }, today = TODAY, dismissedWarranties = []) {
   const reasons = Object.keys(ATTENTION_QUERIES);
-  return firstValueFrom(observeAttentionCounts(store, databaseId, today, reasons));
+  return firstValueFrom(
+    observeAttentionCounts(store, databaseId, today, reasons, dismissedWarranties),
+  );
 }
 
 async function getReasons(database, today = TODAY) {
@@ -106,6 +108,21 @@ test.each([
   await database.createRecord('asset', { name: 'Saw', ...values });
 
   expect(await getReasons(database)).toEqual(expectedReasons);
+});
+
+test.each([
+  ['its end date', '2027-01-29', []],
+  ['an earlier end date', '2027-01-15', [{ reason: 'warrantyEnding', count: 1 }]],
+])('an asset that was dismissed with %s', async (_description, endDate, expectedCounts) => {
+  const database = await openTestDatabase();
+  const asset = await database.createRecord('asset', {
+    name: 'Saw',
+    warrantyEndDate: '2027-01-29',
+  });
+
+  const counts = await getCounts(database, TODAY, [{ assetId: asset.id, endDate }]);
+
+  expect(counts).toEqual(expectedCounts);
 });
 
 test('counting stops after the maximum', async () => {

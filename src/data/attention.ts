@@ -2,13 +2,14 @@ import { addDaysToDate, type IsoDate } from '../domain/dates';
 import { OPEN_STAGES } from '../domain/entities/opportunity';
 import type { EntityType } from '../domain/entityTypes';
 import { sql } from '../storage/sql';
+import { buildNotDismissedCondition, type WarrantyNotice } from './dismissedWarranties';
 import { buildIntervalElapsedCondition, buildNoNextStepCondition } from './followUp';
 import { observeRead } from './liveQueries';
 import { buildSourceSql, getFilterDependencies, type RecordQuery } from './recordQuery';
 import type { Store } from './store';
 import type { Reader } from './transaction';
 
-const WARRANTY_NOTICE_DAYS = 30;
+export const WARRANTY_NOTICE_DAYS = 30;
 
 /** Counting stops after this many records, so that a large database is not read in full. */
 export const MAX_ATTENTION_COUNT = 99;
@@ -35,13 +36,18 @@ export const ATTENTION_QUERIES = {
     selector: { stage: { $in: OPEN_STAGES }, closeDateSortKey: { $gte: today } },
     conditions: [buildNoNextStepCondition(databaseId, 'opportunityId')],
   }),
-  warrantyEnding: (databaseId: string, today: IsoDate): AttentionQuery<'asset'> => ({
+  warrantyEnding: (
+    databaseId: string,
+    today: IsoDate,
+    dismissedWarranties: WarrantyNotice[] = [],
+  ): AttentionQuery<'asset'> => ({
     entityType: 'asset',
     databaseId,
     selector: {
       status: 'active',
       warrantySortKey: { $gte: today, $lte: addDaysToDate(today, WARRANTY_NOTICE_DAYS) },
     },
+    conditions: [buildNotDismissedCondition(dismissedWarranties)],
     sort: { fields: ['warrantySortKey'], direction: 'asc' },
   }),
 };
@@ -68,8 +74,10 @@ export function observeAttentionCounts(
   databaseId: string,
   today: IsoDate,
   reasons: AttentionReason[],
+  dismissedWarranties: WarrantyNotice[] = [],
 ) {
-  const buildQuery = (reason: AttentionReason) => ATTENTION_QUERIES[reason](databaseId, today);
+  const buildQuery = (reason: AttentionReason) =>
+    ATTENTION_QUERIES[reason](databaseId, today, dismissedWarranties);
   return observeRead(store, reasons.map(buildQuery).flatMap(getFilterDependencies), async () => {
     const counts: AttentionCount[] = [];
     for (const reason of reasons)

@@ -1,8 +1,7 @@
+import { WARRANTY_NOTICE_DAYS } from '../data/attention';
 import type { ValuesOf } from '../domain/records';
 import type { Formatter } from '../ui/format/formatter';
 import type { Hue } from '../ui/theme/theme';
-
-const WARRANTY_NOTICE_DAY_COUNT = 30;
 
 interface AssetStatus {
   text: string;
@@ -20,7 +19,7 @@ export function getAssetStatus(
   if (warrantyEndDate === null) return null;
   const dayCount = formatter.getDaysFromToday(warrantyEndDate);
   if (dayCount < 0) return { text: 'Out of warranty', hue: 'gray' };
-  if (dayCount > WARRANTY_NOTICE_DAY_COUNT) return { text: 'Under warranty', hue: 'green' };
+  if (dayCount > WARRANTY_NOTICE_DAYS) return { text: 'Under warranty', hue: 'green' };
   const timeLeft = dayCount === 0 ? 'today' : `in ${formatter.formatCount(dayCount, 'day')}`;
   return { text: `Warranty ends ${timeLeft}`, shortText: 'Expiring', hue: 'amber' };
 }

@@ -105,6 +105,47 @@ test('a renewal task is due today and linked to the owner', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a saved renewal task resolves a warranty', async () => {
+  await renderDashboard();
+
+  await press('Renew: Saw');
+  await press('Add a task to offer a renewal');
+  await press('Save');
+
+  await waitForRemoval(/^Saw, Warranty ends/);
+});
+
+test('a cancelled renewal task leaves the warranty', async () => {
+  await renderDashboard();
+
+  await press('Renew: Saw');
+  await press('Add a task to offer a renewal');
+  await screen.findByLabelText('Title');
+  await press('Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Renew: Saw' })).toBeOnTheScreen();
+});
+
+test('declining the renewal resolves a warranty', async () => {
+  await renderDashboard();
+
+  await press('Renew: Saw');
+  await press('Don’t renew');
+
+  await waitForRemoval(/^Saw, Warranty ends/);
+});
+
+test('Undo restores a declined warranty', async () => {
+  await renderDashboard();
+  await press('Renew: Saw');
+  await press('Don’t renew');
+  await waitForRemoval(/^Saw, Warranty ends/);
+
+  await press('Undo');
+
+  expect(await screen.findByRole('button', { name: 'Renew: Saw' })).toBeOnTheScreen();
+});
+
 describe('with more records than the Dashboard shows', () => {
   async function addEightWarranties(database) {
     await addOneRecordPerReason(database);

@@ -6,9 +6,11 @@ import {
   type AttentionQuery,
   type AttentionReason,
 } from '../../data/attention';
+import { STORED_DISMISSED_WARRANTIES, type WarrantyNotice } from '../../data/dismissedWarranties';
 import { useDatabaseId } from '../../data/hooks/contexts';
 import { useLiveQuery } from '../../data/hooks/useLiveQuery';
 import { useRecords } from '../../data/hooks/useRecords';
+import { useStoredValue } from '../../data/hooks/useStoredValue';
 import type { IsoDate } from '../../domain/dates';
 import type { EntityType } from '../../domain/entityTypes';
 import { useFormatter } from '../../ui/format/FormatterContext';
@@ -16,13 +18,18 @@ import { Row as PlainRow } from '../../ui/Row';
 import { RecordList } from '../list/RecordList';
 import type { EntityRowProps } from '../RecordRow';
 import { useIsEntityVisible } from '../useIsEntityVisible';
-import { KeepInTouchRow, NoNextStepRow, PastCloseDateRow, WarrantyEndingRow } from './reasonRows';
+import { KeepInTouchRow, NoNextStepRow, PastCloseDateRow } from './reasonRows';
+import { WarrantyEndingRow } from './WarrantyEndingRow';
 
 interface AttentionListOptions<Type extends EntityType> {
   label: string;
   /** Hiding the area of any of these hides the list. */
   requiredTypes: EntityType[];
-  buildQuery(databaseId: string, today: IsoDate): AttentionQuery<Type>;
+  buildQuery(
+    databaseId: string,
+    today: IsoDate,
+    dismissedWarranties: WarrantyNotice[],
+  ): AttentionQuery<Type>;
   Row: ComponentType<EntityRowProps<Type>>;
 }
 
@@ -32,7 +39,8 @@ function createAttentionList<Type extends EntityType>({
   Row,
   ...options
 }: AttentionListOptions<Type>) {
-  const useQuery = () => buildQuery(useDatabaseId(), useFormatter().today);
+  const useQuery = () =>
+    buildQuery(useDatabaseId(), useFormatter().today, useStoredValue(STORED_DISMISSED_WARRANTIES));
 
   function FirstRows({ limit }: { limit: number }) {
     const { data: records, error, retry } = useRecords({ ...useQuery(), limit });
@@ -90,7 +98,13 @@ export function useAttentionCounts() {
   const reasons = (Object.keys(ATTENTION_LISTS) as AttentionReason[]).filter((reason) =>
     ATTENTION_LISTS[reason].requiredTypes.every(isEntityVisible),
   );
-  return useLiveQuery(observeAttentionCounts, useDatabaseId(), useFormatter().today, reasons);
+  return useLiveQuery(
+    observeAttentionCounts,
+    useDatabaseId(),
+    useFormatter().today,
+    reasons,
+    useStoredValue(STORED_DISMISSED_WARRANTIES),
+  );
 }
 
 export function formatAttentionCount(count: number): string {

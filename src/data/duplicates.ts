@@ -10,7 +10,7 @@ import {
 import type { RecordOf } from '../domain/records';
 import { iterateRecords, type RecordReference } from './readRecords';
 import type { RecordFilter } from './recordQuery';
-import { searchRecords } from './search';
+import { searchOwnFields } from './search';
 import type { Reader } from './transaction';
 
 const MAX_CANDIDATES_PER_KEY = 100;
@@ -27,7 +27,7 @@ export async function findExistingMatch(
   keys: MatchKey[],
 ): Promise<ExistingMatch | null> {
   for (const key of keys) {
-    const candidates = await searchRecords(reader, {
+    const candidates = await searchOwnFields(reader, {
       entityType,
       databaseId,
       searchText: key.value,

@@ -3,10 +3,17 @@ import type { EntityType } from '../domain/entityTypes';
 import type { RecordOf } from '../domain/records';
 import { compilePage } from '../storage/compileQuery';
 import { buildTableSql, getDocumentsById, selectDocuments } from '../storage/documentTable';
-import { sql, type SqlFragment } from '../storage/sql';
+import { sql } from '../storage/sql';
 import { splitFacets } from './facets';
 import { getRecordCount } from './recordCounts';
-import { buildSort, buildSourceSql, type RecordFilter, type RecordQuery } from './recordQuery';
+import {
+  buildRowIdTestSql,
+  buildSort,
+  buildSourceSql,
+  type RecordFilter,
+  type RecordQuery,
+  type SqlCondition,
+} from './recordQuery';
 import type { Reader } from './transaction';
 
 /** Identifies one record. */
@@ -50,32 +57,36 @@ export async function getRecord<Type extends EntityType>(
   return record ?? null;
 }
 
-/** Up to this many tag or custom value matches, sorting them beats walking the sort's index. */
+/** Up to this many rowids, reading and sorting their records beats walking the sort's index. */
 const MAX_SORTED_MATCH_COUNT = 500;
 
-/** Returns `filter`, set to read its `facetMatches` directly if they are few. */
-async function planFacetRead(
-  reader: Reader,
-  filter: RecordFilter,
-  facetMatches: SqlFragment,
-): Promise<RecordFilter> {
+/** Returns the selector and conditions of `filter`, with its facets turned into a condition. */
+function splitFilter(filter: RecordFilter) {
+  const { facetMatches, selector } = splitFacets(filter);
+  const conditions = [...(filter.conditions ?? [])];
+  if (facetMatches) conditions.push({ rowIds: facetMatches, entityTypes: [] });
+  return { selector, conditions };
+}
+
+/** Returns `condition`, set to be tested along the sort's index if it selects many rowids. */
+async function planCondition(reader: Reader, condition: SqlCondition): Promise<SqlCondition> {
+  if (!('rowIds' in condition)) return condition;
+  const { rowIds, entityTypes } = condition;
   const excessRows = await reader.sql.query(
-    sql`${facetMatches} LIMIT 1 OFFSET ${MAX_SORTED_MATCH_COUNT}`,
+    sql`${rowIds} LIMIT 1 OFFSET ${MAX_SORTED_MATCH_COUNT}`,
   );
-  if (excessRows.length > 0) return filter;
-  const where = sql`record.rowId IN (${facetMatches})`;
-  const condition = { where, entityTypes: [], selectsRowIds: true };
-  return { ...filter, conditions: [...(filter.conditions ?? []), condition] };
+  return excessRows.length > 0 ? { where: buildRowIdTestSql(rowIds), entityTypes } : condition;
 }
 
 export async function findRecords<Type extends EntityType>(
   reader: Reader,
   query: RecordQuery<Type>,
 ): Promise<RecordOf<Type>[]> {
-  const { facetMatches } = splitFacets(query);
-  const source = buildSourceSql(
-    facetMatches ? await planFacetRead(reader, query, facetMatches) : query,
-  );
+  const { selector, conditions } = splitFilter(query);
+  const plannedConditions: SqlCondition[] = [];
+  for (const condition of conditions)
+    plannedConditions.push(await planCondition(reader, condition));
+  const source = buildSourceSql({ ...query, selector, conditions: plannedConditions });
   return selectDocuments(
     reader.sql,
     sql`${source} ${compilePage(buildSort(query), query.limit, query.offset)}`,
@@ -89,11 +100,13 @@ export async function findRecordIds(reader: Reader, filter: RecordFilter): Promi
 }
 
 export async function countRecords(reader: Reader, filter: RecordFilter): Promise<number> {
-  const { facetMatches, selector } = splitFacets(filter);
-  const hasOnlyFacets = isEmpty(selector) && isEmpty(filter.conditions);
-  if (hasOnlyFacets && !facetMatches)
+  const { selector, conditions } = splitFilter(filter);
+  const [condition] = conditions;
+  if (isEmpty(selector) && !condition)
     return getRecordCount(reader.sql, filter.entityType, filter.databaseId);
-  const source = hasOnlyFacets ? sql`FROM (${facetMatches})` : buildSourceSql(filter);
+  const hasOnlyRowIds =
+    isEmpty(selector) && conditions.length === 1 && condition && 'rowIds' in condition;
+  const source = hasOnlyRowIds ? sql`FROM (${condition.rowIds})` : buildSourceSql(filter);
   const [row] = await reader.sql.query<{ count: number }>(sql`SELECT count(*) AS count ${source}`);
   return row?.count ?? 0;
 }

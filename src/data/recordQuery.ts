@@ -9,14 +9,19 @@ import { splitFacets } from './facets';
 export type { Selector };
 
 /** A condition on other tables, which a selector cannot express. */
-export interface SqlCondition {
-  /** A boolean expression. The queried table has the alias `record`. */
-  where: SqlFragment;
-  /** The other entity types that `where` reads. A change to one re-runs a live query. */
+export type SqlCondition = {
+  /** The other entity types that the condition reads. A change to one re-runs a live query. */
   entityTypes: EntityType[];
-  /** Set when `where` is `record.rowId IN (...)` with few rows, to read those and skip the indexes. */
-  selectsRowIds?: boolean;
-}
+} & (
+  | {
+      /** A boolean expression. The queried table has the alias `record`. */
+      where: SqlFragment;
+    }
+  | {
+      /** A subquery of the distinct rowids of undeleted records in the filter's database. */
+      rowIds: SqlFragment;
+    }
+);
 
 /** Selects undeleted records of one type in one database. It is JSON, and so serves as a key. */
 export interface RecordFilter<Type extends EntityType = EntityType> {
@@ -46,20 +51,26 @@ export function buildSort({
   return [...sort.fields, 'id'].map((path) => ({ [path]: sort.direction }));
 }
 
+/** The unary plus keeps the planner on the index of the sort, where this test reads no document. */
+export function buildRowIdTestSql(rowIds: SqlFragment): SqlFragment {
+  return sql`+record.rowId IN (${rowIds})`;
+}
+
 export function buildWhereSql(filter: RecordFilter): SqlFragment {
   const { facetMatches, selector } = splitFacets(filter);
   const conditions = [
     compileSelector({ ...buildSelector({ ...filter, selector }), _deleted: false }),
-    ...(filter.conditions ?? []).map((condition) => sql`(${condition.where})`),
+    ...(filter.conditions ?? []).map((condition) =>
+      'where' in condition ? sql`(${condition.where})` : sql`record.rowId IN (${condition.rowIds})`,
+    ),
   ];
-  // The unary plus keeps the planner on the index of the sort, where this test reads no document.
-  if (facetMatches) conditions.push(sql`+record.rowId IN (${facetMatches})`);
+  if (facetMatches) conditions.push(buildRowIdTestSql(facetMatches));
   return joinSql(conditions, ' AND ');
 }
 
 /** Returns the FROM and WHERE clauses of `filter`, with the table alias `record`. */
 export function buildSourceSql(filter: RecordFilter): SqlFragment {
-  const indexHint = filter.conditions?.some((condition) => condition.selectsRowIds)
+  const indexHint = filter.conditions?.some((condition) => 'rowIds' in condition)
     ? sql`NOT INDEXED`
     : sql``;
   return sql`FROM ${buildTableSql(filter.entityType)} AS record ${indexHint} WHERE ${buildWhereSql(filter)}`;

@@ -4,7 +4,7 @@ import { getLinkFields, type LinkField, type RecordOf } from '../domain/records'
 import { tokenizeQuery } from '../domain/searchTokens';
 import { buildFieldSql } from '../storage/compileQuery';
 import { buildTableSql, selectDocuments } from '../storage/documentTable';
-import { buildMatchSql, type SearchQuery } from '../storage/searchIndex';
+import { buildMatchSql } from '../storage/searchIndex';
 import { buildValueList, joinSql, sql, type SqlFragment } from '../storage/sql';
 import { attachLinks, getLinkedTypes, type LinkedRecord } from './links';
 import { observeRead } from './liveQueries';
@@ -19,6 +19,8 @@ import type { Store } from './store';
 import type { Reader } from './transaction';
 
 const MAX_TOKEN_COUNT = 12;
+const NO_MATCHES = sql`SELECT NULL AS matchRowId WHERE false`;
+const EMPLOYER_LINK: LinkField = { fieldName: 'organizationId', entityType: 'organization' };
 
 export interface RecordSearch<Type extends EntityType = EntityType> extends RecordFilter<Type> {
   searchText: string;
@@ -36,16 +38,22 @@ function getSearchedLinks(entityType: EntityType): LinkField[] {
   );
 }
 
+function buildTitleMatchSql(entityType: EntityType, scope: string, tokens: string[]): SqlFragment {
+  return buildMatchSql(entityType, { scope, tokens, isTitleOnly: true });
+}
+
+/** Selects the records whose own fields match `tokens`, most recently stored first. */
+function buildOwnMatchSql({ entityType, databaseId }: RecordFilter, tokens: string[]): SqlFragment {
+  const matches = buildMatchSql(entityType, { scope: databaseId, tokens, isTitleOnly: false });
+  return sql`${matches} ORDER BY rowid DESC`;
+}
+
 function buildLinkMatchSql(
   { entityType, databaseId }: RecordFilter,
   link: LinkField,
   tokens: string[],
 ): SqlFragment {
-  const targetMatches = buildMatchSql(link.entityType, {
-    scope: databaseId,
-    tokens,
-    columns: 'title',
-  });
+  const targetMatches = buildTitleMatchSql(link.entityType, databaseId, tokens);
   return sql`
     SELECT source.rowId AS matchRowId FROM (${targetMatches}) AS targetMatch
     CROSS JOIN ${buildTableSql(link.entityType)} AS target ON target.rowId = targetMatch.matchRowId
@@ -58,41 +66,31 @@ function buildLinkMatchSql(
  * record, and last "maya northwind", where the leading tokens match the title and the rest a link.
  */
 function buildMatchTiers(filter: RecordFilter, tokens: string[]): SqlFragment[] {
-  const buildOwnMatchSql = (ownTokens: string[], columns: SearchQuery['columns']) =>
-    buildMatchSql(filter.entityType, { scope: filter.databaseId, tokens: ownTokens, columns });
+  const { entityType, databaseId } = filter;
   const tiers = [
-    sql`${buildOwnMatchSql(tokens, 'title')} ORDER BY rowid DESC`,
-    sql`${buildOwnMatchSql(tokens, 'title body')} ORDER BY rowid DESC`,
+    sql`${buildTitleMatchSql(entityType, databaseId, tokens)} ORDER BY rowid DESC`,
+    buildOwnMatchSql(filter, tokens),
+    ...getSearchedLinks(entityType).map((link) => buildLinkMatchSql(filter, link, tokens)),
   ];
-  const links = getSearchedLinks(filter.entityType);
-  tiers.push(...links.map((link) => buildLinkMatchSql(filter, link, tokens)));
-  if (filter.entityType !== 'contact') return tiers;
+  if (entityType !== 'contact') return tiers;
 
   for (let splitIndex = 1; splitIndex < tokens.length; splitIndex += 1) {
-    const titleMatches = buildOwnMatchSql(tokens.slice(0, splitIndex), 'title');
-    const organizationMatches = buildMatchSql('organization', {
-      scope: filter.databaseId,
-      tokens: tokens.slice(splitIndex),
-      columns: 'title',
-    });
-    tiers.push(sql`
-      SELECT source.rowId AS matchRowId FROM (${titleMatches}) AS titleMatch
-      CROSS JOIN contact AS source ON source.rowId = titleMatch.matchRowId
-      CROSS JOIN organization AS target ON target.id = ${buildFieldSql('organizationId', 'source')}
-      WHERE +target.rowId IN (${organizationMatches})`);
+    const titleMatches = buildTitleMatchSql(entityType, databaseId, tokens.slice(0, splitIndex));
+    const linkMatches = buildLinkMatchSql(filter, EMPLOYER_LINK, tokens.slice(splitIndex));
+    tiers.push(sql`${linkMatches} WHERE +source.rowId IN (${titleMatches})`);
   }
   return tiers;
 }
 
-/** Returns up to `search.limit` matches, title matches first. Text without a token matches nothing. */
-export async function searchRecords<Type extends EntityType>(
+async function readTiers<Type extends EntityType>(
   reader: Reader,
   search: RecordSearch<Type>,
+  buildTiers: (filter: RecordFilter, tokens: string[]) => SqlFragment[],
 ): Promise<RecordOf<Type>[]> {
   const tokens = getTokens(search.searchText);
   if (tokens.length === 0) return [];
   const results: RecordOf<Type>[] = [];
-  for (const matches of buildMatchTiers(search, tokens)) {
+  for (const matches of buildTiers(search, tokens)) {
     if (results.length >= search.limit) break;
     const records = await selectDocuments<RecordOf<Type>>(
       reader.sql,
@@ -104,6 +102,19 @@ export async function searchRecords<Type extends EntityType>(
     results.push(...records.sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1)));
   }
   return results;
+}
+
+/** Returns up to `search.limit` matches, title matches first. Text without a token matches nothing. */
+export function searchRecords<Type extends EntityType>(reader: Reader, search: RecordSearch<Type>) {
+  return readTiers(reader, search, buildMatchTiers);
+}
+
+/** Like `searchRecords`, but does not match the names of linked records. */
+export function searchOwnFields<Type extends EntityType>(
+  reader: Reader,
+  search: RecordSearch<Type>,
+) {
+  return readTiers(reader, search, (filter, tokens) => [buildOwnMatchSql(filter, tokens)]);
 }
 
 export function observeSearch<Type extends EntityType>(
@@ -119,15 +130,10 @@ export function observeSearch<Type extends EntityType>(
 /** Returns a condition for every match of `searchText`, for jobs such as export that need them all. */
 export function buildSearchCondition(filter: RecordFilter, searchText: string): SqlCondition {
   const tokens = getTokens(searchText);
-  const tiers =
-    tokens.length > 0 ? buildMatchTiers(filter, tokens) : [sql`SELECT NULL AS matchRowId`];
+  const tiers = tokens.length > 0 ? buildMatchTiers(filter, tokens) : [NO_MATCHES];
   const rowIds = joinSql(
     tiers.map((tier) => sql`SELECT matchRowId FROM (${tier})`),
-    ' UNION ALL ',
+    ' UNION ',
   );
-  return {
-    where: sql`record.rowId IN (${rowIds})`,
-    entityTypes: getLinkedTypes(filter.entityType),
-    selectsRowIds: true,
-  };
+  return { rowIds, entityTypes: getLinkedTypes(filter.entityType) };
 }

@@ -21,8 +21,19 @@ export interface SearchQuery {
   scope: string;
   /** Every token must match the start of an indexed token. */
   tokens: readonly string[];
-  columns: 'title' | 'title body';
+  isTitleOnly: boolean;
 }
+
+/**
+ * The first character of a token names its kind, so a query of titles reads no token of a body. A
+ * column filter would read them all and discard them.
+ */
+const TITLE_MARKER = 't';
+const BODY_MARKER = 'b';
+const SCOPE_MARKER = 's';
+
+/** A token, as FTS5's `ascii` tokenizer defines it. */
+const TOKEN = /[A-Za-z0-9\u0080-\uffff]+/g;
 
 /** Sorts after every character of an escaped text. */
 const AFTER_ESCAPED_TEXT = '¨';
@@ -35,9 +46,12 @@ function getVocabularyName(tableName: string): string {
   return `${tableName}_vocabulary`;
 }
 
-/** Starts with "§", which no search token holds, so that a prefix query never reads it. */
 function createScopeToken(scope: string): string {
-  return `§${scope.replaceAll('-', '').toLowerCase()}`;
+  return SCOPE_MARKER + scope.replaceAll('-', '').toLowerCase();
+}
+
+function markTokens(marker: string, text: string): string {
+  return text.replace(TOKEN, `${marker}$&`);
 }
 
 /** Escapes each character that the tokenizer would fold or split on, so that a match is exact. */
@@ -65,13 +79,14 @@ function quoteToken(token: string): string {
  * Returns the DDL of a contentless FTS5 table whose rowids are those of `tableName`. Merging 12
  * segments at a time, not the default 4, halves the cost of indexing an import. A segment is
  * rewritten when half of it is deleted, not a tenth, which does the same for a bulk delete.
+ * `detail = none` would halve the index, but makes a prefix query four times slower.
  */
 export function buildSearchIndexDdl(tableName: string): string {
   const index = buildTableSql(getIndexName(tableName)).text;
   return `
     CREATE VIRTUAL TABLE ${index} USING fts5 (
-      scope, title, body,
-      content = '', contentless_delete = 1, detail = column, tokenize = ascii, prefix = '1 2'
+      tokens, content = '', contentless_delete = 1, tokenize = ascii, prefix = '2 3'
+
     );
     INSERT INTO ${index} (${index}, rank) VALUES ('automerge', 12), ('deletemerge', 50);
     CREATE VIRTUAL TABLE "${getVocabularyName(tableName)}" USING fts5vocab (${index}, row);
@@ -88,12 +103,13 @@ export async function putSearchEntries(
   const rows = entries.map(({ id, scope, title, body, facets }) => {
     const scopeToken = createScopeToken(scope);
     const facetTokens = facets.map((facet) => createFacetToken(scopeToken, facet));
-    return [id, `${scopeToken} ${facetTokens.join(' ')}`, title, body];
+    const textTokens = `${markTokens(TITLE_MARKER, title)} ${markTokens(BODY_MARKER, body)}`;
+    return [id, `${scopeToken} ${facetTokens.join(' ')} ${textTokens}`];
   });
   // FTS5 writes a new segment whenever a rowid is lower than the previous one.
   await executor.query(sql`
-    INSERT OR REPLACE INTO ${buildTableSql(getIndexName(tableName))} (rowid, scope, title, body)
-    SELECT document.rowId, entry.value ->> 1, entry.value ->> 2, entry.value ->> 3
+    INSERT OR REPLACE INTO ${buildTableSql(getIndexName(tableName))} (rowid, tokens)
+    SELECT document.rowId, entry.value ->> 1
     FROM jsonb_each(${JSON.stringify(rows)}) AS entry
     CROSS JOIN ${buildTableSql(tableName)} AS document ON document.id = entry.value ->> 0
     ORDER BY document.rowId
@@ -120,10 +136,14 @@ function buildExpressionMatchSql(tableName: string, expression: string): SqlFrag
 /** Returns a subquery with one column, `matchRowId`: the rowids in `tableName` that match `query`. */
 export function buildMatchSql(
   tableName: string,
-  { scope, tokens, columns }: SearchQuery,
+  { scope, tokens, isTitleOnly }: SearchQuery,
 ): SqlFragment {
-  const prefixes = tokens.map((token) => `${quoteToken(token)}*`).join(' AND ');
-  const expression = `scope : ${quoteToken(createScopeToken(scope))} AND {${columns}} : (${prefixes})`;
+  const markers = isTitleOnly ? [TITLE_MARKER] : [TITLE_MARKER, BODY_MARKER];
+  const prefixes = tokens.map(
+    (token) => `(${markers.map((marker) => `${quoteToken(marker + token)}*`).join(' OR ')})`,
+  );
+  const expression = [quoteToken(createScopeToken(scope)), ...prefixes].join(' AND ');
+
   return buildExpressionMatchSql(tableName, expression);
 }
 

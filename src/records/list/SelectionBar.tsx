@@ -50,7 +50,7 @@ export function SelectionBar({ filter, selectedIds, onChange }: SelectionBarProp
   const getSelectionFilter = () => ({
     entityType,
     databaseId,
-    conditions: [buildIdCondition(entityType, ids)],
+    conditions: [buildIdCondition(filter, ids)],
   });
 
   async function tagSelection() {

@@ -21,7 +21,7 @@ export async function attachLinks<Type extends EntityType>(
   const databaseId = records[0]?.databaseId;
   if (databaseId === undefined) return [];
   const linkedRecords = records.map((record) => ({ ...record, links: {} }));
-  for (const linkField of getLinkFields(entityType)) {
+  const attachments = getLinkFields(entityType).map(async (linkField) => {
     const getLinkedId = (record: AnyRecord) => record[linkField.fieldName] as string | null;
     const ids = [...new Set(records.flatMap((record) => getLinkedId(record) ?? []))];
     const targets = await getRecords(reader, linkField.entityType, databaseId, ids);
@@ -32,6 +32,7 @@ export async function attachLinks<Type extends EntityType>(
       const target = targetsById.get(getLinkedId(record));
       if (target) Object.assign(record.links, { [linkField.entityType]: target });
     }
-  }
+  });
+  await Promise.all(attachments);
   return linkedRecords;
 }

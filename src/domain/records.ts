@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { assetDefinition } from './entities/asset';
 import { caseDefinition } from './entities/case';
 import { contactDefinition } from './entities/contact';
@@ -90,8 +91,8 @@ export interface LinkField {
   entityType: EntityType;
 }
 
-export function getLinkFields(entityType: EntityType): LinkField[] {
-  return Object.entries(getDefinition(entityType).fields).flatMap(([fieldName, field]) =>
+export const getLinkFields = memoize((entityType: EntityType): readonly LinkField[] =>
+  Object.entries(getDefinition(entityType).fields).flatMap(([fieldName, field]) =>
     field.type === 'link' ? [{ fieldName, entityType: field.entityType }] : [],
-  );
-}
+  ),
+);

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import type { SqlConnection } from '../services/sqlDriver';
 import type { SqlFragment } from './sql';
 
@@ -16,7 +16,7 @@ export interface SqlTransaction extends SqlExecutor {
 
 export interface SqlDatabase extends SqlExecutor {
   /**
-   * Commits if `work` resolves and rolls back if it rejects. `work` holds the connection's mutex,
+   * Commits if `work` resolves and rolls back if it rejects. `work` has sole use of the connection,
    * so it must use its `transaction` argument: a query on the database would deadlock.
    */
   runTransaction<Result>(work: (transaction: SqlTransaction) => Promise<Result>): Promise<Result>;
@@ -26,6 +26,7 @@ export interface SqlDatabase extends SqlExecutor {
 }
 
 /**
+ * With the default `wal_autocheckpoint`, each page of a download would be followed by a checkpoint.
  * `journal_size_limit` shrinks the write-ahead log again after a bulk write. `temp_store` is the
  * default of expo-sqlite's build; elsewhere each batch would write a statement journal to disk.
  */
@@ -33,14 +34,20 @@ export const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA cache_size = -32000;
-  PRAGMA journal_size_limit = 16000000;
+  PRAGMA wal_autocheckpoint = 4000;
+  PRAGMA journal_size_limit = 20000000;
   PRAGMA temp_store = MEMORY;
 `;
 
-/** Configures `connection` and serializes all access to it. */
+/** Queries in flight together do not each wait for the screen to render the previous result. */
+const MAX_CONCURRENT_QUERY_COUNT = 16;
+
+/** Configures `connection`. Queries share it, and any other work has sole use of it, in call order. */
 export async function createSqlDatabase(connection: SqlConnection): Promise<SqlDatabase> {
   await connection.execute(CONNECTION_PRAGMAS);
-  const mutex = new Mutex();
+  const semaphore = new Semaphore(MAX_CONCURRENT_QUERY_COUNT);
+  const runExclusive = <Result>(work: () => Promise<Result>) =>
+    semaphore.runExclusive(work, MAX_CONCURRENT_QUERY_COUNT);
   const query = <Row>({ text, parameters }: SqlFragment) => connection.query<Row>(text, parameters);
 
   async function commitWork<Result>(
@@ -66,10 +73,10 @@ export async function createSqlDatabase(connection: SqlConnection): Promise<SqlD
   }
 
   return {
-    query: (statement) => mutex.runExclusive(() => query(statement)),
-    runTransaction: (work) => mutex.runExclusive(() => commitWork(work)),
-    runExclusive: (work) => mutex.runExclusive(() => work(connection)),
-    close: () => mutex.runExclusive(() => connection.close()),
+    query: (statement) => semaphore.runExclusive(() => query(statement)),
+    runTransaction: (work) => runExclusive(() => commitWork(work)),
+    runExclusive: (work) => runExclusive(() => work(connection)),
+    close: () => runExclusive(() => connection.close()),
   };
 }
 

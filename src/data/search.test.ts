@@ -108,3 +108,12 @@ test('a search condition counts each match once', async () => {
     await countRecords(store, { ...filter, conditions: [buildSearchCondition(filter, 'maya')] }),
   ).toBe(1);
 });
+
+test.each(['t', 'b', 's'])('the token marker %s matches no record', async (searchText) => {
+  const { store, databaseId, createRecord } = await openTestDatabase();
+  await createRecord('contact', { firstName: 'Maya', notes: 'Owner' });
+
+  const search = { entityType: 'contact', databaseId, searchText, limit: 10 };
+
+  expect(await searchRecords(store, search)).toEqual([]);
+});

@@ -93,6 +93,7 @@ function createEvent(
     _deleted: isTombstone,
     deletedAt: record.deletedAt,
     databaseId: record.databaseId,
+    id: record.id,
   };
   const documentData: StoredDocument = Object.assign(
     leadingKeys,

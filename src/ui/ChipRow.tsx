@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 interface ChipRowProps {
   label: string;
   hasError?: boolean;
-  /** Adds a Clear button after the chips. */
+  /** Adds a Clear button at the trailing edge. */
   onClear?(): void;
   children: ReactNode;
 }
@@ -20,17 +20,17 @@ interface ChipRowProps {
 export function ChipRow({ label, hasError, onClear, children }: ChipRowProps) {
   return (
     <View style={styles.row}>
-      <Text color={hasError ? 'red' : 'text'} style={styles.label}>
-        {label}
-      </Text>
-      <ChipGroup>
-        {children}
-        {onClear && (
-          <Touchable label={`Clear ${label}`} onPress={() => onClear()} style={styles.clear}>
-            <Icon glyph={X} size={18} color="secondaryText" />
-          </Touchable>
-        )}
-      </ChipGroup>
+      <View style={styles.content}>
+        <Text color={hasError ? 'red' : 'text'} style={styles.label}>
+          {label}
+        </Text>
+        <ChipGroup>{children}</ChipGroup>
+      </View>
+      {onClear && (
+        <Touchable label={`Clear ${label}`} onPress={() => onClear()} style={styles.clear}>
+          <Icon glyph={X} size={18} color="secondaryText" />
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -39,12 +39,11 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 52,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 12,
     paddingHorizontal: MARGIN,
     paddingVertical: 4,
   },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   label: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
-  clear: { alignItems: 'center', justifyContent: 'center', marginLeft: -8, marginRight: -12 },
+  clear: { alignItems: 'center', justifyContent: 'center', marginRight: -12 },
 });

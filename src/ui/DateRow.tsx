@@ -1,4 +1,5 @@
 import { set } from 'date-fns/set';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -59,7 +60,14 @@ export function DateRow({ label, value, time, isClearable, hasError, onChange }:
         hasError={hasError}
         onClear={isClearable && value !== null ? () => replaceValue(null) : undefined}
       >
-        {value === null && <Chip text="Add date" label={`${label}, add date`} onPress={addDate} />}
+        {value === null && (
+          <Chip
+            text="Add date"
+            trailingGlyph={Plus}
+            label={`${label}, add date`}
+            onPress={addDate}
+          />
+        )}
         {value !== null && (
           <Chip
             text={dayText}
@@ -77,7 +85,12 @@ export function DateRow({ label, value, time, isClearable, hasError, onChange }:
           />
         )}
         {value !== null && !hasTime && time === 'optional' && (
-          <Chip text="Add time" label={`${label}, add time`} onPress={() => addTime(value)} />
+          <Chip
+            text="Add time"
+            trailingGlyph={Plus}
+            label={`${label}, add time`}
+            onPress={() => addTime(value)}
+          />
         )}
       </ChipRow>
       {value !== null && pickerMode && (

@@ -18,7 +18,7 @@ import { DateRow } from '../../ui/DateRow';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SheetScreen } from '../../ui/SheetScreen';
 import { TextField } from '../../ui/TextField';
-import { ContactChips } from './ContactChips';
+import { ContactChoice } from './ContactChoice';
 import { RecordTypeGrid } from './RecordTypeGrid';
 import { useQuickTask } from './useQuickTask';
 
@@ -82,7 +82,7 @@ function QuickTaskSheet() {
           />
           {hasText && (
             <>
-              <ContactChips
+              <ContactChoice
                 contact={quickTask.contact}
                 matchingContacts={quickTask.matchingContacts}
                 onChange={(id) => void quickTask.setContactId(id)}

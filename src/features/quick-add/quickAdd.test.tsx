@@ -74,7 +74,7 @@ test('an ambiguous name offers each contact', async () => {
     createRecord('contact', { firstName: 'Maya', lastName: 'Lindqvist' }),
   );
 
-  await press('Maya Okafor · Northwind');
+  await press('Maya Okafor, Northwind');
 
   expect(await saveTask()).toMatchObject([{ contactId: maya.id }]);
 });

@@ -103,6 +103,16 @@ export const scenarios: Scenarios = {
     await launchWithAttentionRecords(app);
     await app.press('All 5 that need attention');
   },
+  'needs-attention-reason': async (app) => {
+    await app.launchWithDatabase();
+    const assets = Array.from({ length: 120 }, (_value, index) => ({
+      name: `Air compressor ${index + 1}`,
+      warrantyEndDate: '2027-01-29',
+    }));
+    await app.callHook('createRecords', 'asset', assets);
+    await app.press('All 99+ that need attention');
+    await app.press('All 99+ in Warranty ending');
+  },
   'needs-attention-empty': async (app) => {
     await app.launchWithDatabase();
     const [id] = await app.callHook('createRecords', 'asset', [

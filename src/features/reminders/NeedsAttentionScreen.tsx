@@ -1,59 +1,80 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { AttentionCount } from '../../data/attention';
 import {
   ATTENTION_LISTS,
   formatAttentionCount,
   useAttentionCounts,
 } from '../../records/attention/attentionLists';
-import type { ScreenParameters, ScreenProps } from '../../routes/screens';
-import { Chip, ChipBar } from '../../ui/Chip';
+import { useNavigator } from '../../routes/NavigatorContext';
+import type { ScreenProps } from '../../routes/screens';
+import { Card } from '../../ui/Card';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { Section } from '../../ui/Section';
 
-const TITLE = 'Needs attention';
+const SECTION_ROW_COUNT = 5;
 
-/** Every record that needs attention, one reason at a time. */
-export function NeedsAttentionScreen({ route }: ScreenProps<'NeedsAttention'>) {
-  const navigation = useNavigation<NavigationProp<ScreenParameters, 'NeedsAttention'>>();
+function ReasonSection({ reason, count }: AttentionCount) {
+  const { openScreen } = useNavigator();
+  const { label, FirstRows } = ATTENTION_LISTS[reason];
+  const allText = `All ${formatAttentionCount(count)}`;
+  const allAction = {
+    text: allText,
+    label: `${allText} in ${label}`,
+    onPress: () => openScreen('NeedsAttention', { reason }),
+  };
+  return (
+    <Section title={label} actions={count > SECTION_ROW_COUNT ? [allAction] : []}>
+      <Card>
+        <FirstRows limit={SECTION_ROW_COUNT} />
+      </Card>
+    </Section>
+  );
+}
+
+function ReasonSections() {
   const { data: counts, error, retry } = useAttentionCounts();
-  const selected = counts?.find(({ reason }) => reason === route.params?.reason) ?? counts?.[0];
-
-  if (!selected) {
+  if (error) return <ErrorState onRetry={retry} />;
+  if (counts?.length === 0) {
     return (
-      <Screen title={TITLE}>
+      <EmptyState
+        glyph={CircleCheck}
+        hue="green"
+        title="Nothing needs attention"
+        message="Quiet contacts, stalled opportunities and ending warranties show up here."
+      />
+    );
+  }
+  return counts?.map((count) => <ReasonSection key={count.reason} {...count} />);
+}
+
+/** The first records of every reason, or all the records of the route's `reason`. */
+export function NeedsAttentionScreen({ route }: ScreenProps<'NeedsAttention'>) {
+  const reason = route.params?.reason;
+  if (!reason) {
+    return (
+      <Screen title="Needs attention" titleStyle="large">
         <ScrollContent>
-          {Boolean(error) && <ErrorState onRetry={retry} />}
-          {counts && (
-            <EmptyState
-              glyph={CircleCheck}
-              hue="green"
-              title="Nothing needs attention"
-              message="Quiet contacts, stalled opportunities and ending warranties show up here."
-            />
-          )}
+          <ReasonSections />
         </ScrollContent>
       </Screen>
     );
   }
 
-  const { FullList } = ATTENTION_LISTS[selected.reason];
-  const chips = (
-    <ChipBar>
-      {counts?.map(({ reason, count }) => (
-        <Chip
-          key={reason}
-          role="radio"
-          text={`${ATTENTION_LISTS[reason].label} ${formatAttentionCount(count)}`}
-          isSelected={reason === selected.reason}
-          onPress={() => navigation.setParams({ reason })}
-        />
-      ))}
-    </ChipBar>
-  );
+  const { label, FullList } = ATTENTION_LISTS[reason];
   return (
-    <Screen title={TITLE}>
-      <FullList header={chips} />
+    <Screen title={label} titleStyle="large">
+      <FullList
+        emptyState={
+          <EmptyState
+            glyph={CircleCheck}
+            hue="green"
+            title="All caught up"
+            message="Nothing is left in this list."
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -159,11 +159,20 @@ describe('with more records than the Dashboard shows', () => {
     expect(await screen.findAllByRole('button', { name: /^Renew/ })).toHaveLength(1);
   });
 
+  test('All shows more rows of each reason', async () => {
+    await renderApp({ arrange: addEightWarranties });
+
+    await press('All 11 that need attention');
+
+    await waitFor(() => expect(screen.getAllByRole('button', { name: /^Renew/ })).toHaveLength(5));
+    expect(screen.getByRole('button', { name: 'Call: Maya' })).toBeOnTheScreen();
+  });
+
   test('the full list has every record of a reason', async () => {
     await renderApp({ arrange: addEightWarranties });
 
     await press('All 11 that need attention');
-    await press('Warranty ending 8', 'radio');
+    await press('All 8 in Warranty ending');
 
     await waitFor(() => expect(screen.getAllByRole('button', { name: /^Renew/ })).toHaveLength(8));
   });

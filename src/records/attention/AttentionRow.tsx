@@ -40,9 +40,11 @@ export function AttentionRow<Type extends DetailType>({
           subtitle={explanation}
           lineCount={2}
           leading={
-            <RecordIcon entityType={entityType} id={record.id} title={title} size={ICON_SIZE} />
+            !isLargeText && (
+              <RecordIcon entityType={entityType} id={record.id} title={title} size={ICON_SIZE} />
+            )
           }
-          leadingWidth={ICON_SIZE}
+          leadingWidth={isLargeText ? 0 : ICON_SIZE}
           hasSeparator={false}
           onPress={() => openRecord(entityType, record.id)}
         />
@@ -50,7 +52,7 @@ export function AttentionRow<Type extends DetailType>({
       <View style={isLargeText ? styles.stackedFix : styles.fix}>
         <Chip text={fix.text} label={`${fix.text}: ${title}`} onPress={fix.onPress} />
       </View>
-      <Separator inset={TEXT_INSET} />
+      <Separator inset={isLargeText ? MARGIN : TEXT_INSET} />
     </View>
   );
 }
@@ -59,10 +61,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   record: { flex: 1 },
   fix: { marginLeft: -8, paddingRight: MARGIN },
-  stackedFix: {
-    alignItems: 'flex-start',
-    paddingLeft: TEXT_INSET,
-    paddingRight: MARGIN,
-    paddingBottom: 10,
-  },
+  stackedFix: { alignItems: 'flex-start', paddingHorizontal: MARGIN, paddingBottom: 10 },
 });

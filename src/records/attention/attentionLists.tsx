@@ -33,7 +33,7 @@ interface AttentionListOptions<Type extends EntityType> {
   Row: ComponentType<EntityRowProps<Type>>;
 }
 
-/** Binds a reason's query to its row, for the Dashboard and for the full list. */
+/** Binds a reason's query to its row, for a section and for the full list. */
 function createAttentionList<Type extends EntityType>({
   buildQuery,
   Row,
@@ -48,7 +48,7 @@ function createAttentionList<Type extends EntityType>({
     return records?.map((record) => <Row key={record.id} record={record} />);
   }
 
-  function FullList({ header }: { header: ReactElement }) {
+  function FullList({ emptyState }: { emptyState: ReactElement }) {
     const { sort, ...filter } = useQuery();
     return (
       <RecordList<Type>
@@ -56,8 +56,7 @@ function createAttentionList<Type extends EntityType>({
         sort={sort && { ...sort, key: 'attention', label: options.label }}
         Row={Row}
         layout="grouped"
-        header={header}
-        emptyState={null}
+        emptyState={emptyState}
       />
     );
   }

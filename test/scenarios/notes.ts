@@ -47,7 +47,7 @@ export const scenarios: Scenarios = {
   'notes-empty': (app) => openEmptyArea(app, 'Notes'),
   'notes-search': async (app) => {
     await openSampleArea(app, 'Notes');
-    await app.search('the');
+    await app.search('two');
   },
   'notes-long-names': async (app) => {
     await openEmptyArea(app, 'Notes');

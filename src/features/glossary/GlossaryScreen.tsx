@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useDatabaseId } from '../../data/hooks/contexts';
 import { useRecordCount } from '../../data/hooks/useRecords';
 import { getHtmlPreview } from '../../domain/richText';
@@ -8,6 +7,7 @@ import { RecordRow, type EntityRowProps } from '../../records/RecordRow';
 import { formatRecordCount } from '../../records/useDeleteRecords';
 import { AREA_INFO } from '../../routes/areas';
 import { useNavigator } from '../../routes/NavigatorContext';
+import { useRouteState } from '../../routes/routeState';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useFormatter } from '../../ui/format/FormatterContext';
@@ -34,7 +34,7 @@ export function GlossaryScreen() {
   const formatter = useFormatter();
   const { openScreen } = useNavigator();
   const termCount = useRecordCount({ entityType: 'glossaryTerm' }).data;
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useRouteState('searchText', '');
   const { label, glyph, hue } = AREA_INFO.glossary;
   const addTerm = () => openScreen('GlossaryTermForm', {});
   const placeholder = `Search ${termCount ? formatRecordCount(formatter, 'glossaryTerm', termCount) : 'terms'}`;

@@ -1,12 +1,12 @@
 import Mail from 'lucide-react-native/icons/mail';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDatabaseId } from '../../data/hooks/contexts';
 import { RecordList } from '../../records/list/RecordList';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useNavigator } from '../../routes/NavigatorContext';
+import { useRouteState } from '../../routes/routeState';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState, NoResultsState } from '../../ui/EmptyState';
@@ -40,7 +40,7 @@ export function MailScreen() {
   const { openScreen } = useNavigator();
   const databaseId = useDatabaseId();
   const isHistoryVisible = useIsEntityVisible()('history');
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useRouteState('searchText', '');
   const drafts = useListedDrafts(searchText);
   const composeEmail = () => openScreen('ComposeMail', {});
 

@@ -21,6 +21,8 @@ import { getTreeIconProps } from './treeIcon';
 import { useAddToFolder } from './useAddToFolder';
 import { useCollapsedFolders } from './useCollapsedFolders';
 
+const CONTENT_STYLE = { paddingVertical: 8 };
+
 export function MoveToFolderScreen({ route }: ScreenProps<'MoveToFolder'>) {
   const { entityType, id } = route.params;
   const navigation = useNavigation();
@@ -75,6 +77,7 @@ export function MoveToFolderScreen({ route }: ScreenProps<'MoveToFolder'>) {
         )}
         ListFooterComponent={error ? <ErrorState onRetry={retry} /> : null}
         maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={CONTENT_STYLE}
         contentInsetAdjustmentBehavior="automatic"
       />
     </SheetScreen>

@@ -6,28 +6,28 @@ import { joinParts } from '../../domain/text';
 import { RecordRow } from '../../records/RecordRow';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { useFormatter } from '../../ui/format/FormatterContext';
+import type { RowProps } from '../../ui/Row';
 import { getTreeIconProps } from './treeIcon';
 
 interface NoteRowProps {
   record: LinkedRecord<'note'>;
-  /** The note's depth in the tree. Outside the tree, the row names the folder instead. */
+  /** The note's depth in the tree. */
   depth?: number;
+  /** Replaces the title, date and first line. */
+  content?: Pick<RowProps, 'label' | 'title' | 'subtitle'>;
 }
 
-export function NoteRow({ record, depth }: NoteRowProps) {
+export function NoteRow({ record, depth = 0, content }: NoteRowProps) {
   const { openScreen } = useNavigator();
-  const formatter = useFormatter();
+  const { formatDayOrTime } = useFormatter();
   const moveNote = () => openScreen('MoveToFolder', { entityType: 'note', id: record.id });
   return (
     <RecordRow
       entityType="note"
       record={record}
-      subtitle={joinParts(
-        formatter.formatDayOrTime(record.updatedAt),
-        depth === undefined && record.links.noteFolder?.name,
-        getHtmlPreview(record.contentHtml),
-      )}
-      {...getTreeIconProps(FileText, 'secondaryText', depth ?? 0)}
+      subtitle={joinParts(formatDayOrTime(record.updatedAt), getHtmlPreview(record.contentHtml))}
+      {...content}
+      {...getTreeIconProps(FileText, 'secondaryText', depth)}
       actions={[{ label: 'Move', glyph: FolderInput, hue: 'indigo', onPress: moveNote }]}
     />
   );

@@ -2,19 +2,18 @@ import sumBy from 'lodash/sumBy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useDatabaseId } from '../../data/hooks/contexts';
 import { useLiveQuery } from '../../data/hooks/useLiveQuery';
 import { observeNoteOutline } from '../../data/notes';
-import { RecordList } from '../../records/list/RecordList';
 import { formatRecordCount } from '../../records/useDeleteRecords';
 import { AREA_INFO } from '../../routes/areas';
+import { useRouteState } from '../../routes/routeState';
 import { Button } from '../../ui/Button';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { HeaderButton, HeaderMenu } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
-import { NoteRow } from './NoteRow';
+import { NoteSearchResults } from './NoteSearchResults';
 import { NoteTree } from './NoteTree';
 import { useAddToFolder } from './useAddToFolder';
 import { useCollapsedFolders } from './useCollapsedFolders';
@@ -25,7 +24,7 @@ export function NotesScreen() {
   const { addNote, addFolder } = useAddToFolder(null);
   const { expandFolders, collapseFolders } = useCollapsedFolders();
   const { data: outline, error, retry } = useLiveQuery(observeNoteOutline, databaseId);
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useRouteState('searchText', '');
   const folderIds = outline?.folders.map(({ id }) => id) ?? [];
   const noteCount = sumBy(outline?.noteGroups, ({ noteIds }) => noteIds.length);
   const { label, glyph, hue } = AREA_INFO.notes;
@@ -72,13 +71,7 @@ export function NotesScreen() {
       search={{ placeholder, text: searchText, onChangeText: setSearchText }}
     >
       {searchText.trim() ? (
-        <RecordList
-          filter={{ entityType: 'note', databaseId }}
-          searchText={searchText}
-          Row={NoteRow}
-          layout="plain"
-          emptyState={null}
-        />
+        <NoteSearchResults searchText={searchText} />
       ) : (
         <NoteTree outline={outline} emptyState={renderEmptyState()} />
       )}

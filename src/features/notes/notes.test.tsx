@@ -43,12 +43,12 @@ test('a collapsed folder stays collapsed after a restart', async () => {
   expect(await findRow(/^Sales, folder/)).toBeCollapsed();
 });
 
-test('search finds a note by its text and names its folder', async () => {
+test('a search result shows its folder and the matching text', async () => {
   await openNotes();
 
   await searchInHeader('coast');
 
-  expect(await findRow(/^Territory plan, .* · Sales · /)).toBeOnTheScreen();
+  expect(await findRow(/^Territory plan, Sales · …to the north coast/)).toBeOnTheScreen();
 });
 
 test('a new folder appears in the tree', async () => {

@@ -2,36 +2,20 @@ import { Keyboard } from 'react-native';
 import { useCustomFields } from '../../data/hooks/useRecords';
 import type { LinkedRecord } from '../../data/links';
 import { getRecordTitle } from '../../domain/records';
-import {
-  getUnmatchedTokens,
-  highlightMatches,
-  type TextSegment,
-} from '../../domain/searchHighlight';
+import { getUnmatchedTokens } from '../../domain/searchHighlight';
 import { tokenizeQuery } from '../../domain/searchTokens';
 import { RecordIcon } from '../../records/RecordIcon';
 import type { DetailType } from '../../routes/entityRoutes';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Badge } from '../../ui/Badge';
 import { useFormatter } from '../../ui/format/FormatterContext';
+import { HighlightedText } from '../../ui/HighlightedText';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import type { TextVariant } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/useTheme';
 import { findExcerpt } from './findExcerpt';
 import { summarizeRecord } from './summarizeRecord';
-
-function HighlightedText({ segments, variant }: { segments: TextSegment[]; variant: TextVariant }) {
-  return segments.map(({ text, isMatch }, index) =>
-    isMatch ? (
-      <Text key={index} variant={variant} color="accent" weight="semibold">
-        {text}
-      </Text>
-    ) : (
-      text
-    ),
-  );
-}
 
 interface SearchResultRowProps {
   entityType: DetailType;
@@ -83,13 +67,15 @@ export function SearchResultRow({ entityType, record, searchText = '' }: SearchR
           <RecordIcon entityType={entityType} id={record.id} title={title} />
         ))
       }
-      title={<HighlightedText segments={highlightMatches(title, tokens)} variant="body" />}
+      title={<HighlightedText text={title} tokens={tokens} variant="body" />}
       subtitle={
         excerpt.text !== '' && (
           <>
             {excerptPrefix}
             <HighlightedText
-              segments={highlightMatches(excerpt.text, tokens, excerpt.mode)}
+              text={excerpt.text}
+              tokens={tokens}
+              mode={excerpt.mode}
               variant="secondary"
             />
           </>

@@ -99,5 +99,5 @@ const styles = StyleSheet.create((theme) => ({
     columnGap: 16,
     marginLeft: 'auto',
   },
-  action: { justifyContent: 'center', alignItems: 'flex-end' },
+  action: { justifyContent: 'center', alignItems: 'flex-end', paddingVertical: 8 },
 }));

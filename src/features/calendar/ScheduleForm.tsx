@@ -13,11 +13,11 @@ import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useReminderPermission } from '../../records/useReminderPermission';
 import { useServices } from '../../services/ServicesContext';
 import { Card } from '../../ui/Card';
-import { RowContent } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { MenuRow } from '../../ui/SettingRows';
 import { SheetScreen } from '../../ui/SheetScreen';
+import { StaticRow } from '../../ui/StaticRow';
 import { TextField } from '../../ui/TextField';
 import { buildCalendarMenuItems } from './CalendarChooser';
 import { STORED_CALENDAR_ID, useCalendarQuery } from './calendarQueries';
@@ -107,7 +107,7 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
           <>
             <Card>
               {task && !canHaveEvent ? (
-                <RowContent title={task.title} lineCount={3} />
+                <StaticRow title={task.title} lineCount={3} />
               ) : (
                 <TextField
                   label="Title"
@@ -140,7 +140,7 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
             <Group footer={target && isEntityVisible('task') ? footer : undefined}>
               <Card>
                 <TimeRows values={values} hasDuration={canHaveEvent} onEdit={editValues} />
-                {target && event && <RowContent title="Calendar" trailing={target.title} />}
+                {target && event && <StaticRow title="Calendar" trailing={target.title} />}
                 {target && !event && (
                   <MenuRow
                     title="Calendar"

@@ -19,12 +19,15 @@ import { Group } from '../../ui/Section';
 import { ActionRow } from '../../ui/SettingRows';
 import { SheetScreen } from '../../ui/SheetScreen';
 import { TextField } from '../../ui/TextField';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { hasContent } from './mailDrafts';
 import { getRecipientAddress, RecipientRows } from './RecipientRows';
 import { useDeleteMailDraft } from './useDeleteMailDraft';
 import { useMailDraft } from './useMailDraft';
 import { NO_ACCOUNT_TITLE } from './useSendMail';
 import { useSubmitMailDraft } from './useSubmitMailDraft';
+
+const WRITE_FAILED_TITLE = 'This draft couldn’t be saved';
 
 /** Is undefined until the system has answered. */
 function useHasMailAccount(): boolean | undefined {
@@ -47,6 +50,7 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
   const bodyRef = useRef<TextInputInstance>(null);
   const contact = contactQuery.data ?? null;
   const address = getRecipientAddress(draft, contact);
+  useAnnouncement(hasWriteFailed ? WRITE_FAILED_TITLE : undefined);
 
   function closeSheet() {
     allowClosing();
@@ -90,7 +94,7 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
           <Banner
             glyph={CircleAlert}
             hue="red"
-            title="This draft couldn’t be saved"
+            title={WRITE_FAILED_TITLE}
             message="Send it now, or free up some storage and keep typing."
           />
         )}

@@ -18,6 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { MAX_CONTENT_WIDTH } from '../../ui/theme/metrics';
 import { useIsWideWindow } from '../../ui/theme/useTheme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { DeletedRecordState, useMarkRecordOpened } from '../detail/RecordDetail';
 import { useDeleteRecords } from '../useDeleteRecords';
 import { useOpenUrl } from '../useOpenUrl';
@@ -40,6 +41,7 @@ function SaveNotice({
 }: {
   autosave: Autosave;
 }) {
+  useAnnouncement(saveError ? describeSaveError(saveError) : undefined);
   if (saveError) {
     return (
       <Banner

@@ -5,12 +5,13 @@ import type { Theme } from '../theme/theme';
 export const EDITOR_MARGIN = 20;
 
 /** Returns the variables that `EDITOR_CSS` reads. A WebView ignores `systemFontScale` by itself. */
-export function buildThemeCss({ colors, text }: Theme, systemFontScale: number): string {
+export function buildThemeCss({ colors, tints, text }: Theme, systemFontScale: number): string {
   return `:root {
     --text: ${colors.text};
     --secondary-text: ${colors.secondaryText};
     --accent: ${colors.accent};
     --on-accent: ${colors.onAccent};
+    --selection: ${tints.accent};
     --fill: ${colors.fill};
     --body-size: ${text.body.fontSize * systemFontScale}px;
     --heading-size: ${text.section.fontSize * systemFontScale}px;
@@ -30,6 +31,7 @@ export const EDITOR_CSS = `
     caret-color: var(--accent);
     overflow-wrap: anywhere;
   }
+  ::selection { color: var(--text); background: var(--selection); }
   .tiptap > :first-child { margin-top: 0; }
   .is-editor-empty:first-child::before {
     content: attr(data-placeholder);

@@ -45,12 +45,6 @@ export function getFormatButtons(
       onPress: editor.toggleItalic,
     },
     {
-      label: 'Link',
-      glyph: Link,
-      isDisabled: !state.canSetLink && !state.isLinkActive,
-      onPress: onEditLink,
-    },
-    {
       label: 'Checklist',
       glyph: ListChecks,
       isActive: Boolean(state.isTaskListActive),
@@ -61,6 +55,12 @@ export function getFormatButtons(
       glyph: List,
       isActive: Boolean(state.isBulletListActive),
       onPress: editor.toggleBulletList,
+    },
+    {
+      label: 'Link',
+      glyph: Link,
+      isDisabled: !state.canSetLink && !state.isLinkActive,
+      onPress: onEditLink,
     },
     {
       label: 'Numbered list',

@@ -6,8 +6,9 @@ import {
 } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type UIEvent } from 'react';
+import { useImperativeHandle, useState, type UIEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SearchBarCommands } from 'react-native-screens';
 import type { ScreenFrameProps } from '../../src/services/controls';
 import { HeaderButton, MAX_BAR_TEXT_SCALE } from '../../src/ui/HeaderButton';
 import { SearchField } from '../../src/ui/SearchField';
@@ -28,6 +29,11 @@ type SearchEvent = Parameters<NonNullable<SearchOptions['onChangeText']>>[0];
 
 function HeaderSearch({ options }: { options: SearchOptions }) {
   const [text, setText] = useState('');
+  useImperativeHandle(
+    options.ref,
+    () => ({ setText, clearText: () => setText('') }) as object as SearchBarCommands,
+    [],
+  );
   function handleChangeText(nextText: string) {
     setText(nextText);
     options.onChangeText?.({ nativeEvent: { text: nextText } } as SearchEvent);

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { use, type ReactNode } from 'react';
+import { Fragment, use, type ReactNode } from 'react';
 import type { LinkedRecord } from '../data/links';
 import type { EntityType } from '../domain/entityTypes';
 import { getRecordTitle } from '../domain/records';
@@ -32,7 +32,7 @@ interface RecordRowProps<Type extends DetailType> extends Omit<RowProps, 'onPres
   title?: ReactNode;
   /** Offered beside Delete: by swipe, by long press and as accessibility actions. */
   actions?: SwipeAction[];
-  /** A separate control that is positioned over the row, such as a checkbox. */
+  /** A separate control that is positioned over the row, such as a checkbox. It is never recycled. */
   overlay?: ReactNode;
 }
 
@@ -87,7 +87,7 @@ export function RecordRow<Type extends DetailType>({
   }
 
   return (
-    <SwipeActions actions={allActions}>
+    <SwipeActions actions={allActions} itemId={record.id}>
       <Row
         title={title}
         {...rowProps}
@@ -100,7 +100,7 @@ export function RecordRow<Type extends DetailType>({
           onAccessibilityAction: (event) => runAction(event.nativeEvent.actionName),
         }}
       />
-      {overlay}
+      <Fragment key={record.id}>{overlay}</Fragment>
     </SwipeActions>
   );
 }

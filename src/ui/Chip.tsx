@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { MenuItem } from '../services/controls';
@@ -15,7 +15,7 @@ interface FaceProps {
   trailingGlyph?: IconGlyph;
 }
 
-function ChipFace({ text, isSelected, trailingGlyph }: FaceProps) {
+const ChipFace = memo(function ChipFace({ text, isSelected, trailingGlyph }: FaceProps) {
   const color = isSelected ? 'onAccent' : 'text';
   return (
     <View style={styles.target}>
@@ -33,7 +33,7 @@ function ChipFace({ text, isSelected, trailingGlyph }: FaceProps) {
       </View>
     </View>
   );
-}
+});
 
 interface ChipProps extends FaceProps {
   /** The accessibility label. Defaults to `text`. */

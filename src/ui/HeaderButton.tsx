@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { MenuItem } from '../services/controls';
@@ -31,7 +31,7 @@ export function HeaderCapsule({
   return <View style={[styles.capsule(isProminent), !isRound && styles.padded]}>{children}</View>;
 }
 
-function HeaderButtonFace({ label, glyph, isProminent }: FaceProps) {
+const HeaderButtonFace = memo(function HeaderButtonFace({ label, glyph, isProminent }: FaceProps) {
   const color = isProminent ? 'onAccent' : 'text';
   return (
     <HeaderCapsule isRound={Boolean(glyph)} isProminent={isProminent}>
@@ -49,7 +49,7 @@ function HeaderButtonFace({ label, glyph, isProminent }: FaceProps) {
       )}
     </HeaderCapsule>
   );
-}
+});
 
 export function HeaderButton({
   onPress,

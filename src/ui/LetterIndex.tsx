@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useServices } from '../services/ServicesContext';
@@ -13,6 +13,26 @@ interface LetterIndexProps {
   /** `topInset` is the height of the part of the list that the navigation bar covers. */
   onSelect(letter: string, topInset: number): void;
 }
+
+const Letters = memo(function Letters() {
+  return (
+    <View aria-hidden pointerEvents="none" style={styles.letters}>
+      {LETTERS.map((letter) => (
+        <Text
+          key={letter}
+          weight="semibold"
+          color="accent"
+          isCentered
+          allowFontScaling={false}
+          selectable={false}
+          style={styles.letter}
+        >
+          {letter}
+        </Text>
+      ))}
+    </View>
+  );
+});
 
 /** A strip of letters to tap or drag along. VoiceOver adjusts it like a slider. */
 export function LetterIndex({ onSelect }: LetterIndexProps) {
@@ -56,21 +76,7 @@ export function LetterIndex({ onSelect }: LetterIndexProps) {
         }
         style={styles.strip}
       >
-        <View aria-hidden pointerEvents="none" style={styles.letters}>
-          {LETTERS.map((letter) => (
-            <Text
-              key={letter}
-              weight="semibold"
-              color="accent"
-              isCentered
-              allowFontScaling={false}
-              selectable={false}
-              style={styles.letter}
-            >
-              {letter}
-            </Text>
-          ))}
-        </View>
+        <Letters />
       </View>
     </View>
   );

@@ -33,8 +33,8 @@ export interface RowContentProps {
   hasSeparator?: boolean;
 }
 
-/** The layout of a row, without interaction. */
-export function RowContent(props: RowContentProps) {
+/** The children of a view that has `styles.row`. */
+function RowParts(props: RowContentProps) {
   const {
     title,
     titleColor,
@@ -58,16 +58,23 @@ export function RowContent(props: RowContentProps) {
     ) : (
       trailing
     );
+  const titleElement = (
+    <Text color={titleColor} numberOfLines={numberOfLines} style={styles.title}>
+      {title}
+    </Text>
+  );
   return (
-    <View style={styles.row}>
+    <>
       {leadingWidth > 0 && <View style={styles.leading(leadingWidth)}>{leading}</View>}
       <View style={styles.texts}>
-        <View style={[styles.titleLine, isLargeText && styles.wrapped]}>
-          <Text color={titleColor} numberOfLines={numberOfLines} style={styles.title}>
-            {title}
-          </Text>
-          {titleAccessory}
-        </View>
+        {titleAccessory ? (
+          <View style={[styles.titleLine, isLargeText && styles.wrapped]}>
+            {titleElement}
+            {titleAccessory}
+          </View>
+        ) : (
+          titleElement
+        )}
         {Boolean(subtitle) && (
           <Text variant="secondary" color="secondaryText" numberOfLines={numberOfLines}>
             {subtitle}
@@ -83,6 +90,15 @@ export function RowContent(props: RowContentProps) {
       {hasSeparator && (
         <Separator inset={leadingWidth > 0 ? MARGIN + leadingWidth + GAP : MARGIN} />
       )}
+    </>
+  );
+}
+
+/** The layout of a row, without interaction. */
+export function RowContent(props: RowContentProps) {
+  return (
+    <View style={styles.row}>
+      <RowParts {...props} />
     </View>
   );
 }
@@ -109,9 +125,9 @@ export function Row({ label, isHighlighted, touchableProps, onPress, ...content 
       label={label ?? getRowLabel(content)}
       feedback="highlight"
       onPress={() => !isSwipedOpen && onPress()}
-      style={isHighlighted && styles.highlighted}
+      style={[styles.row, isHighlighted && styles.highlighted]}
     >
-      <RowContent {...content} />
+      <RowParts {...content} />
     </Touchable>
   );
 }

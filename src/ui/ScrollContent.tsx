@@ -1,4 +1,4 @@
-import { createContext, use, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
 import {
   RefreshControl,
   ScrollView,
@@ -58,12 +58,15 @@ export function ScrollContent({
   const isUnderBar = use(IsUnderBarContext);
   const barInset = useBarInset();
 
-  function scrollToView(view: ViewInstance) {
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - barInset - SCROLL_TARGET_OFFSET) }),
-    );
-  }
+  const scrollToView = useCallback(
+    (view: ViewInstance) => {
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - barInset - SCROLL_TARGET_OFFSET) }),
+      );
+    },
+    [barInset],
+  );
 
   return (
     <ScrollView

@@ -1,7 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
-import { memo, useMemo, type ComponentType, type ReactElement, type Ref } from 'react';
+import {
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LinkedRecord } from '../../data/links';
@@ -22,13 +30,15 @@ export interface RowGroup {
 export interface RowPresentation<Type extends EntityType> {
   /** Must be a module-level component, so that unchanged rows do not render again. */
   Row: ComponentType<{ record: LinkedRecord<Type> }>;
+  /** Lets a mounted `Row` show another record. It must then hold no state or query of its own. */
+  canRecycleRows?: boolean;
   /** `plain` rows run from edge to edge; `grouped` rows share a card; `separate` rows get one each. */
   layout: 'plain' | 'grouped' | 'separate';
   /** Consecutive records with the same group title share a heading. */
   getGroup?(record: LinkedRecord<Type>): RowGroup | null;
 }
 
-interface ItemProps<Type extends EntityType> extends Pick<RowPresentation<Type>, 'Row' | 'layout'> {
+interface ItemProps<Type extends EntityType> extends Omit<RowPresentation<Type>, 'getGroup'> {
   record: LinkedRecord<Type>;
   trailingInset: number;
   heading: RowGroup | null;
@@ -50,6 +60,7 @@ function PlainRowFrame({ id, trailingInset, children }: PlainRowFrameProps) {
 
 function Item<Type extends EntityType>({
   Row,
+  canRecycleRows,
   layout,
   record,
   trailingInset,
@@ -57,7 +68,7 @@ function Item<Type extends EntityType>({
   isFirst,
   isLast,
 }: ItemProps<Type>) {
-  const row = <Row key={record.id} record={record} />;
+  const row = <Row key={canRecycleRows ? undefined : record.id} record={record} />;
   const isSeparate = layout === 'separate';
   return (
     <View style={[styles.item, (isLast || isSeparate) && styles.lastItem]}>
@@ -84,39 +95,55 @@ function Item<Type extends EntityType>({
 const MemoizedItem = memo(Item, isEqual) as typeof Item;
 
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+/** FlashList's default of 2 takes a render and a layout for every two rows of the first screen. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
+/** The default on iOS. In a browser it would be twice that. */
+const DRAW_DISTANCE = 250;
 const CONTENT_STYLE = { paddingBottom: 24 };
 
+/** The row that is at the top on mount, below a bar of height `topInset`. */
+export interface InitialRow {
+  index: number;
+  topInset: number;
+}
+
 interface VirtualRowsProps<Type extends EntityType> extends RowPresentation<Type> {
-  /** The index of the first row. The rows from here to `offset` are blanks of typical height. */
-  startIndex?: number;
+  initialRow?: InitialRow;
   /** The loaded records, which start at row `offset` and end the list. */
   records: LinkedRecord<Type>[];
-  offset?: number;
+  offset: number;
   /** Keeps the rows clear of a control along the trailing edge. */
-  trailingInset?: number;
+  trailingInset: number;
   header?: ReactElement;
   /** Follows the rows. It is where an empty list explains itself. */
   footer?: ReactElement | null;
-  onFirstVisibleIndexChange?(index: number): void;
-  ref?: Ref<FlashListRef<number>>;
+  onFirstVisibleIndexChange(index: number): void;
 }
 
 /** Mounts only the rows near the viewport. */
 export function VirtualRows<Type extends EntityType>({
   Row,
+  canRecycleRows,
   layout,
   getGroup,
-  startIndex = 0,
+  initialRow,
   records,
-  offset = 0,
-  trailingInset = 0,
+  offset,
+  trailingInset,
   header,
   footer,
   onFirstVisibleIndexChange,
-  ref,
 }: VirtualRowsProps<Type>) {
+  const listRef = useRef<FlashListRef<number>>(null);
+  // The list starts at the lowest `offset` since it mounted, because FlashList estimates unmeasured
+  // rows and cannot scroll exactly across thousands. The rows from there to `offset` are blanks.
+  const [startIndex, setStartIndex] = useState(offset);
+  if (offset < startIndex) setStartIndex(offset);
   const endIndex = offset + records.length;
   const rowIndexes = useMemo(() => range(startIndex, endIndex, 1), [startIndex, endIndex]);
+
+  // FlashList reports visible positions only when they change, but a new start changes their rows.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [startIndex]);
 
   function renderItem({ item: index }: { item: number }) {
     const record = records[index - offset];
@@ -128,6 +155,7 @@ export function VirtualRows<Type extends EntityType>({
     return (
       <MemoizedItem
         Row={Row}
+        canRecycleRows={canRecycleRows}
         layout={layout}
         trailingInset={trailingInset}
         record={record}
@@ -140,15 +168,21 @@ export function VirtualRows<Type extends EntityType>({
 
   return (
     <FlashList
-      ref={ref}
+      ref={listRef}
       data={rowIndexes}
       keyExtractor={String}
       renderItem={renderItem}
-      ListHeaderComponent={<View style={[styles.item, styles.header]}>{header}</View>}
+      initialScrollIndex={initialRow && Math.min(initialRow.index, endIndex - 1) - startIndex}
+      initialScrollIndexParams={initialRow && { viewOffset: -initialRow.topInset }}
+      overrideProps={OVERRIDE_PROPS}
+      drawDistance={DRAW_DISTANCE}
+      ListHeaderComponent={
+        <View style={[styles.item, styles.header]}>{startIndex === 0 && header}</View>
+      }
       ListFooterComponent={footer}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems: [firstItem] }) =>
-        firstItem && onFirstVisibleIndexChange?.(firstItem.item)
+        firstItem && onFirstVisibleIndexChange(firstItem.item)
       }
       refreshControl={useRefreshControl()}
       contentContainerStyle={CONTENT_STYLE}

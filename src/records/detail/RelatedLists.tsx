@@ -1,9 +1,10 @@
+import isEqual from 'lodash/isEqual';
+import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ComponentType } from 'react';
+import { memo, useDeferredValue, type ComponentType } from 'react';
 import { useDatabaseId } from '../../data/hooks/contexts';
 import { useLiveQuery } from '../../data/hooks/useLiveQuery';
-import { useRecords } from '../../data/hooks/useRecords';
 import { getDefinition } from '../../domain/records';
 import { AREA_INFO } from '../../routes/areas';
 import { ENTITY_AREAS, RECORD_SCREENS } from '../../routes/entityRoutes';
@@ -23,20 +24,14 @@ import { HistoryTimeline } from '../rows/HistoryTimeline';
 import { OpportunityRow } from '../rows/OpportunityRow';
 import { TaskRow } from '../rows/TaskRow';
 import { useIsEntityVisible } from '../useIsEntityVisible';
-import {
-  buildRelatedQuery,
-  observeRelatedCounts,
-  type ParentProps,
-  type RelatedQuery,
-  type RelatedType,
-} from './relatedRecords';
-
-const MAX_ROW_COUNT = 5;
+import { MAX_ROW_COUNT, observeRelatedLists, type LoadedList } from './observeRelatedLists';
+import { buildRelatedQuery, type ParentProps, type RelatedType } from './relatedRecords';
 
 function createRows<Type extends RelatedType>(EntityRow: ComponentType<EntityRowProps<Type>>) {
+  const MemoizedRow = memo(EntityRow, isEqual);
   return function Rows({ records, omittedTypes }: EntityRowsProps<Type>) {
     return records.map((record) => (
-      <EntityRow key={record.id} record={record} omittedTypes={omittedTypes} />
+      <MemoizedRow key={record.id} record={record} omittedTypes={omittedTypes} />
     ));
   };
 }
@@ -44,7 +39,7 @@ function createRows<Type extends RelatedType>(EntityRow: ComponentType<EntityRow
 const ROWS: { [Type in RelatedType]: ComponentType<EntityRowsProps<Type>> } = {
   contact: createRows(ContactRow),
   task: createRows<'task'>(TaskRow),
-  history: HistoryTimeline,
+  history: memo(HistoryTimeline, isEqual),
   opportunity: createRows(OpportunityRow),
   case: createRows(CaseRow),
   asset: createRows(AssetRow),
@@ -60,21 +55,22 @@ function useAddAction({ parentType, parent }: ParentProps) {
   });
 }
 
-interface RelatedListProps<Type extends RelatedType> extends ParentProps {
-  query: RelatedQuery<Type>;
-  count: number;
+/** Returns the first of `lists`, up to the one that brings them to `MAX_ROW_COUNT` rows. */
+function getTopLists(lists: LoadedList[]): LoadedList[] {
+  return lists.filter((_list, index) => sumBy(lists.slice(0, index), 'count') < MAX_ROW_COUNT);
+}
+
+interface RelatedListProps<Type extends RelatedType> extends ParentProps, LoadedList<Type> {
+  onRetry(): void;
 }
 
 /** The first records of `query`, with Add and a way to the full list. */
 function RelatedList<Type extends RelatedType>(props: RelatedListProps<Type>) {
-  const { query, count, parentType, parent } = props;
+  const { query, count, records, parentType, parent, onRetry } = props;
   const entityType: RelatedType = query.entityType;
   const { openScreen } = useNavigator();
   const { formatNumber } = useFormatter();
   const getAddAction = useAddAction(props);
-  const { data: records, error, retry } = useRecords({ ...query, limit: MAX_ROW_COUNT });
-  if (!records && !error) return null;
-
   const { pluralLabel } = getDefinition(entityType);
   const Rows: ComponentType<EntityRowsProps<Type>> = ROWS[query.entityType];
   const addAction = { text: 'Add', ...getAddAction(entityType) };
@@ -97,7 +93,7 @@ function RelatedList<Type extends RelatedType>(props: RelatedListProps<Type>) {
         {records ? (
           <Rows records={records} omittedTypes={[parentType, 'organization']} />
         ) : (
-          <Row title={`Couldn’t load ${pluralLabel}`} trailing="Retry" onPress={retry} />
+          <Row title={`Couldn’t load ${pluralLabel}`} trailing="Retry" onPress={onRetry} />
         )}
       </Card>
     </Section>
@@ -115,19 +111,23 @@ export function RelatedLists({
   const queries = entityTypes
     .filter(isEntityVisible)
     .map((entityType) => buildRelatedQuery(databaseId, entityType, parentProps));
-  const { data: lists = [], error, retry } = useLiveQuery(observeRelatedCounts, queries);
+  const { data: lists = [], error, retry } = useLiveQuery(observeRelatedLists, queries);
+  const topLists = getTopLists(lists);
+  // The sections below the fold mount after the first paint.
+  const hasLowerLists = useDeferredValue(topLists.length < lists.length);
   if (error) return <ErrorState onRetry={retry} />;
 
+  const visibleLists = hasLowerLists ? lists : topLists;
   // History needs no chip, because every detail that lists it has a "Log history" tile.
-  const emptyTypes = lists
+  const emptyTypes = visibleLists
     .filter(({ query, count }) => count === 0 && query.entityType !== 'history')
     .map(({ query }) => query.entityType);
   return (
     <>
-      {lists
+      {visibleLists
         .filter(({ count }) => count > 0)
         .map((list) => (
-          <RelatedList key={list.query.entityType} {...parentProps} {...list} />
+          <RelatedList key={list.query.entityType} {...parentProps} {...list} onRetry={retry} />
         ))}
       {emptyTypes.length > 0 && (
         <Group title={`Add to this ${getDefinition(parentProps.parentType).singularLabel}`}>

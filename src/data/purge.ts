@@ -1,10 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import chunk from 'lodash/chunk';
 import pick from 'lodash/pick';
 import { ENTITY_TYPES, type EntityType } from '../domain/entityTypes';
 import type { AnyRecord } from '../domain/records';
 import { buildFieldSql, compileSelector } from '../storage/compileQuery';
 import { buildTableSql, getDocumentsById, selectDocuments } from '../storage/documentTable';
-import { sql, type SqlFragment } from '../storage/sql';
+import { buildValueList, sql, type SqlFragment } from '../storage/sql';
 import { requestCompaction } from './compaction';
 import { clearChangeTags, enqueueRecords } from './outbox';
 import type { Store } from './store';
@@ -15,6 +16,11 @@ export const RETENTION_DAYS = 30;
 export const RETENTION_MILLISECONDS = RETENTION_DAYS * millisecondsInDay;
 
 const BATCH_SIZE = 200;
+/**
+ * Each commit rewrites pages all over a table's indexes. A fixed number of records per transaction
+ * would make the total superlinear in the size of the table; a fixed number of transactions does not.
+ */
+const MAX_TRANSACTIONS_PER_TABLE = 40;
 
 /** Returns `record` without its content. The deletion keeps its timestamp, so it still merges. */
 export function createTombstone(record: AnyRecord): AnyRecord {
@@ -65,6 +71,10 @@ export async function writeRecordsOrTombstones(
     await requestCompaction(transaction);
 }
 
+function buildUnpurgedSourceSql(entityType: EntityType, condition: SqlFragment): SqlFragment {
+  return sql`FROM ${buildTableSql(entityType)} WHERE ${buildFieldSql('_deleted')} = 0 AND ${condition}`;
+}
+
 /** Returns one batch of the records that match `condition` and are not tombstones. */
 export function findPurgeBatch(
   reader: Reader,
@@ -73,8 +83,7 @@ export function findPurgeBatch(
 ): Promise<AnyRecord[]> {
   return selectDocuments(
     reader.sql,
-    sql`FROM ${buildTableSql(entityType)}
-      WHERE ${buildFieldSql('_deleted')} = 0 AND ${condition} LIMIT ${BATCH_SIZE}`,
+    sql`${buildUnpurgedSourceSql(entityType, condition)} LIMIT ${BATCH_SIZE}`,
   );
 }
 
@@ -82,28 +91,40 @@ interface EraseOptions {
   canReplaceCloudRecords: boolean;
 }
 
-/**
- * Replaces one batch of the records that match `condition` with tombstones, and queues those for
- * upload. Returns whether more records can match.
- */
-async function eraseBatch(
-  transaction: Transaction,
+/** Returns the row ids of the records that match `condition` and are not tombstones, ascending. */
+async function findRowIds(
+  reader: Reader,
   entityType: EntityType,
   condition: SqlFragment,
+): Promise<number[]> {
+  // ORDER BY rowId would let the planner scan the table instead of the index of `condition`.
+  const [row] = await reader.sql.query<{ rowIds: string }>(
+    sql`SELECT json_group_array(rowId) AS rowIds ${buildUnpurgedSourceSql(entityType, condition)}`,
+  );
+  return (JSON.parse(row?.rowIds ?? '[]') as number[]).sort((left, right) => left - right);
+}
+
+/** Replaces the records with `rowIds` with tombstones, and queues those for upload. */
+async function eraseRows(
+  transaction: Transaction,
+  entityType: EntityType,
+  rowIds: readonly number[],
   { canReplaceCloudRecords }: EraseOptions,
-): Promise<boolean> {
-  const records = await findPurgeBatch(transaction, entityType, condition);
-  const ids = records.map((record) => record.id);
-  const writes = records.map((previous) => ({ record: createTombstone(previous), previous }));
-  await writeRecordsOrTombstones(transaction, entityType, writes);
-  await enqueueRecords(transaction.sql, entityType, ids);
-  if (!canReplaceCloudRecords) await clearChangeTags(transaction.sql, ids);
-  return records.length === BATCH_SIZE;
+): Promise<void> {
+  for (const batch of chunk(rowIds, BATCH_SIZE)) {
+    const isInBatch = sql`rowId IN ${buildValueList(batch)}`;
+    const records = await findPurgeBatch(transaction, entityType, isInBatch);
+    const ids = records.map((record) => record.id);
+    const writes = records.map((previous) => ({ record: createTombstone(previous), previous }));
+    await writeRecordsOrTombstones(transaction, entityType, writes);
+    await enqueueRecords(transaction.sql, entityType, ids);
+    if (!canReplaceCloudRecords) await clearChangeTags(transaction.sql, ids);
+  }
 }
 
 /**
- * Erases the records of the purged databases that match `databaseCondition`. Each batch is its own
- * transaction, so other queries run in between, and the next call resumes an interrupted one.
+ * Erases the records of the purged databases that match `databaseCondition`. It takes many
+ * transactions, so other queries run in between, and the next call resumes an interrupted one.
  */
 async function eraseDatabaseContents(
   store: Store,
@@ -120,12 +141,12 @@ async function eraseDatabaseContents(
   );
   for (const entityType of ENTITY_TYPES) {
     for (const condition of conditions) {
-      let hasMore = true;
-      while (hasMore) {
-        hasMore = await runTransaction(store, (transaction) =>
-          eraseBatch(transaction, entityType, condition, options),
+      const rowIds = await findRowIds(store, entityType, condition);
+      const groupSize = Math.max(BATCH_SIZE, Math.ceil(rowIds.length / MAX_TRANSACTIONS_PER_TABLE));
+      for (const group of chunk(rowIds, groupSize))
+        await runTransaction(store, (transaction) =>
+          eraseRows(transaction, entityType, group, options),
         );
-      }
     }
   }
 }
@@ -141,8 +162,8 @@ export async function purgeLocally(store: Store): Promise<void> {
     const cutoff = new Date(transaction.now.getTime() - RETENTION_MILLISECONDS).toISOString();
     const isExpired = sql`${buildFieldSql('deletedAt')} <= ${cutoff}`;
     for (const entityType of ENTITY_TYPES) {
-      let hasMore = true;
-      while (hasMore) hasMore = await eraseBatch(transaction, entityType, isExpired, options);
+      const rowIds = await findRowIds(transaction, entityType, isExpired);
+      await eraseRows(transaction, entityType, rowIds, options);
     }
   });
   await eraseDatabaseContents(store, sql`true`, options);

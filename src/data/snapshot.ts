@@ -17,6 +17,7 @@ interface OutlineRow {
 export interface Snapshot {
   /** Yields every record's ids in insertion order. `parentId` is the value of `parentFieldName`. */
   iterateOutline(entityType: EntityType, parentFieldName?: string): AsyncGenerator<OutlineRow[]>;
+  /** Returns the records by row id. `rowIds` must come from `iterateOutline`. */
   getRecords(entityType: EntityType, rowIds: readonly number[]): Promise<Map<number, AnyRecord>>;
   close(): Promise<void>;
 }
@@ -65,7 +66,7 @@ export async function openSnapshot(store: Store, databaseId: string): Promise<Sn
       SELECT rowId AS rowId, id, data FROM ${buildTableSql(entityType)} NOT INDEXED
       WHERE rowId ${rowIdTest} AND rowId NOT IN (SELECT savedRowId ${savedSource})
       UNION ALL SELECT savedRowId, id, data ${savedSource}
-    ) AS record WHERE ${buildScopeSql('record', databaseId)}`;
+    ) AS record`;
   }
 
   return {
@@ -76,7 +77,8 @@ export async function openSnapshot(store: Store, databaseId: string): Promise<Sn
         const last = Math.min(first + OUTLINE_PAGE_SIZE - 1, lastRowId);
         yield store.sql.query<OutlineRow>(sql`
           SELECT rowId, id, ${parentIdSql} AS parentId
-          ${buildSourceSql(entityType, sql`BETWEEN ${first} AND ${last}`)} ORDER BY rowId
+          ${buildSourceSql(entityType, sql`BETWEEN ${first} AND ${last}`)}
+          WHERE ${buildScopeSql('record', databaseId)} ORDER BY rowId
         `);
       }
     },

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import type { EntityType } from '../../domain/entityTypes';
 import { getLinkFields } from '../../domain/records';
 
@@ -38,6 +39,6 @@ export const LINKED_TYPES = new Set(
   CONTENT_TYPES.flatMap(getLinkFields).map((link) => link.entityType),
 );
 
-export function getChildTypes(parentType: ContentType): ContentType[] {
-  return CONTENT_TYPES.filter((type) => PARENT_TYPES[type] === parentType);
-}
+export const getChildTypes = memoize((parentType: ContentType): readonly ContentType[] =>
+  CONTENT_TYPES.filter((type) => PARENT_TYPES[type] === parentType),
+);

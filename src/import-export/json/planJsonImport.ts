@@ -1,8 +1,7 @@
-import pick from 'lodash/pick';
 import { getRecord } from '../../data/readRecords';
 import type { Store } from '../../data/store';
 import { isRecordType, type EntityType } from '../../domain/entityTypes';
-import { getDefinition, getLinkFields } from '../../domain/records';
+import { getDefinition } from '../../domain/records';
 import { createPhaseControl, iterateBatches, type JobControl } from '../job';
 import { buildEdit, mergeCollections } from '../planning/buildEdit';
 import { getIdentity } from '../planning/identity';
@@ -43,24 +42,28 @@ function sortParentsFirst(folders: JsonRecord[]): JsonRecord[] {
   return [...sortedFolders];
 }
 
-/** Returns the fields that `record` states, with each link as an id in the target database. */
-function buildValues(
+/** Returns the id in the target database for `fileId`, or null after counting it as unresolved. */
+function resolveLink(
   { plan, targetIds, indexes }: PlannerContext,
-  entityType: ContentType,
-  record: JsonRecord,
-) {
-  const values: Record<string, unknown> = pick(
-    record,
-    Object.keys(getDefinition(entityType).fields),
-  );
-  for (const { fieldName, entityType: linkedType } of getLinkFields(entityType)) {
-    const fileId = values[fieldName];
-    if (typeof fileId !== 'string') continue;
-    values[fieldName] =
-      targetIds.get(linkedType)?.get(fileId) ??
-      indexes.get(linkedType)?.findById(fileId)[0]?.id ??
-      null;
-    if (values[fieldName] === null) plan.unresolvedLinkCount += 1;
+  linkedType: EntityType,
+  fileId: string,
+): string | null {
+  const id =
+    targetIds.get(linkedType)?.get(fileId) ?? indexes.get(linkedType)?.findById(fileId)[0]?.id;
+  if (id === undefined) plan.unresolvedLinkCount += 1;
+  return id ?? null;
+}
+
+/** Returns the fields that `record` states, with each link as an id in the target database. */
+function buildValues(context: PlannerContext, entityType: ContentType, record: JsonRecord) {
+  const { fields } = getDefinition(entityType);
+  const values: Record<string, unknown> = {};
+  for (const name in fields) {
+    const field = fields[name];
+    const value = record[name];
+    if (field?.type === 'link' && typeof value === 'string')
+      values[name] = resolveLink(context, field.entityType, value);
+    else if (value !== undefined) values[name] = value;
   }
   return values;
 }
@@ -126,7 +129,8 @@ async function planRecords(
         addUpdate(plan, entityType, id, stored, buildEdit(stored, incoming));
       } else {
         if (isRecordType(entityType) && externalId) values.externalId = externalId;
-        addCreation(plan, entityType, id, values, pick(record, 'createdAt', 'updatedAt'));
+        const { createdAt, updatedAt } = record;
+        addCreation(plan, entityType, id, values, { createdAt, updatedAt });
         plan.createdCount += 1;
       }
     }

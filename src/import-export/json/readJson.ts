@@ -103,8 +103,8 @@ function validateRecord(
   const results = [metadataSchema.safeParse(record), definition.schema.safeParse(record)];
   for (const { data, error } of results) {
     addIssues(errors, path, error);
-    for (const [name, value] of Object.entries(data ?? {}))
-      if (name in record) record[name] = value;
+    const values: JsonObject = data ?? {};
+    for (const name in record) if (name in values) record[name] = values[name];
   }
   if (record.id === undefined) return;
   if (ids[entityType].has(record.id))
@@ -123,9 +123,9 @@ async function collectRecords(
     traversal.errors.push(`${path}: Expected an array`);
     return;
   }
-  for (const [position, item] of items.entries()) {
+  for (const [index, item] of items.entries()) {
     if (traversal.errors.length >= MAX_ERROR_COUNT) return;
-    const itemPath = `${path}[${position}]`;
+    const itemPath = `${path}[${index}]`;
     if (!isObject(item)) {
       traversal.errors.push(`${itemPath}: Expected an object`);
       continue;

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import isEmpty from 'lodash/isEmpty';
+import memoize from 'lodash/memoize';
 import { openSnapshot, type Snapshot } from '../../data/snapshot';
 import type { Store } from '../../data/store';
 import type { EntityType } from '../../domain/entityTypes';
@@ -10,20 +11,9 @@ import {
   CONTENT_TYPES,
   FORMAT_VERSION,
   getChildTypes,
-  LINKED_TYPES,
-  PARENT_TYPES,
   type ContentType,
 } from './format';
-
-/** The nesting of a whole database, without its content. */
-interface Outline {
-  /** Row ids by type, then by parent id. The key null holds the top-level records. */
-  rowIdsByParent: Map<ContentType, Map<string | null, number[]>>;
-  /** The id of each record that another record can link to, by type and row id. */
-  idsByRowId: Map<EntityType, Map<number, string>>;
-  linkTargetIds: Set<string>;
-  recordCount: number;
-}
+import { readOutline, type Outline } from './outline';
 
 interface RecordToken {
   entityType: EntityType;
@@ -33,56 +23,20 @@ interface RecordToken {
 /** Literal JSON text, or the position of a record's fields. */
 type Token = string | RecordToken;
 
-async function readOutline(snapshot: Snapshot, control: JobControl): Promise<Outline> {
-  const outline: Outline = {
-    rowIdsByParent: new Map(),
-    idsByRowId: new Map(),
-    linkTargetIds: new Set(),
-    recordCount: 0,
-  };
-  for (const entityType of CONTENT_TYPES) {
-    const rowIdsByParent = new Map<string | null, number[]>();
-    const idsByRowId = new Map<number, string>();
-    const parentType = PARENT_TYPES[entityType];
-    for await (const rows of snapshot.iterateOutline(entityType, parentType && `${parentType}Id`)) {
-      for (const { rowId, id, parentId } of rows) {
-        const parentKey =
-          parentId !== null && outline.linkTargetIds.has(parentId) ? parentId : null;
-        const siblingRowIds = rowIdsByParent.get(parentKey) ?? [];
-        siblingRowIds.push(rowId);
-        rowIdsByParent.set(parentKey, siblingRowIds);
-        if (!LINKED_TYPES.has(entityType)) continue;
-        idsByRowId.set(rowId, id);
-        outline.linkTargetIds.add(id);
-      }
-      outline.recordCount += rows.length;
-      await yieldToEventLoop(control);
-    }
-    outline.rowIdsByParent.set(entityType, rowIdsByParent);
-    outline.idsByRowId.set(entityType, idsByRowId);
-  }
-  return outline;
-}
-
 function* listArrayTokens(
   outline: Outline,
   entityType: ContentType,
-  parentId: string | null,
+  parentRowId: number | null,
   depth: number,
 ): Generator<Token> {
-  const rowIds = outline.rowIdsByParent.get(entityType)?.get(parentId) ?? [];
+  const rowIds = outline.rowIdsByParent.get(entityType)?.get(parentRowId) ?? [];
   yield `"${ARRAY_NAMES[entityType]}":[`;
-  for (const [position, rowId] of rowIds.entries()) {
-    yield `${position > 0 ? ',' : ''}\n${'\t'.repeat(depth)}{`;
+  for (const [index, rowId] of rowIds.entries()) {
+    yield `${index > 0 ? ',' : ''}\n${'\t'.repeat(depth)}{`;
     yield { entityType, rowId };
     for (const childType of getChildTypes(entityType)) {
       yield ',';
-      yield* listArrayTokens(
-        outline,
-        childType,
-        outline.idsByRowId.get(entityType)?.get(rowId) ?? '',
-        depth + 1,
-      );
+      yield* listArrayTokens(outline, childType, rowId, depth + 1);
     }
     yield '}';
   }
@@ -104,13 +58,19 @@ function* listDocumentTokens(
   yield '\n}\n';
 }
 
+const getFieldEntries = memoize((entityType: EntityType) =>
+  Object.entries(getDefinition(entityType).fields),
+);
+
 /** Returns the members of `record`'s object, without empty values or links to deleted records. */
 function formatFields(entityType: EntityType, record: AnyRecord, outline: Outline): string {
   const fields: Record<string, unknown> = { id: record.id };
-  for (const [name, field] of Object.entries(getDefinition(entityType).fields)) {
+  for (const [name, field] of getFieldEntries(entityType)) {
     const value = record[name];
-    const isBrokenLink = field.type === 'link' && !outline.linkTargetIds.has(String(value));
-    if (!isBrokenLink && !(typeof value === 'object' && isEmpty(value))) fields[name] = value;
+    if (typeof value === 'object' && isEmpty(value)) continue;
+    const isBrokenLink =
+      field.type === 'link' && !outline.rowIdsById.get(field.entityType)?.has(String(value));
+    if (!isBrokenLink) fields[name] = value;
   }
   fields.createdAt = record.createdAt;
   if (record.updatedAt !== record.createdAt) fields.updatedAt = record.updatedAt;

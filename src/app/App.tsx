@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Store } from '../data/store';
+import { CommandProgressHost } from '../records/CommandProgress';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
 import { AppErrorBoundary } from './AppErrorBoundary';
@@ -18,6 +19,7 @@ function FeatureRoot() {
   const content = (
     <>
       <RootNavigator />
+      <CommandProgressHost />
       {FEATURES.flatMap((feature) => feature.appJobs ?? []).map((Job, index) => (
         <Job key={index} />
       ))}

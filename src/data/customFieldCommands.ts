@@ -5,6 +5,7 @@ import type { RecordOf } from '../domain/records';
 import { buildFieldSql, compileSelector, type Operators } from '../storage/compileQuery';
 import { buildTableSql, selectDocuments } from '../storage/documentTable';
 import { sql } from '../storage/sql';
+import { applyChangesInBatches, type ProgressListener } from './batchedChanges';
 import { applyChanges, commitChanges, type Commit } from './commitChanges';
 import { buildCustomFieldQuery } from './customFields';
 import { buildDeletionChanges } from './deletion';
@@ -93,6 +94,7 @@ export function updateCustomField(
   customField: CustomField,
   edit: Partial<CustomFieldSettings>,
   renamedChoices: ReadonlyMap<string, string>,
+  onProgress?: ProgressListener,
 ): Promise<Commit> {
   return runTransaction(store, async (transaction) => {
     const valueChanges: Change[][] = [];
@@ -100,10 +102,11 @@ export function updateCustomField(
       const records = await findRecordsByValue(transaction, customField, { $eq: previousChoice });
       valueChanges.push(buildValueChanges(customField, records, choice));
     }
-    return applyChanges(transaction, [
+    const changes = [
       buildUpdateChange('customField', customField.id, edit),
       ...valueChanges.flat(),
-    ]);
+    ];
+    return applyChangesInBatches(transaction, changes, onProgress);
   });
 }
 
@@ -115,12 +118,17 @@ export function reorderCustomFields(store: Store, orderedIds: readonly string[])
 }
 
 /** Soft-deletes `customField` and removes its value from every record, in one transaction. */
-export function deleteCustomField(store: Store, customField: CustomField): Promise<Commit> {
+export function deleteCustomField(
+  store: Store,
+  customField: CustomField,
+  onProgress?: ProgressListener,
+): Promise<Commit> {
   return runTransaction(store, async (transaction) => {
     const records = await findRecordsLosingValue(transaction, customField);
-    return applyChanges(transaction, [
+    const changes = [
       ...buildDeletionChanges(transaction, new Map([['customField', new Set([customField.id])]])),
       ...buildValueChanges(customField, records, null),
-    ]);
+    ];
+    return applyChangesInBatches(transaction, changes, onProgress);
   });
 }

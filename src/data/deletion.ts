@@ -1,7 +1,8 @@
 import { buildUpdateChange, type Change } from '../domain/changes';
 import { ENTITY_TYPES, type EntityType } from '../domain/entityTypes';
 import { getLinkFields } from '../domain/records';
-import { applyChanges, type Commit } from './commitChanges';
+import { applyChangesInBatches, type ProgressListener } from './batchedChanges';
+import type { Commit } from './commitChanges';
 import { findRecordIds } from './readRecords';
 import type { Store } from './store';
 import { runTransaction, type Reader, type Transaction } from './transaction';
@@ -67,14 +68,19 @@ export function buildDeletionChanges(transaction: Transaction, plan: DeletionPla
     deletedAt: transaction.now.toISOString(),
     deletionBatchId: transaction.createId(),
   };
+  // Ids sort by creation time, so each batch writes adjacent rows.
   return [...plan].flatMap(([entityType, ids]) =>
-    [...ids].map((id) => buildUpdateChange(entityType, id, edit)),
+    [...ids].sort().map((id) => buildUpdateChange(entityType, id, edit)),
   );
 }
 
-export function deleteRecords(store: Store, request: DeletionRequest): Promise<Commit> {
+export function deleteRecords(
+  store: Store,
+  request: DeletionRequest,
+  onProgress?: ProgressListener,
+): Promise<Commit> {
   return runTransaction(store, async (transaction) => {
     const plan = await planDeletion(transaction, request);
-    return applyChanges(transaction, buildDeletionChanges(transaction, plan));
+    return applyChangesInBatches(transaction, buildDeletionChanges(transaction, plan), onProgress);
   });
 }

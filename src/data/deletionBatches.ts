@@ -12,7 +12,8 @@ import {
 } from '../storage/compileQuery';
 import { buildTableSql, selectDocuments } from '../storage/documentTable';
 import { sql, type SqlFragment } from '../storage/sql';
-import { applyChanges, type Commit } from './commitChanges';
+import { applyChangesInBatches, type ProgressListener } from './batchedChanges';
+import type { Commit } from './commitChanges';
 import { observeRead } from './liveQueries';
 import { countRecords } from './readRecords';
 import type { Store } from './store';
@@ -167,7 +168,11 @@ export function observeDeletionBatches(
 }
 
 /** Restores every record of the batch `key` in one transaction. */
-export function restoreBatch(store: Store, key: DeletionBatchKey): Promise<Commit> {
+export function restoreBatch(
+  store: Store,
+  key: DeletionBatchKey,
+  onProgress?: ProgressListener,
+): Promise<Commit> {
   return runTransaction(store, async (transaction) => {
     const changesByType: Change[][] = [];
     for (const entityType of ENTITY_TYPES) {
@@ -180,6 +185,6 @@ export function restoreBatch(store: Store, key: DeletionBatchKey): Promise<Commi
         ),
       );
     }
-    return applyChanges(transaction, changesByType.flat());
+    return applyChangesInBatches(transaction, changesByType.flat(), onProgress);
   });
 }

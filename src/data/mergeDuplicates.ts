@@ -7,6 +7,7 @@ import { getDefinition, getLinkFields, type RecordOf } from '../domain/records';
 import { compileSelector } from '../storage/compileQuery';
 import { buildTableSql } from '../storage/documentTable';
 import { sql } from '../storage/sql';
+import { applyChangesInBatches, type ProgressListener } from './batchedChanges';
 import { applyChanges, RecordNotFoundError, type Commit } from './commitChanges';
 import { buildCustomFieldQuery } from './customFields';
 import { buildDeletionChanges } from './deletion';
@@ -53,13 +54,9 @@ export async function buildCombineChange(
     const field =
       getDefinition(entityType).fields[path] ??
       customFields.find(({ key }) => getCustomPath(key) === path);
-    const text =
-      typeof value === 'boolean'
-        ? value
-          ? 'Yes'
-          : 'No'
-        : (getOrganizationName(value) ?? String(value));
-    return `${field?.label ?? path}: ${text}`;
+    const label = field?.label ?? path;
+    if (typeof value === 'boolean') return `${label}: ${value ? 'Yes' : 'No'}`;
+    return `${label}: ${getOrganizationName(value) ?? String(value)}`;
   }
 
   // A link to a deleted organization reads as empty, so it must not win over a live one.
@@ -123,16 +120,21 @@ async function buildRelinkChanges(
 }
 
 /** Gives the kept record every value and related record of the removed one, and soft-deletes the latter. */
-export function mergeDuplicates(store: Store, request: MergeRequest): Promise<Commit> {
+export function mergeDuplicates(
+  store: Store,
+  request: MergeRequest,
+  onProgress?: ProgressListener,
+): Promise<Commit> {
   const { entityType, databaseId, keptId, removedId } = request;
   return runTransaction(store, async (transaction) => {
     const kept = await getRecord(transaction, { entityType, databaseId, id: keptId });
     const removed = await getRecord(transaction, { entityType, databaseId, id: removedId });
     if (!kept || !removed) throw new RecordNotFoundError(entityType, kept ? removedId : keptId);
-    return applyChanges(transaction, [
+    const changes = [
       await buildCombineChange(transaction, entityType, kept, removed, request.removedChosenPaths),
       ...(await buildRelinkChanges(transaction, request)),
       ...buildDeletionChanges(transaction, new Map([[entityType, new Set([removedId])]])),
-    ]);
+    ];
+    return applyChangesInBatches(transaction, changes, onProgress);
   });
 }

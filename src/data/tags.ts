@@ -1,6 +1,7 @@
 import { buildUpdateChange } from '../domain/changes';
 import type { RecordType } from '../domain/entityTypes';
-import { applyChanges, type Commit } from './commitChanges';
+import { applyChangesInBatches, type ProgressListener } from './batchedChanges';
+import type { Commit } from './commitChanges';
 import { iterateRecords } from './readRecords';
 import type { RecordFilter } from './recordQuery';
 import type { Store } from './store';
@@ -11,6 +12,7 @@ export function addTag(
   store: Store,
   filter: RecordFilter<RecordType>,
   tag: string,
+  onProgress?: ProgressListener,
 ): Promise<Commit> {
   return runTransaction(store, async (transaction) => {
     const changes = [];
@@ -22,6 +24,6 @@ export function addTag(
         ),
       );
     }
-    return applyChanges(transaction, changes);
+    return applyChangesInBatches(transaction, changes, onProgress);
   });
 }

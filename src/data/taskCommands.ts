@@ -4,6 +4,7 @@ import { buildUpdateChange, type Change } from '../domain/changes';
 import type { IsoDate } from '../domain/dates';
 import type { RecordOf } from '../domain/records';
 import { moveToDate } from '../domain/recurrence';
+import { applyChangesInBatches, type ProgressListener } from './batchedChanges';
 import { applyChanges, type Commit } from './commitChanges';
 import { getRecords } from './readRecords';
 import type { Store } from './store';
@@ -15,6 +16,7 @@ export function completeTasks(
   store: Store,
   databaseId: string,
   ids: readonly string[],
+  onProgress?: ProgressListener,
 ): Promise<Commit> {
   return runTransaction(store, async (transaction) => {
     const tasks = await getRecords(transaction, 'task', databaseId, ids);
@@ -29,7 +31,7 @@ export function completeTasks(
       predecessorIdsBySuccessorId.set(successorChange.id, task.id);
     }
 
-    const commit = await applyChanges(transaction, changes);
+    const commit = await applyChangesInBatches(transaction, changes, onProgress);
     const undoChanges = commit.undoChanges.map((change) => {
       const predecessorId = predecessorIdsBySuccessorId.get(change.id);
       if (!predecessorId) return change;

@@ -1,3 +1,8 @@
+import {
+  commitChangesInBatches,
+  iterateBatchCommits,
+  type ProgressListener,
+} from '../data/batchedChanges';
 import { applyChanges } from '../data/commitChanges';
 import { buildDatabaseChange } from '../data/databases';
 import { deleteRecords } from '../data/deletion';
@@ -5,7 +10,7 @@ import type { Store } from '../data/store';
 import { runTransaction, type Transaction } from '../data/transaction';
 import type { Change } from '../domain/changes';
 import { buildOverwrittenTextCopies } from '../sync/commitEdit';
-import { iterateBatches, type JobControl } from './job';
+import { yieldToEventLoop, type JobControl } from './job';
 import type { ImportDestination, ImportPlan } from './planning/importPlan';
 
 export interface CompletedImport {
@@ -14,10 +19,8 @@ export interface CompletedImport {
   undoChanges: Change[];
 }
 
-/** One id for all batches, so that Recently Deleted restores an undone import as a whole. */
-function shareDeletionBatchId(transaction: Transaction): Transaction {
-  const deletionBatchId = transaction.createId();
-  return { ...transaction, createId: () => deletionBatchId };
+function createProgressListener(control: JobControl): ProgressListener {
+  return ({ completedCount, totalCount }) => yieldToEventLoop(control, completedCount / totalCount);
 }
 
 /** Long text that synced in after the plan was made, and that the plan replaces, becomes a conflicted copy. */
@@ -38,18 +41,16 @@ export function runImport(
   control: JobControl = {},
 ): Promise<CompletedImport> {
   const { destination } = plan;
-  return runTransaction(store, async (baseTransaction) => {
-    const transaction = shareDeletionBatchId(baseTransaction);
+  return runTransaction(store, async (transaction) => {
     if (destination.newDatabase)
       await applyChanges(transaction, [
         buildDatabaseChange(destination.databaseId, destination.newDatabase),
       ]);
     await keepSyncedText(transaction, plan);
     const undoBatches: Change[][] = [];
-    for await (const changes of iterateBatches(plan.changes, control)) {
-      const { undoChanges } = await applyChanges(transaction, changes);
+    const commits = iterateBatchCommits(transaction, plan.changes, createProgressListener(control));
+    for await (const { undoChanges } of commits)
       if (!destination.newDatabase) undoBatches.push(undoChanges);
-    }
     return { destination, undoChanges: undoBatches.reverse().flat() };
   });
 }
@@ -64,8 +65,5 @@ export async function undoImport(
     await deleteRecords(store, { entityType: 'database', databaseId, ids: [databaseId] });
     return;
   }
-  await runTransaction(store, async (transaction) => {
-    for await (const changes of iterateBatches(undoChanges, control))
-      await applyChanges(transaction, changes);
-  });
+  await commitChangesInBatches(store, undoChanges, createProgressListener(control));
 }

@@ -5,6 +5,7 @@ import type { EntityType } from '../domain/entityTypes';
 import { getDefinition } from '../domain/records';
 import type { DialogRequest } from '../services/dialogs';
 import { useServices } from '../services/ServicesContext';
+import { formatList } from '../ui/format/formatList';
 import type { Formatter } from '../ui/format/formatter';
 import { useFormatter } from '../ui/format/FormatterContext';
 import { useRunCommand } from './useRunCommand';
@@ -34,7 +35,7 @@ function describeRelatedRecords(
     const count = ids.size - (entityType === requestedType ? requestedCount : 0);
     return count > 0 ? formatRecordCount(formatter, entityType, count) : [];
   });
-  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+  return formatList(parts);
 }
 
 function buildConfirmation(
@@ -84,9 +85,11 @@ export function useDeleteRecords() {
 
     const subject =
       ids.length === 1 ? upperFirst(getDefinition(entityType).singularLabel) : countText;
+    const includeRelated = choice === 'deleteRelated';
     const commit = await runCommand(
-      () => deleteRecords(store, { ...request, includeRelated: choice === 'deleteRelated' }),
+      (onProgress) => deleteRecords(store, { ...request, includeRelated }, onProgress),
       `${subject} deleted`,
+      'Deleting…',
     );
     return commit !== null;
   };

@@ -1,9 +1,12 @@
-import { undoCommit, type Commit } from '../data/commitChanges';
+import { commitChangesInBatches, type ProgressListener } from '../data/batchedChanges';
+import type { Commit } from '../data/commitChanges';
 import { useStore } from '../data/hooks/contexts';
+import { JobCancelledError } from '../import-export/job';
 import type { Dialogs } from '../services/dialogs';
 import { useServices } from '../services/ServicesContext';
 import { isDiskFullError } from '../storage/sqlDatabase';
 import { showToast } from '../ui/Toast';
+import { runWithProgress } from './CommandProgress';
 
 export async function showWriteError(dialogs: Dialogs, error: unknown): Promise<void> {
   const message = isDiskFullError(error)
@@ -15,30 +18,35 @@ export async function showWriteError(dialogs: Dialogs, error: unknown): Promise<
 /**
  * Returns a function that runs a write and resolves with its commit, or shows the error and
  * resolves with null. With `undoMessage`, it confirms the write in a toast that offers Undo.
+ * A large write that calls `onProgress` shows a dialog, whose Cancel also resolves with null.
  */
 export function useRunCommand() {
   const store = useStore();
   const { dialogs } = useServices();
 
-  return async function runCommand<Result extends Commit>(
-    command: () => Promise<Result>,
+  function offerUndo(message: string, { undoChanges }: Commit): void {
+    const undo = (onProgress: ProgressListener) =>
+      commitChangesInBatches(store, undoChanges, onProgress);
+    showToast({
+      message,
+      action: { label: 'Undo', onPress: () => void runCommand(undo, undefined, 'Undoing…') },
+    });
+  }
+
+  async function runCommand<Result extends Commit>(
+    command: (onProgress: ProgressListener) => Promise<Result>,
     undoMessage?: string,
+    progressTitle = 'Saving…',
   ): Promise<Result | null> {
     try {
-      const commit = await command();
-      if (undoMessage) {
-        showToast({
-          message: undoMessage,
-          action: {
-            label: 'Undo',
-            onPress: () => void runCommand(() => undoCommit(store, commit)),
-          },
-        });
-      }
+      const commit = await runWithProgress(progressTitle, command);
+      if (undoMessage) offerUndo(undoMessage, commit);
       return commit;
     } catch (error) {
-      void showWriteError(dialogs, error);
+      if (!(error instanceof JobCancelledError)) void showWriteError(dialogs, error);
       return null;
     }
-  };
+  }
+
+  return runCommand;
 }

@@ -36,8 +36,11 @@ export function useDeleteCustomField() {
       actions: [{ value: 'delete', label: 'Delete', isDestructive: true }],
     });
     if (!choice) return false;
-    return (
-      (await runCommand(() => deleteCustomField(store, customField), 'Field deleted')) !== null
+    const commit = await runCommand(
+      (onProgress) => deleteCustomField(store, customField, onProgress),
+      'Field deleted',
+      'Deleting the field…',
     );
+    return commit !== null;
   };
 }

@@ -41,7 +41,12 @@ function BatchRow({ batch, onRestored }: BatchRowProps) {
     if (isRestoring) return;
     setIsRestoring(true);
     const message = `${upperFirst(getDefinition(subject.entityType).singularLabel)} restored`;
-    if (await runCommand(() => restoreBatch(store, batch), message)) onRestored?.(batch);
+    const commit = await runCommand(
+      (onProgress) => restoreBatch(store, batch, onProgress),
+      message,
+      'Restoring…',
+    );
+    if (commit) onRestored?.(batch);
     setIsRestoring(false);
   }
 

@@ -57,7 +57,10 @@ export function SelectionBar({ filter, selectedIds, onChange }: SelectionBarProp
     const tag = await pickTag();
     return (
       tag &&
-      runCommand(() => addTag(store, getSelectionFilter(), tag), `${countText} tagged “${tag}”`)
+      runCommand(
+        (onProgress) => addTag(store, getSelectionFilter(), tag, onProgress),
+        `${countText} tagged “${tag}”`,
+      )
     );
   }
 
@@ -65,7 +68,11 @@ export function SelectionBar({ filter, selectedIds, onChange }: SelectionBarProp
   const completeAction = {
     label: 'Complete',
     glyph: CircleCheck,
-    run: () => runCommand(() => completeTasks(store, databaseId, ids), `${countText} completed`),
+    run: () =>
+      runCommand(
+        (onProgress) => completeTasks(store, databaseId, ids, onProgress),
+        `${countText} completed`,
+      ),
   };
   const actions = [
     { label: 'Tag', glyph: Tag, run: tagSelection },

@@ -2,10 +2,12 @@ import mapValues from 'lodash/mapValues';
 import type { Observable } from 'rxjs';
 import { addDaysToDate, type IsoDate } from '../domain/dates';
 import { PRIORITY_RANKS, type CasePriority } from '../domain/entities/case';
-import { sql } from '../storage/sql';
+import { buildFieldSql } from '../storage/compileQuery';
+import { buildValueList, sql } from '../storage/sql';
 import { observeRead } from './liveQueries';
 import { getStageTotals, type StageTotal } from './opportunityTotals';
-import { buildSourceSql } from './recordQuery';
+
+import { buildScopeSql } from './recordQuery';
 import type { Store } from './store';
 import type { Reader } from './transaction';
 
@@ -26,9 +28,12 @@ export async function getOpenCaseCounts(
   reader: Reader,
   databaseId: string,
 ): Promise<OpenCaseCounts> {
+  // Counting a range per priority is faster than GROUP BY, which reads each entry's priority.
   const rows = await reader.sql.query<{ rank: number; count: number }>(sql`
-    SELECT data ->> '$.priorityRank' AS rank, count(*) AS count
-    ${buildSourceSql({ entityType: 'case', databaseId, selector: { isOpen: true } })} GROUP BY rank`);
+    SELECT value AS rank, (
+      SELECT count(*) FROM "case" AS record WHERE ${buildScopeSql('record', databaseId)}
+        AND data ->> '$.isOpen' = 1 AND data ->> '$.priorityRank' = +value
+    ) AS count FROM ${buildValueList(Object.values(PRIORITY_RANKS))}`);
   return mapValues(PRIORITY_RANKS, (rank) => rows.find((row) => row.rank === rank)?.count ?? 0);
 }
 
@@ -45,11 +50,12 @@ export async function getDueTaskCounts(
   databaseId: string,
   today: IsoDate,
 ): Promise<DueTaskCounts> {
-  const selector = { status: 'open', dueSortKey: { $lt: addDaysToDate(today, 1) } };
+  const dueSortKey = buildFieldSql('dueSortKey');
+  const countOpenTasks = sql`SELECT count(*) FROM task
+    WHERE ${buildScopeSql('task', databaseId)} AND data ->> '$.status' = 'open'`;
   const [counts] = await reader.sql.query<DueTaskCounts>(sql`
-    SELECT count(*) FILTER (WHERE data ->> '$.dueSortKey' < ${today}) AS overdueCount,
-      count(*) FILTER (WHERE data ->> '$.dueSortKey' >= ${today}) AS todayCount
-    ${buildSourceSql({ entityType: 'task', databaseId, selector })}`);
+    SELECT (${countOpenTasks} AND ${dueSortKey} < ${today}) AS overdueCount,
+      (${countOpenTasks} AND ${dueSortKey} >= ${today} AND ${dueSortKey} < ${addDaysToDate(today, 1)}) AS todayCount`);
   return counts ?? { overdueCount: 0, todayCount: 0 };
 }
 

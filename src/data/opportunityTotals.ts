@@ -27,8 +27,11 @@ export interface StageTotal extends MoneyTotal {
   stage: Stage;
 }
 
+const STAGES = Object.keys(STAGE_LABELS);
+
 function formatSplitSum(high: number, low: number, fractionDigits: number): string {
-  return new Big(high).times(SPLIT_BASE).plus(low).times(`1e-${fractionDigits}`).toFixed();
+  const sum = BigInt(high) * BigInt(SPLIT_BASE) + BigInt(low);
+  return new Big(`${sum}e-${fractionDigits}`).toFixed();
 }
 
 function aggregateRows(reader: Reader, filter: RecordFilter): Promise<PipelineRow[]> {
@@ -41,7 +44,7 @@ function aggregateRows(reader: Reader, filter: RecordFilter): Promise<PipelineRo
         (data ->> '$.amountMinorUnits') / CAST(${SPLIT_BASE} AS INTEGER) AS high,
         (data ->> '$.amountMinorUnits') % ${SPLIT_BASE} AS low
       ${buildSourceSql(filter)}
-    ) GROUP BY stage, currency`);
+    ) GROUP BY stage, currency ORDER BY stage, currency`);
 }
 
 /**
@@ -66,8 +69,7 @@ export async function getStageTotals(
       weightedAmount: formatSplitSum(row.weightedHigh, row.weightedLow, fractionDigits + 2),
     };
   });
-  const stages = Object.keys(STAGE_LABELS);
-  return sortBy(totals, (total) => stages.indexOf(total.stage), 'currency');
+  return totals.sort((left, right) => STAGES.indexOf(left.stage) - STAGES.indexOf(right.stage));
 }
 
 export function observeStageTotals(

@@ -53,6 +53,7 @@ export const PIPELINE_TOTALS_DDL = `
 
 export function getPipelineRows(executor: SqlExecutor, databaseId: string): Promise<PipelineRow[]> {
   return executor.query(
-    sql`SELECT * FROM pipeline_total WHERE databaseId = ${databaseId} ORDER BY stage, currency`,
+    sql`SELECT stage, currency, count, amountHigh, amountLow, weightedHigh, weightedLow
+      FROM pipeline_total WHERE databaseId = ${databaseId} ORDER BY stage, currency`,
   );
 }

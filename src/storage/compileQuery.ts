@@ -36,8 +36,10 @@ function buildJsonPath(path: string): SqlFragment {
 
 /** Returns the SQL expression of the field at `path`, spelled as in the expression indexes. */
 export function buildFieldSql(path: string, tableAlias?: string): SqlFragment {
-  const prefix = createRawSql(tableAlias ? `${tableAlias}.` : '');
-  return path === 'id' ? sql`${prefix}id` : sql`(${prefix}data ->> ${buildJsonPath(path)})`;
+  const prefix = tableAlias ? `${tableAlias}.` : '';
+  return createRawSql(
+    path === 'id' ? `${prefix}id` : `(${prefix}data ->> ${buildJsonPath(path).text})`,
+  );
 }
 
 function compileComparison(

@@ -88,25 +88,22 @@ function createEvent(
   const previousDocumentData = (previous ?? undefined) as StoredDocument | undefined;
   const isTombstone = record._deleted === true;
   const derivedFields = isTombstone ? {} : getUntypedDefinition(entityType).deriveFields(record);
-  // SQLite scans a document's keys in order, so those that every index reads come first.
-  const leadingKeys = {
-    _deleted: isTombstone,
+  // SQLite scans a document's keys in order, so those that the indexes read come first.
+  const leadingFields = {
     deletedAt: record.deletedAt,
     databaseId: record.databaseId,
     id: record.id,
   };
-  const documentData: StoredDocument = Object.assign(
-    leadingKeys,
-    derivedFields,
-    record,
-    derivedFields,
-    {
-      _deleted: isTombstone,
-      _rev: createRevision(store.revisionToken, previousDocumentData),
-      _meta: { lwt: getWriteTime() },
-      _attachments: {},
-    },
-  );
+  const documentData: StoredDocument = {
+    _deleted: isTombstone,
+    ...leadingFields,
+    ...derivedFields,
+    ...record,
+    ...derivedFields,
+    _rev: createRevision(store.revisionToken, previousDocumentData),
+    _meta: { lwt: getWriteTime() },
+    _attachments: {},
+  };
   const writeOperation = previous ? 'UPDATE' : 'INSERT';
   return {
     operation: isTombstone ? 'DELETE' : writeOperation,

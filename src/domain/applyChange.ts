@@ -36,17 +36,17 @@ export function applyCreate(change: CreateChange, now: Date): AnyRecord {
   const definition = getUntypedDefinition(change.entityType);
   const instant = now.toISOString();
   const impliedValues = definition.getImpliedValues?.(null, change.values, instant);
-  const values = definition.schema.parse({ ...impliedValues, ...change.values });
-  const createdAt = change.createdAt ?? instant;
-  return Object.assign(values, {
-    id: change.id,
-    databaseId: change.databaseId,
-    createdAt,
-    updatedAt: change.updatedAt && change.updatedAt > createdAt ? change.updatedAt : createdAt,
-    deletedAt: null,
-    deletionBatchId: null,
-    fieldTimestamps: {},
-  });
+  const record = definition.schema.parse({ ...impliedValues, ...change.values }) as AnyRecord;
+  // After `Object.assign`, the record would be several times slower to copy and to serialize.
+  record.id = change.id;
+  record.databaseId = change.databaseId;
+  record.createdAt = change.createdAt ?? instant;
+  record.updatedAt =
+    change.updatedAt && change.updatedAt > record.createdAt ? change.updatedAt : record.createdAt;
+  record.deletedAt = null;
+  record.deletionBatchId = null;
+  record.fieldTimestamps = {};
+  return record;
 }
 
 function getApplicableEdit(

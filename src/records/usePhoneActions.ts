@@ -24,7 +24,7 @@ export function usePhoneActions(entityType: RecordType, record: { id: string; li
   const openUrl = useOpenUrl();
 
   function buildCallValues() {
-    const { taskId, ...linkValues } = getLinkValues(entityType, record);
+    const { taskId, historyId, ...linkValues } = getLinkValues(entityType, record);
     return {
       opportunityId: record.links.opportunity?.id ?? null,
       caseId: record.links.case?.id ?? null,

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Icon, type IconGlyph } from './Icon';
@@ -14,26 +15,26 @@ export interface TileAction {
 /** The main actions of a detail screen. The first is emphasized. Falsy entries are left out. */
 export function ActionTiles({ actions }: { actions: (TileAction | false | null)[] }) {
   const isLargeText = useIsLargeText();
+  const tiles = compact(actions);
+  if (tiles.length === 0) return null;
   return (
     <View style={styles.tiles}>
-      {actions
-        .filter((action): action is TileAction => Boolean(action))
-        .map(({ label, glyph, onPress }, index) => {
-          const color = index === 0 ? 'onAccent' : 'accent';
-          return (
-            <Touchable
-              key={label}
-              label={label}
-              onPress={() => onPress()}
-              style={[styles.tile(index === 0), isLargeText && styles.largeTile]}
-            >
-              <Icon glyph={glyph} color={color} size={22} />
-              <Text variant="footnote" weight="medium" color={color} isCentered>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+      {tiles.map(({ label, glyph, onPress }, index) => {
+        const color = index === 0 ? 'onAccent' : 'accent';
+        return (
+          <Touchable
+            key={label}
+            label={label}
+            onPress={() => onPress()}
+            style={[styles.tile(index === 0), isLargeText && styles.largeTile]}
+          >
+            <Icon glyph={glyph} color={color} size={22} />
+            <Text variant="footnote" weight="medium" color={color} isCentered>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }

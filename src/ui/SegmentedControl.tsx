@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { joinLabelParts } from './joinLabelParts';
 import { Text } from './Text';
 import { useIsLargeText } from './theme/useTheme';
 import { Touchable } from './Touchable';
@@ -24,7 +25,7 @@ export function SegmentedControl<Value extends string>({
         <Touchable
           key={option.value}
           role="radio"
-          label={[option.label, option.detail].filter(Boolean).join(', ')}
+          label={joinLabelParts(option.label, option.detail)}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
           style={[styles.target, isLargeText && styles.largeTarget]}
@@ -62,7 +63,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.fill,
   },
   target: { flexGrow: 1, padding: 3 },
-  largeTarget: { minWidth: '40%' },
+  largeTarget: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -10,14 +10,15 @@ import {
   caseDefinition,
 } from '../../domain/entities/case';
 import { describeCaseAge, getCaseIcon } from '../../records/casePresentation';
-import { CustomerActions } from '../../records/detail/CustomerActions';
 import { FieldList } from '../../records/detail/FieldList';
 import { OwnedRecordHeader } from '../../records/detail/OwnedRecordHeader';
 import { RecordDetail } from '../../records/detail/RecordDetail';
 import { RelatedLists } from '../../records/detail/RelatedLists';
+import { useCustomerActions } from '../../records/detail/useCustomerActions';
 import { useRunCommand } from '../../records/useRunCommand';
 import { useNavigator } from '../../routes/NavigatorContext';
 import type { ScreenProps } from '../../routes/screens';
+import { ActionTiles } from '../../ui/ActionTiles';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/format/FormatterContext';
@@ -56,13 +57,17 @@ function CaseContent({ supportCase }: { supportCase: LinkedRecord<'case'> }) {
   const { openScreen } = useNavigator();
   const formatter = useFormatter();
   const { id, status, priority, isOpen, resolution } = supportCase;
+  const { logHistory, call, sendEmail } = useCustomerActions({
+    parentType: 'case',
+    parent: supportCase,
+  });
   const icon = getCaseIcon(supportCase);
   return (
     <>
       <OwnedRecordHeader {...icon} title={supportCase.subject} links={supportCase.links}>
         <Badge text={describeCaseAge(formatter, supportCase)} hue={icon.hue} glyph={Timer} />
       </OwnedRecordHeader>
-      <CustomerActions parentType="case" parent={supportCase} />
+      <ActionTiles actions={[logHistory, call, sendEmail]} />
       <Card>
         <ChoiceRow caseId={id} name="status" labels={CASE_STATUS_LABELS} value={status} />
         <ChoiceRow caseId={id} name="priority" labels={CASE_PRIORITY_LABELS} value={priority} />

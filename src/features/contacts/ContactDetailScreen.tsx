@@ -1,7 +1,4 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Mail from 'lucide-react-native/icons/mail';
-import Phone from 'lucide-react-native/icons/phone';
-import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useVisibleAreas } from '../../data/hooks/usePreferences';
 import type { LinkedRecord } from '../../data/links';
 import { getContactName } from '../../domain/entities/contact';
@@ -9,11 +6,10 @@ import { DETAIL_ICON_SIZE, DetailHeader } from '../../records/detail/DetailHeade
 import { FieldList } from '../../records/detail/FieldList';
 import { RecordDetail } from '../../records/detail/RecordDetail';
 import { RelatedLists } from '../../records/detail/RelatedLists';
+import { useCustomerActions } from '../../records/detail/useCustomerActions';
 import { ValueRow } from '../../records/detail/ValueRow';
 import { formatInterval, useLastContactText } from '../../records/keepInTouch';
-import { getLinkValues } from '../../records/linkValues';
 import { RecordIcon } from '../../records/RecordIcon';
-import { getContactPhone, usePhoneActions } from '../../records/usePhoneActions';
 import { useNavigator } from '../../routes/NavigatorContext';
 import type { ScreenProps } from '../../routes/screens';
 import { ActionTiles } from '../../ui/ActionTiles';
@@ -42,28 +38,16 @@ function ContactHeader({ contact }: { contact: LinkedRecord<'contact'> }) {
 function ContactActions({ contact }: { contact: LinkedRecord<'contact'> }) {
   const { openScreen } = useNavigator();
   const visibleAreas = useVisibleAreas();
-  const { callNumber } = usePhoneActions('contact', contact);
-  const phone = getContactPhone(contact);
-  const hasEmail = contact.email !== null || contact.additionalEmails.length > 0;
+  const { logHistory, call, sendEmail } = useCustomerActions(
+    { parentType: 'contact', parent: contact },
+    { contact },
+  );
   return (
     <ActionTiles
       actions={[
-        visibleAreas.includes('history') && {
-          label: 'Log history',
-          glyph: SquarePen,
-          onPress: () =>
-            openScreen('HistoryForm', { initialValues: getLinkValues('contact', contact) }),
-        },
-        phone !== null && {
-          label: 'Call',
-          glyph: Phone,
-          onPress: () => void callNumber(phone),
-        },
-        hasEmail && {
-          label: 'Send email',
-          glyph: Mail,
-          onPress: () => openScreen('ComposeMail', { contactId: contact.id }),
-        },
+        logHistory,
+        call,
+        sendEmail,
         visibleAreas.includes('calendar') && {
           label: 'Schedule',
           glyph: CalendarPlus,

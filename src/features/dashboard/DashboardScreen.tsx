@@ -1,11 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { DatabaseSwitcher } from '../../records/DatabaseSwitcher';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useNavigator } from '../../routes/NavigatorContext';
-import { useColumnLayout } from '../../ui/Columns';
+import { Columns, useColumnLayout } from '../../ui/Columns';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
@@ -27,10 +26,12 @@ export function DashboardScreen() {
   const hasSidebar = useIsWideWindow();
   const { hasTwoColumns, maxWidth } = useColumnLayout();
 
-  const dueToday = isEntityVisible('task') && <DueTodaySection />;
-  const pipeline = isEntityVisible('opportunity') && <PipelineSection />;
-  const openCases = isEntityVisible('case') && <OpenCasesSection />;
-  const latestHistory = isEntityVisible('history') && <LatestHistorySection />;
+  const totals = (
+    <>
+      {isEntityVisible('opportunity') && <PipelineSection />}
+      {isEntityVisible('case') && <OpenCasesSection />}
+    </>
+  );
   const actions = (
     <>
       {!hasSidebar && (
@@ -57,20 +58,22 @@ export function DashboardScreen() {
           {formatLongDay(today)}
         </Text>
         <SyncBanner />
-        <View style={[styles.column, hasTwoColumns && styles.columns]}>
-          <View style={[styles.column, hasTwoColumns && styles.half]}>
-            <FirstStepsSection />
-            {dueToday}
-            {!hasTwoColumns && pipeline}
-            {!hasTwoColumns && openCases}
-            <NeedsAttentionSection />
-          </View>
-          <View style={[styles.column, hasTwoColumns && styles.half]}>
-            {hasTwoColumns && pipeline}
-            {hasTwoColumns && openCases}
-            {latestHistory}
-          </View>
-        </View>
+        <Columns
+          leading={
+            <>
+              <FirstStepsSection />
+              {isEntityVisible('task') && <DueTodaySection />}
+              {!hasTwoColumns && totals}
+              <NeedsAttentionSection />
+            </>
+          }
+          trailing={
+            <>
+              {hasTwoColumns && totals}
+              {isEntityVisible('history') && <LatestHistorySection />}
+            </>
+          }
+        />
       </ScrollContent>
     </Screen>
   );
@@ -78,7 +81,4 @@ export function DashboardScreen() {
 
 const styles = StyleSheet.create({
   date: { paddingHorizontal: 4, marginTop: -6, marginBottom: -10 },
-  column: { gap: 14 },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 20 },
-  half: { flex: 1 },
 });

@@ -11,10 +11,9 @@ import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { ErrorState } from '../../ui/EmptyState';
 import { useFormatter } from '../../ui/format/FormatterContext';
-import { Icon } from '../../ui/Icon';
-import { RowContent } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Touchable } from '../../ui/Touchable';
+import { EmptyRow } from './EmptyRow';
 
 const MAX_ROW_COUNT = 5;
 
@@ -60,12 +59,7 @@ export function DueTodaySection() {
           <TaskRow key={task.id} record={task} isTodayImplied />
         ))}
         {tasks.length === 0 && (
-          <RowContent
-            title="Nothing due today"
-            titleColor="secondaryText"
-            leading={<Icon glyph={CircleCheck} size={24} color="green" />}
-            leadingWidth={24}
-          />
+          <EmptyRow title="Nothing due today" glyph={CircleCheck} hue="green" />
         )}
       </Card>
     </Section>

@@ -10,13 +10,12 @@ import { useNavigator } from '../../routes/NavigatorContext';
 import { Card } from '../../ui/Card';
 import { ErrorState } from '../../ui/EmptyState';
 import { useFormatter } from '../../ui/format/FormatterContext';
-import { Icon } from '../../ui/Icon';
-import { RowContent } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme/theme';
 import { useIsLargeText } from '../../ui/theme/useTheme';
 import { Touchable } from '../../ui/Touchable';
+import { EmptyRow } from './EmptyRow';
 
 const PRIORITY_COLORS: Record<CasePriority, ColorName> = {
   urgent: 'red',
@@ -64,12 +63,7 @@ export function OpenCasesSection() {
     return (
       <Section title="Open cases">
         <Card>
-          <RowContent
-            title="No open cases"
-            titleColor="secondaryText"
-            leading={<Icon glyph={CircleCheck} size={24} color="green" />}
-            leadingWidth={24}
-          />
+          <EmptyRow title="No open cases" glyph={CircleCheck} hue="green" />
         </Card>
       </Section>
     );

@@ -24,10 +24,10 @@ import { KeyFigure } from '../../ui/charts/KeyFigure';
 import { ErrorState } from '../../ui/EmptyState';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { Icon } from '../../ui/Icon';
-import { RowContent } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { MARGIN } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
+import { EmptyRow } from './EmptyRow';
 
 interface CurrencyPipelineProps {
   /** The totals of the open stages, in every currency. */
@@ -112,12 +112,7 @@ export function PipelineSection() {
     return (
       <Section title="Pipeline" actions={data.length > 0 ? [chartsAction, addAction] : [addAction]}>
         <Card>
-          <RowContent
-            title="No open opportunities"
-            titleColor="secondaryText"
-            leading={<Icon glyph={TrendingUp} size={24} color="violet" />}
-            leadingWidth={24}
-          />
+          <EmptyRow title="No open opportunities" glyph={TrendingUp} hue="violet" />
         </Card>
       </Section>
     );

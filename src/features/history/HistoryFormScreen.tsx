@@ -22,6 +22,7 @@ import { Card } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SheetScreen } from '../../ui/SheetScreen';
 import { FollowUpChips } from './FollowUpChips';
+import { getFollowUpValues } from './followUpValues';
 import { useClearPendingCallLog } from './PendingCallLogJob';
 
 const TITLE = 'Log history';
@@ -123,17 +124,9 @@ export function HistoryFormScreen({ route }: ScreenProps<'HistoryForm'>) {
   if (customerName === undefined) return <SheetScreen title={TITLE}>{null}</SheetScreen>;
 
   function buildFollowUpChanges({ values }: SaveContext): Change[] {
-    const { followUpDate, subject, contactId, organizationId, opportunityId, caseId } =
-      values as ValuesOf<'history'> & { followUpDate?: string | null };
-    if (!followUpDate) return [];
-    const task = {
-      title: `Follow up: ${subject}`,
-      dueAt: followUpDate,
-      contactId,
-      organizationId,
-      opportunityId,
-      caseId,
-    };
+    const entry = values as ValuesOf<'history'> & { followUpDate?: string | null };
+    if (!entry.followUpDate) return [];
+    const task = { ...getFollowUpValues(entry), dueAt: entry.followUpDate };
     return [buildCreateChange('task', { id: createId(), databaseId }, task)];
   }
 

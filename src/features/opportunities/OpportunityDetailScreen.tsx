@@ -5,13 +5,14 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { LinkedRecord } from '../../data/links';
 import { OPEN_STAGES, STAGE_LABELS } from '../../domain/entities/opportunity';
 import { joinParts } from '../../domain/text';
-import { CustomerActions } from '../../records/detail/CustomerActions';
 import { FieldList } from '../../records/detail/FieldList';
 import { OwnedRecordHeader } from '../../records/detail/OwnedRecordHeader';
 import { RecordDetail } from '../../records/detail/RecordDetail';
 import { RelatedLists } from '../../records/detail/RelatedLists';
+import { useCustomerActions } from '../../records/detail/useCustomerActions';
 import { isPastCloseDate, STAGE_HUES } from '../../records/stagePresentation';
 import type { ScreenProps } from '../../routes/screens';
+import { ActionTiles } from '../../ui/ActionTiles';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { KeyFigure } from '../../ui/charts/KeyFigure';
@@ -31,6 +32,10 @@ function describeOutlook(formatter: Formatter, opportunity: LinkedRecord<'opport
 function OpportunityContent({ opportunity }: { opportunity: LinkedRecord<'opportunity'> }) {
   const formatter = useFormatter();
   const moveToStage = useMoveToStage();
+  const { logHistory, call, sendEmail } = useCustomerActions({
+    parentType: 'opportunity',
+    parent: opportunity,
+  });
   const { stage } = opportunity;
   return (
     <>
@@ -54,7 +59,7 @@ function OpportunityContent({ opportunity }: { opportunity: LinkedRecord<'opport
           onChange={(nextStage) => moveToStage(opportunity, nextStage)}
         />
       </Card>
-      <CustomerActions parentType="opportunity" parent={opportunity} />
+      <ActionTiles actions={[logHistory, call, sendEmail]} />
       <FieldList
         entityType="opportunity"
         record={opportunity}

@@ -1,39 +1,28 @@
 import Globe from 'lucide-react-native/icons/globe';
-import Phone from 'lucide-react-native/icons/phone';
-import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { LinkedRecord } from '../../data/links';
 import { buildWebsiteUrl } from '../../domain/externalUrls';
 import { DETAIL_ICON_SIZE, DetailHeader } from '../../records/detail/DetailHeader';
 import { FieldList } from '../../records/detail/FieldList';
 import { RecordDetail } from '../../records/detail/RecordDetail';
 import { RelatedLists } from '../../records/detail/RelatedLists';
-import { getLinkValues } from '../../records/linkValues';
+import { useCustomerActions } from '../../records/detail/useCustomerActions';
 import { RecordIcon } from '../../records/RecordIcon';
-import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useOpenUrl } from '../../records/useOpenUrl';
-import { usePhoneActions } from '../../records/usePhoneActions';
-import { useNavigator } from '../../routes/NavigatorContext';
 import type { ScreenProps } from '../../routes/screens';
 import { ActionTiles } from '../../ui/ActionTiles';
 
 function OrganizationActions({ organization }: { organization: LinkedRecord<'organization'> }) {
-  const { openScreen } = useNavigator();
-  const isEntityVisible = useIsEntityVisible();
-  const { callNumber } = usePhoneActions('organization', organization);
+  const { logHistory, call } = useCustomerActions(
+    { parentType: 'organization', parent: organization },
+    { organization },
+  );
   const openUrl = useOpenUrl();
-  const { phone, website } = organization;
+  const { website } = organization;
   return (
     <ActionTiles
       actions={[
-        isEntityVisible('history') && {
-          label: 'Log history',
-          glyph: SquarePen,
-          onPress: () =>
-            openScreen('HistoryForm', {
-              initialValues: getLinkValues('organization', organization),
-            }),
-        },
-        phone !== null && { label: 'Call', glyph: Phone, onPress: () => void callNumber(phone) },
+        logHistory,
+        call,
         website !== null && {
           label: 'Website',
           glyph: Globe,

@@ -1,8 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Phone from 'lucide-react-native/icons/phone';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useVisibleAreas } from '../../data/hooks/usePreferences';
@@ -11,12 +9,13 @@ import { TASK_PRIORITY_LABELS } from '../../domain/entities/task';
 import { FREQUENCY_LABELS } from '../../domain/recurrence';
 import { DETAIL_ICON_SIZE, DetailHeader } from '../../records/detail/DetailHeader';
 import { FieldList } from '../../records/detail/FieldList';
+import { PhoneRow } from '../../records/detail/PhoneRow';
 import { RecordDetail } from '../../records/detail/RecordDetail';
-import { ValueCard, ValueRow } from '../../records/detail/ValueRow';
+import { getCustomerPhone, useCustomerActions } from '../../records/detail/useCustomerActions';
+import { ValueCard } from '../../records/detail/ValueRow';
 import { formatInlineDayAndTime } from '../../records/inlineDates';
 import { NotificationPermissionBanner } from '../../records/NotificationPermissionBanner';
 import { isTaskOverdue } from '../../records/rows/TaskRow';
-import { getContactPhone, usePhoneActions } from '../../records/usePhoneActions';
 import { useReminderPermission } from '../../records/useReminderPermission';
 import { useTaskActions } from '../../records/useTaskActions';
 import { useNavigator } from '../../routes/NavigatorContext';
@@ -26,19 +25,14 @@ import { Badge } from '../../ui/Badge';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { IconTile } from '../../ui/IconTile';
 
-/** Returns the phone number of the task's contact, or else of its organization. */
-function getCustomerPhone({ links }: LinkedRecord<'task'>): string | null {
-  return getContactPhone(links.contact) ?? links.organization?.phone ?? null;
-}
-
 function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
   const { openScreen } = useNavigator();
   const formatter = useFormatter();
   const visibleAreas = useVisibleAreas();
   const { toggleTask, snoozeTask } = useTaskActions();
-  const { callNumber, messageNumber } = usePhoneActions('task', task);
+  const { call } = useCustomerActions({ parentType: 'task', parent: task });
   const { needsReminder } = useReminderPermission();
-  const phone = getCustomerPhone(task);
+  const phone = getCustomerPhone(task.links);
   const isOpen = task.status === 'open';
   return (
     <>
@@ -78,7 +72,7 @@ function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
             onPress: () => void toggleTask(task),
           },
           isOpen && { label: 'Snooze', glyph: AlarmClock, onPress: () => void snoozeTask(task) },
-          phone !== null && { label: 'Call', glyph: Phone, onPress: () => void callNumber(phone) },
+          call,
           isOpen &&
             visibleAreas.includes('calendar') && {
               label: 'Schedule',
@@ -90,16 +84,7 @@ function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
       {isOpen && needsReminder(task.dueAt) && <NotificationPermissionBanner />}
       {phone !== null && (
         <ValueCard>
-          <ValueRow
-            label="Phone"
-            value={phone}
-            onPress={() => void callNumber(phone)}
-            secondaryAction={{
-              label: `Message ${phone}`,
-              glyph: MessageCircle,
-              onPress: () => void messageNumber(phone),
-            }}
-          />
+          <PhoneRow parentType="task" parent={task} label="Phone" phone={phone} />
         </ValueCard>
       )}
     </>

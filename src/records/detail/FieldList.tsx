@@ -1,4 +1,3 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useCustomFields } from '../../data/hooks/useRecords';
 import type { Links } from '../../data/links';
@@ -12,10 +11,11 @@ import { isDetailType } from '../../routes/entityRoutes';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { formatFieldValue } from '../formatFieldValue';
+import { RecordIcon } from '../RecordIcon';
 import { useIsEntityVisible } from '../useIsEntityVisible';
 import { useCopyText, useOpenUrl } from '../useOpenUrl';
-import { usePhoneActions } from '../usePhoneActions';
-import { ValueCard, ValueRow } from './ValueRow';
+import { PhoneRow } from './PhoneRow';
+import { TagsRow, VALUE_ICON_SIZE, ValueCard, ValueRow } from './ValueRow';
 
 type DisplayedRecord = AnyRecord & { links: Links };
 
@@ -29,31 +29,20 @@ interface FieldDisplayProps {
 function FieldDisplay({ entityType, record, field, value }: FieldDisplayProps) {
   const formatter = useFormatter();
   const { openRecord, openScreen } = useNavigator();
-  const { callNumber, messageNumber } = usePhoneActions(entityType, record);
   const openUrl = useOpenUrl();
   const copyText = useCopyText();
 
   function renderText(key: number, label: string, text: string, format: TextFormat) {
+    if (format === 'phone')
+      return (
+        <PhoneRow key={key} parentType={entityType} parent={record} label={label} phone={text} />
+      );
     const actions: Partial<Record<TextFormat, () => void>> = {
-      phone: () => void callNumber(text),
       email: () => openScreen('ComposeMail', { contactId: record.id, address: text }),
       url: () => void openUrl(buildWebsiteUrl(text), text),
       serial: () => void copyText(label, text),
     };
-    const messageAction = {
-      label: `Message ${text}`,
-      glyph: MessageCircle,
-      onPress: () => void messageNumber(text),
-    };
-    return (
-      <ValueRow
-        key={key}
-        label={label}
-        value={text}
-        onPress={actions[format]}
-        secondaryAction={format === 'phone' ? messageAction : undefined}
-      />
-    );
+    return <ValueRow key={key} label={label} value={text} onPress={actions[format]} />;
   }
 
   switch (field.type) {
@@ -64,15 +53,24 @@ function FieldDisplay({ entityType, record, field, value }: FieldDisplayProps) {
         renderText(index, entry.label || 'Other', entry.value, field.format),
       );
     case 'tags':
-      return <ValueRow label={field.label} value={(value as string[]).join(', ')} />;
+      return <TagsRow label={field.label} tags={value as string[]} />;
     case 'link': {
       const linkedType = field.entityType;
       const linked = record.links[linkedType];
       if (!linked || !isDetailType(linkedType)) return null;
+      const title = getRecordTitle<EntityType>(linkedType, linked);
       return (
         <ValueRow
           label={field.label}
-          value={getRecordTitle<EntityType>(linkedType, linked)}
+          value={title}
+          icon={
+            <RecordIcon
+              entityType={linkedType}
+              id={linked.id}
+              title={title}
+              size={VALUE_ICON_SIZE}
+            />
+          }
           onPress={() => openRecord(linkedType, linked.id)}
         />
       );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Badge } from '../../ui/Badge';
 import { Card, Separator } from '../../ui/Card';
 import type { IconGlyph } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
@@ -9,6 +10,7 @@ import { MARGIN } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
 import { useCopyText } from '../useOpenUrl';
 
+export const VALUE_ICON_SIZE = 34;
 const ACTION_WIDTH = 62;
 /** Two columns of this width fit the detail pane of a tablet, and one fits a phone. */
 const MIN_COLUMN_WIDTH = 240;
@@ -29,22 +31,25 @@ interface ValueRowProps {
   value: string;
   /** Makes the value a link. A long press then copies it. */
   onPress?(): void;
+  /** A picture of the value at the trailing edge, of `VALUE_ICON_SIZE`. */
+  icon?: ReactNode;
   /** An icon button at the trailing edge. It needs `onPress`. */
   secondaryAction?: { label: string; glyph: IconGlyph; onPress(): void };
 }
 
 /** A labelled value in a `ValueCard`. */
-export function ValueRow({ label, value, onPress, secondaryAction }: ValueRowProps) {
+export function ValueRow({ label, value, onPress, icon, secondaryAction }: ValueRowProps) {
   const copyText = useCopyText();
   const copyValue = () => void copyText(label, value);
   const content = (
-    <View style={[styles.row, secondaryAction && styles.rowWithAction]}>
+    <View style={[styles.row, Boolean(icon ?? secondaryAction) && styles.rowWithAction]}>
       <Text variant="footnote" color="secondaryText">
         {label}
       </Text>
       <Text color={onPress ? 'accent' : 'text'} selectable={!onPress}>
         {value}
       </Text>
+      {icon !== undefined && <View style={styles.action}>{icon}</View>}
     </View>
   );
   const isFullWidth = value.length > MAX_COLUMN_TEXT_LENGTH || value.includes('\n');
@@ -70,9 +75,33 @@ export function ValueRow({ label, value, onPress, secondaryAction }: ValueRowPro
           onPress={() => secondaryAction.onPress()}
           style={styles.action}
         >
-          <IconTile glyph={secondaryAction.glyph} hue="accent" shape="circle" size={34} />
+          <IconTile
+            glyph={secondaryAction.glyph}
+            hue="accent"
+            shape="circle"
+            size={VALUE_ICON_SIZE}
+          />
         </Touchable>
       )}
+      <Separator />
+    </View>
+  );
+}
+
+export function TagsRow({ label, tags }: { label: string; tags: string[] }) {
+  const isFullWidth = tags.join(', ').length > MAX_COLUMN_TEXT_LENGTH;
+  return (
+    <View accessible style={styles.cell(isFullWidth)}>
+      <View style={styles.row}>
+        <Text variant="footnote" color="secondaryText">
+          {label}
+        </Text>
+        <View style={styles.tags}>
+          {tags.map((tag) => (
+            <Badge key={tag} text={tag} hue="gray" />
+          ))}
+        </View>
+      </View>
       <Separator />
     </View>
   );
@@ -86,6 +115,7 @@ const styles = StyleSheet.create((theme) => ({
     flexBasis: isFullWidth ? '100%' : MIN_COLUMN_WIDTH * Math.max(1, theme.fontScale),
   }),
   row: { gap: 1, paddingHorizontal: MARGIN, paddingVertical: 10 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
   rowWithAction: { paddingRight: ACTION_WIDTH },
   action: {
     position: 'absolute',

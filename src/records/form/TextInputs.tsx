@@ -4,6 +4,7 @@ import type { TextInputProps } from 'react-native';
 import type { TextFormat } from '../../domain/fields';
 import { useServices } from '../../services/ServicesContext';
 import { TextField, type TextFieldProps } from '../../ui/TextField';
+import { parseDecimal } from './parseDecimal';
 import { useRecordFormInfo } from './RecordFormContext';
 
 export const KEYBOARDS: Record<TextFormat, TextInputProps> = {
@@ -52,14 +53,6 @@ export function FormTextInput({ path, ...props }: FormTextInputProps) {
       {...props}
     />
   );
-}
-
-/** Returns `text` as a decimal string with a point, or null if it is not a plain decimal number. */
-export function parseDecimal(text: string, decimalSeparator: string): string | null {
-  const [, sign = '', whole = '', separator, fraction = ''] =
-    /^(-?)(\d*)(\D)?(\d*)$/.exec(text.replace(/\s/g, '')) ?? [];
-  if (whole + fraction === '' || (separator && separator !== decimalSeparator)) return null;
-  return `${sign}${whole.replace(/^0+/, '') || '0'}${fraction && `.${fraction}`}`;
 }
 
 /**

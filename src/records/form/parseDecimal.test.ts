@@ -1,4 +1,4 @@
-import { parseDecimal } from './TextInputs';
+import { parseDecimal } from './parseDecimal';
 
 test.each([
   ['1234.50', '.', '1234.50'],

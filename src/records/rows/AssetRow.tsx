@@ -3,6 +3,7 @@ import { joinParts } from '../../domain/text';
 import { Badge } from '../../ui/Badge';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { IconTile } from '../../ui/IconTile';
+import { joinLabelParts } from '../../ui/joinLabelParts';
 import { getAssetStatus } from '../assetPresentation';
 import { describeOwner } from '../describeOwner';
 import { RecordRow, type EntityRowProps } from '../RecordRow';
@@ -14,7 +15,7 @@ export function AssetRow({ record: asset, omittedTypes }: EntityRowProps<'asset'
     <RecordRow
       entityType="asset"
       record={asset}
-      label={[asset.name, subtitle, status?.text].filter(Boolean).join(', ')}
+      label={joinLabelParts(asset.name, subtitle, status?.text)}
       leading={<IconTile glyph={Package} hue={asset.status === 'active' ? 'teal' : 'gray'} />}
       subtitle={subtitle}
       trailing={status?.shortText && <Badge text={status.shortText} hue={status.hue} />}

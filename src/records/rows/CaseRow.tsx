@@ -3,6 +3,7 @@ import { joinParts } from '../../domain/text';
 import { Badge } from '../../ui/Badge';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { IconTile } from '../../ui/IconTile';
+import { joinLabelParts } from '../../ui/joinLabelParts';
 import {
   CASE_PRIORITY_HUES,
   describeCaseAge,
@@ -25,15 +26,13 @@ export function CaseRow({ record: supportCase, omittedTypes }: EntityRowProps<'c
     <RecordRow
       entityType="case"
       record={supportCase}
-      label={[
+      label={joinLabelParts(
         subject,
         CASE_STATUS_LABELS[status],
         `${CASE_PRIORITY_LABELS[priority]} priority`,
         owner,
         describeCaseAge(formatter, supportCase),
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      )}
       leading={<IconTile {...getCaseIcon(supportCase)} size={ICON_SIZE} />}
       leadingWidth={ICON_SIZE}
       subtitle={joinParts(CASE_STATUS_LABELS[status], isOpen && age, owner)}

@@ -1,5 +1,6 @@
 import { getContactName } from '../../domain/entities/contact';
 import { joinParts } from '../../domain/text';
+import { joinLabelParts } from '../../ui/joinLabelParts';
 import { Text } from '../../ui/Text';
 import { describeCustomer } from '../linkValues';
 import { RecordIcon } from '../RecordIcon';
@@ -15,7 +16,7 @@ export function ContactRow({ record: contact, omittedTypes }: EntityRowProps<'co
     <RecordRow
       entityType="contact"
       record={contact}
-      label={[name, subtitle].filter(Boolean).join(', ')}
+      label={joinLabelParts(name, subtitle)}
       leading={<RecordIcon entityType="contact" id={contact.id} title={name} />}
       title={
         <>

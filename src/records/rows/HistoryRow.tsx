@@ -8,6 +8,7 @@ import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import type { IconGlyph } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
+import { joinLabelParts } from '../../ui/joinLabelParts';
 import { Text } from '../../ui/Text';
 import type { Hue } from '../../ui/theme/theme';
 import { describeCustomer } from '../linkValues';
@@ -44,9 +45,7 @@ export function describeHistoryEntry(
     time,
     subtitle,
     lineCount: hasExcerpt ? 2 : 1,
-    label: [entry.subject, HISTORY_TYPE_LABELS[entry.type], subtitle, time]
-      .filter(Boolean)
-      .join(', '),
+    label: joinLabelParts(entry.subject, HISTORY_TYPE_LABELS[entry.type], subtitle, time),
   };
 }
 

@@ -1,5 +1,6 @@
 import { STAGE_LABELS } from '../../domain/entities/opportunity';
 import { useFormatter } from '../../ui/format/FormatterContext';
+import { joinLabelParts } from '../../ui/joinLabelParts';
 import { Text } from '../../ui/Text';
 import { describeOwner } from '../describeOwner';
 import { RecordRow, type EntityRowProps } from '../RecordRow';
@@ -17,7 +18,7 @@ export function OpportunityRow({
     <RecordRow
       entityType="opportunity"
       record={opportunity}
-      label={[name, STAGE_LABELS[stage], owner, amount].filter(Boolean).join(', ')}
+      label={joinLabelParts(name, STAGE_LABELS[stage], owner, amount)}
       subtitle={
         <>
           <Text variant="secondary" weight="medium" color={STAGE_HUES[stage]}>

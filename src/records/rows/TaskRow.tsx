@@ -7,6 +7,7 @@ import { Badge } from '../../ui/Badge';
 import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { Icon } from '../../ui/Icon';
+import { joinLabelParts } from '../../ui/joinLabelParts';
 import { Text } from '../../ui/Text';
 import { describeCustomer } from '../linkValues';
 import { RecordRow, type EntityRowProps } from '../RecordRow';
@@ -44,16 +45,14 @@ export function TaskRow({
     <RecordRow
       entityType="task"
       record={task}
-      label={[
+      label={joinLabelParts(
         task.title,
         isHighPriority && 'High priority',
         subtitle,
         isOverdue && 'Overdue',
         dateText,
         task.recurrence && FREQUENCY_LABELS[task.recurrence.frequency],
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      )}
       actions={
         task.status === 'open'
           ? [

@@ -21,6 +21,7 @@ import type { Formatter } from '../../../ui/format/formatter';
 import { useFormatter } from '../../../ui/format/FormatterContext';
 import { Icon } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
+import { joinLabelParts } from '../../../ui/joinLabelParts';
 import { Menu } from '../../../ui/Menu';
 import { IsSwipedOpenContext } from '../../../ui/SwipeActions';
 import { Text } from '../../../ui/Text';
@@ -135,7 +136,7 @@ export function OpportunityCard({
   return (
     <View>
       <Touchable
-        label={[opportunity.name, owner, amount, probability, dateLabel].filter(Boolean).join(', ')}
+        label={joinLabelParts(opportunity.name, owner, amount, probability, dateLabel)}
         onPress={() => !isSwipedOpen && openRecord('opportunity', opportunity.id)}
         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) =>

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import {
   chooseMenuItem,
   fillIn,
@@ -135,4 +135,24 @@ test('More lists its areas when pressed in an area that the sidebar opened', asy
   await press('More', 'tab');
 
   expect(await screen.findByRole('button', { name: 'Organizations' })).toBeOnTheScreen();
+});
+
+test('an area without records has no detail pane', async () => {
+  await renderApp({ window: TABLET_WINDOW });
+
+  await openArea('Contacts');
+
+  await screen.findByRole('heading', { name: 'No contacts yet' });
+  await waitFor(() => expect(screen.queryByText('No contact selected')).not.toBeOnTheScreen());
+});
+
+test('the first record of an area opens beside its list', async () => {
+  await renderApp({ window: TABLET_WINDOW });
+  await openArea('Contacts');
+  await press('Add contact');
+  await fillIn('First name', 'Erin');
+
+  await press('Save');
+
+  expect(await screen.findByRole('button', { name: 'Erin', selected: true })).toBeOnTheScreen();
 });

@@ -10,42 +10,34 @@ import {
 } from '@react-navigation/native';
 import compact from 'lodash/compact';
 import { createContext, use, useMemo, type ComponentType, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useIsBoardShown } from '../features/opportunities/opportunityView';
-import { AREA_INFO, type AreaInfo } from '../routes/areas';
+import type { Area } from '../domain/preferences';
 import { NavigatorContext, useNavigator } from '../routes/NavigatorContext';
 import type { ListParameters } from '../routes/recordParameters';
 import type { ScreenName } from '../routes/screens';
-import { EmptyState } from '../ui/EmptyState';
-import { ListPaneContext, RootRouteKeysContext, Screen } from '../ui/Screen';
-import { SPLIT_BREAKPOINT } from '../ui/theme/metrics';
+import { ListPaneContext, RootRouteKeysContext } from '../ui/Screen';
 import { useIsWideWindow } from '../ui/theme/useTheme';
 import { buildNavigator, isSheet } from './createNavigator';
 import { STACK_SCREENS, type RouteComponent } from './features';
+import { SelectionPrompt } from './SelectionPrompt';
 import { findAreaByRootScreen } from './tabs';
+import { useHasListPane } from './useHasListPane';
 
 type Route = RouteProp<ParamListBase>;
 
 /** The route that the list pane shows, with its area. */
-const SplitContext = createContext<{ listRouteKey: string; area: AreaInfo } | null>(null);
+const SplitContext = createContext<{ listRouteKey: string; area: Area } | null>(null);
 
 /** Wraps `Component` so that, while the list pane shows its route, the stack shows a prompt instead. */
 export function withListPane(Component: RouteComponent): ComponentType {
   return function StackScreen() {
     const route = useRoute();
     const split = use(SplitContext);
-    if (split?.listRouteKey !== route.key) return <Component route={route} />;
-    const { label, glyph, selectionPrompt = '' } = split.area;
-    return (
-      <Screen title={label} titleStyle="hidden">
-        <EmptyState
-          glyph={glyph}
-          hue="gray"
-          title={selectionPrompt}
-          message="Choose one from the list to see it here."
-        />
-      </Screen>
+    return split?.listRouteKey === route.key ? (
+      <SelectionPrompt area={split.area} />
+    ) : (
+      <Component route={route} />
     );
   };
 }
@@ -95,20 +87,15 @@ interface SplitViewProps {
   children: ReactNode;
 }
 
-/** In a wide window, shows an area's list beside its stack. The board takes the full width instead. */
+/** In a wide window, shows an area's list beside its stack. */
 export function SplitView({ state, descriptors, children }: SplitViewProps) {
-  const isWideEnough = useWindowDimensions().width >= SPLIT_BREAKPOINT;
   const listIndex = state.routes[0]?.name === 'More' ? 1 : 0;
   const listRoute = state.routes[listIndex];
   const area = findAreaByRootScreen(listRoute?.name);
-  const isBoardShown =
-    useIsBoardShown(listRoute?.params as ListParameters) && area === 'opportunities';
-  const listRouteKey =
-    isWideEnough && !isBoardShown && area && AREA_INFO[area].selectionPrompt
-      ? listRoute?.key
-      : undefined;
+  const hasListPane = useHasListPane(area, listRoute?.params as ListParameters);
+  const listRouteKey = hasListPane ? listRoute?.key : undefined;
   const split = useMemo(
-    () => (listRouteKey && area ? { listRouteKey, area: AREA_INFO[area] } : null),
+    () => (listRouteKey && area ? { listRouteKey, area } : null),
     [listRouteKey, area],
   );
   const navigation = listRouteKey && descriptors[listRouteKey]?.navigation;
@@ -142,6 +129,12 @@ export function SplitView({ state, descriptors, children }: SplitViewProps) {
 
 const styles = StyleSheet.create((theme) => ({
   container: { flex: 1, flexDirection: 'row' },
-  listPane: { width: 372, borderRightWidth: 1, borderRightColor: theme.colors.separator },
+  listPane: {
+    width: '42%',
+    minWidth: 372,
+    maxWidth: 420,
+    borderRightWidth: 1,
+    borderRightColor: theme.colors.separator,
+  },
   stack: { flex: 1 },
 }));

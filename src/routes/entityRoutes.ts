@@ -1,4 +1,4 @@
-import type { EntityType, RecordType } from '../domain/entityTypes';
+import { RECORD_TYPES, type EntityType, type RecordType } from '../domain/entityTypes';
 import type { Area } from '../domain/preferences';
 
 export const RECORD_SCREENS = {
@@ -45,3 +45,8 @@ export const ENTITY_AREAS: Record<EntityType, Area> = {
   glossaryTerm: 'glossary',
   customField: 'settings',
 };
+
+/** Returns the record type that `area` lists, if it is one of the seven record lists. */
+export function findRecordType(area: Area): RecordType | undefined {
+  return RECORD_TYPES.find((entityType) => ENTITY_AREAS[entityType] === area);
+}

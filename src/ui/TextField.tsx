@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Separator } from './Card';
@@ -28,44 +28,83 @@ export interface TextFieldProps extends TextInputProps {
   /** Shows `label` as the placeholder instead of above the text. */
   isLabelHidden?: boolean;
   error?: string;
+  hasSeparator?: boolean;
   ref?: Ref<TextInputInstance>;
 }
 
-/** A labelled text input, as a row of a `Card`. */
-export function TextField({ label, isLabelHidden, error, ...props }: TextFieldProps) {
+/** A labelled text input, as a row of a `Card`. While it is idle and blank, the label fills the row. */
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  hasSeparator = true,
+  ...props
+}: TextFieldProps) {
   const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const labelColor = error ? 'red' : 'secondaryText';
+  const isLabelEnlarged = !isFocused && !props.value && !props.placeholder;
   return (
     <View>
-      {!isLabelHidden && (
-        <Text
-          aria-hidden
-          variant="footnote"
-          color={error ? 'red' : 'secondaryText'}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-      )}
-      <TextInput
-        placeholder={isLabelHidden ? label : undefined}
-        placeholderTextColor={theme.colors.secondaryText}
-        selectionColor={theme.colors.accent}
-        {...props}
-        aria-label={label}
-        style={[
-          styles.input,
-          !isLabelHidden && styles.labelledInput,
-          props.multiline && styles.multiline,
-        ]}
-      />
+      <View>
+        {!isLabelHidden && (
+          <Text
+            aria-hidden
+            variant="footnote"
+            color={labelColor}
+            style={[styles.label, isLabelEnlarged && styles.hidden]}
+          >
+            {label}
+          </Text>
+        )}
+        {!isLabelHidden && isLabelEnlarged && (
+          <View aria-hidden style={[styles.enlargedLabel, props.multiline && styles.topAligned]}>
+            <Text color={labelColor} numberOfLines={2}>
+              {label}
+            </Text>
+          </View>
+        )}
+        <TextInput
+          placeholder={isLabelHidden ? label : undefined}
+          placeholderTextColor={theme.colors.secondaryText}
+          selectionColor={theme.colors.accent}
+          {...props}
+          aria-label={label}
+          onFocus={(event) => {
+            setIsFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            props.onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            !isLabelHidden && styles.labelledInput,
+            props.multiline && styles.multiline,
+          ]}
+        />
+      </View>
       <FieldError message={error} />
-      <Separator />
+      {hasSeparator && <Separator />}
     </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   label: { paddingHorizontal: MARGIN, paddingTop: 10 },
+  // The small label keeps its space, so that focusing a field moves nothing.
+  hidden: { opacity: 0 },
+  enlargedLabel: {
+    position: 'absolute',
+    top: 0,
+    right: MARGIN,
+    bottom: 0,
+    left: MARGIN,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  topAligned: { justifyContent: 'flex-start', paddingTop: 14 },
   input: {
     paddingHorizontal: MARGIN,
     paddingVertical: 15,

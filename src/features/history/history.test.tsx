@@ -48,6 +48,17 @@ describe('list and detail', () => {
     expect(await screen.findByText(/^Wants the service plan/)).toBeOnTheScreen();
   });
 
+  test('Follow up adds a task that is linked like its entry', async () => {
+    await renderApp({ database: 'sample' });
+    await openArea('History');
+    await press(/^Pricing call/);
+
+    await press('Follow up');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Follow up: Pricing call');
+    expect(await screen.findByRole('button', { name: 'About, Workshop refit' })).toBeOnTheScreen();
+  });
+
   test('the type filter narrows the list', async () => {
     await renderApp({ database: 'sample' });
     await openArea('History');

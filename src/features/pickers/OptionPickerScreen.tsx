@@ -54,7 +54,7 @@ export function OptionPickerScreen({ route }: ScreenProps<'OptionPicker'>) {
             onPress={() => closeWithResult(item.value)}
           />
         )}
-        ListHeaderComponent={
+        ListFooterComponent={
           isNewOptionOffered ? (
             <ActionRow
               title={`Create “${newOption}”`}

@@ -1,8 +1,8 @@
 import isEmpty from 'lodash/isEmpty';
 import upperFirst from 'lodash/upperFirst';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { commitChanges } from '../../data/commitChanges';
 import { findExistingMatch } from '../../data/duplicates';
@@ -25,7 +25,10 @@ import { requestScreenResult, useCloseWithResult } from '../../routes/screenResu
 import type { ScreenParameters, ScreenProps } from '../../routes/screens';
 import { createRequiredContext } from '../../services/requiredContext';
 import { EmptyState } from '../../ui/EmptyState';
-import { ActionRow, RadioRow } from '../../ui/SettingRows';
+import type { IconGlyph } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { Row } from '../../ui/Row';
+import { RadioRow } from '../../ui/SettingRows';
 import { SheetScreen } from '../../ui/SheetScreen';
 
 const [PickerContext, usePicker] = createRequiredContext<
@@ -42,6 +45,27 @@ function PickerRow({ record }: { record: LinkedRecord<EntityType> }) {
       leading={<RecordIcon entityType={entityType} id={record.id} title={title} />}
       isSelected={record.id === selectedId}
       onPress={() => select(record.id)}
+    />
+  );
+}
+
+/** An action whose icon and title line up with those of `PickerRow`. */
+function PickerActionRow({
+  title,
+  glyph,
+  onPress,
+}: {
+  title: string;
+  glyph: IconGlyph;
+  onPress(): void;
+}) {
+  return (
+    <Row
+      title={title}
+      titleColor="accent"
+      lineCount={2}
+      leading={<IconTile glyph={glyph} hue="accent" shape="circle" />}
+      onPress={onPress}
     />
   );
 }
@@ -98,9 +122,9 @@ function CreateRow({ entityType, text }: { entityType: RecordType; text: string 
   }
 
   return (
-    <ActionRow
+    <PickerActionRow
       title={text ? `Create “${text}”` : `New ${getDefinition(entityType).singularLabel}`}
-      glyph={CirclePlus}
+      glyph={Plus}
       onPress={() => void createRecord()}
     />
   );
@@ -121,14 +145,14 @@ export function RecordPickerScreen({ route }: ScreenProps<'RecordPicker'>) {
     <>
       {canCreate && isRecordType(entityType) && <CreateRow entityType={entityType} text={text} />}
       {Boolean(selectedId) && !text && (
-        <ActionRow
+        <PickerActionRow
           title={`No ${singularLabel}`}
-          glyph={CircleSlash}
+          glyph={X}
           onPress={() => closeWithResult(null)}
         />
       )}
       {isLimited && (
-        <ActionRow
+        <PickerActionRow
           title={`Show all ${pluralLabel}`}
           glyph={List}
           onPress={() => setIsShowingAll(true)}

@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ListTodo from 'lucide-react-native/icons/list-todo';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useVisibleAreas } from '../../data/hooks/usePreferences';
@@ -39,7 +40,7 @@ function TaskSummary({ task }: { task: LinkedRecord<'task'> }) {
       <DetailHeader
         icon={
           <IconTile
-            glyph={CircleCheck}
+            glyph={isOpen ? ListTodo : CircleCheck}
             hue={isOpen ? 'accent' : 'green'}
             shape="circle"
             size={DETAIL_ICON_SIZE}

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
   centered: { alignSelf: 'stretch' },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4 },
   centeredLine: { justifyContent: 'center' },
-  badges: { gap: 6, marginTop: 6 },
+  badges: { gap: 6, marginTop: 6, marginBottom: 4 },
   fullLine: { width: '100%' },
   shrink: { flexShrink: 1 },
   // The negative margin gives the link a 44 pt target without spreading the lines.

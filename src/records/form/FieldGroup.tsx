@@ -78,7 +78,9 @@ export function MoreFields({ names, children }: Omit<FieldGroupProps, 'autoFocus
     <>
       <CustomFieldGroup />
       {isExpanded ? (
-        <FieldGroup names={allNames}>{children}</FieldGroup>
+        <Group title="More fields">
+          <FieldGroup names={allNames}>{children}</FieldGroup>
+        </Group>
       ) : (
         <Card>
           <ActionRow title="More fields" glyph={ChevronDown} onPress={() => setIsExpanded(true)} />

@@ -45,6 +45,7 @@ export function LabeledValuesInput({ path, format }: { path: string; format: 'em
           <FormTextInput
             path={`${path}.${index}.value`}
             label={label}
+            hasSeparator={false}
             autoFocus={entry.value === ''}
             {...KEYBOARDS[format]}
           />

@@ -183,6 +183,5 @@ test('a selection survives a resize to the split view', async () => {
 
   await act(() => setWindow(TABLET_WINDOW));
 
-  await screen.findByRole('heading', { name: 'No contact selected' });
-  expect(screen.getByText('2 selected')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: '2 contacts selected' })).toBeOnTheScreen();
 });

@@ -21,6 +21,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { HeaderButton, HeaderMenu } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
+import { useIsLargeText } from '../../ui/theme/useTheme';
 import { useAddRecord } from '../useAddRecord';
 import { formatRecordCount } from '../useDeleteRecords';
 import { FilterChips } from './FilterChips';
@@ -61,6 +62,7 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
   } = props;
   const { openScreen } = useNavigator();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const addRecord = useAddRecord();
   const listFilter = useListFilter(props);
   const { filter, sort } = listFilter;
@@ -155,7 +157,14 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
     );
   }
 
-  const placeholder = `Search ${totalCount ? formatRecordCount(formatter, entityType, totalCount) : pluralLabel}`;
+  const searchScope = totalCount
+    ? formatRecordCount(formatter, entityType, totalCount)
+    : pluralLabel;
+  const search = {
+    placeholder: isLargeText ? 'Search' : `Search ${searchScope}`,
+    text: searchText,
+    onChangeText: setSearchText,
+  };
   return (
     <Screen
       title={title}
@@ -168,7 +177,7 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
           actions
         )
       }
-      search={{ placeholder, text: searchText, onChangeText: setSearchText }}
+      search={totalCount === 0 && searchText === '' ? undefined : search}
     >
       <SelectionContext value={selection}>
         <RecordList<Type>

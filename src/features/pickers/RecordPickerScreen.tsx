@@ -176,6 +176,7 @@ export function RecordPickerScreen({ route }: ScreenProps<'RecordPicker'>) {
           filter={{ entityType, databaseId, selector: isLimited ? { organizationId } : undefined }}
           searchText={searchText}
           Row={PickerRow}
+          canRecycleRows
           layout="plain"
           header={header}
           emptyState={

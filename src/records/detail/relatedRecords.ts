@@ -1,8 +1,5 @@
-import { combineLatest, defaultIfEmpty, map, type Observable } from 'rxjs';
 import type { Links } from '../../data/links';
-import { observeCount } from '../../data/liveQueries';
 import type { RecordQuery } from '../../data/recordQuery';
-import type { Store } from '../../data/store';
 import { buildTimelineCondition } from '../../data/timeline';
 import type { RecordType } from '../../domain/entityTypes';
 
@@ -30,14 +27,4 @@ export function buildRelatedQuery(
   if (entityType === 'history' && parentType === 'organization')
     return { ...query, conditions: [buildTimelineCondition(databaseId, parent.id)] };
   return { ...query, selector };
-}
-
-/** Emits each of `queries` with its record count. */
-export function observeRelatedCounts(
-  store: Store,
-  queries: RelatedQuery[],
-): Observable<{ query: RelatedQuery; count: number }[]> {
-  return combineLatest(
-    queries.map((query) => observeCount(store, query).pipe(map((count) => ({ query, count })))),
-  ).pipe(defaultIfEmpty([]));
 }

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useStore } from '../../data/hooks/contexts';
 import { useLiveQuery } from '../../data/hooks/useLiveQuery';
@@ -38,6 +38,10 @@ function OpenForm({ loaded: latest, ...props }: RecordFormProps & { loaded: Load
   const [{ isNew, baseValues }] = useState(latest);
   const [textInputPaths] = useState(() => new Set<string>());
   const { form, save } = useRecordForm(props, { ...latest, isNew, baseValues });
+  const context = useMemo(
+    () => ({ entityType, isNew, customFields: latest.customFields, textInputPaths }),
+    [entityType, isNew, latest.customFields, textInputPaths],
+  );
   return (
     <SheetScreen
       title={getTitle(props, isNew)}
@@ -53,11 +57,7 @@ function OpenForm({ loaded: latest, ...props }: RecordFormProps & { loaded: Load
           />
         )}
         <FormProvider {...form}>
-          <RecordFormContext
-            value={{ entityType, isNew, customFields: latest.customFields, textInputPaths }}
-          >
-            {children}
-          </RecordFormContext>
+          <RecordFormContext value={context}>{children}</RecordFormContext>
         </FormProvider>
       </ScrollContent>
     </SheetScreen>

@@ -185,6 +185,7 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
           sort={sort}
           searchText={searchText}
           Row={Row}
+          canRecycleRows
           layout={layout}
           isAlphabetical={alphabeticalSorts.includes(sort.key)}
           getGroup={getGroup && ((record) => getGroup(record, sort))}

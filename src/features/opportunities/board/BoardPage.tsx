@@ -73,7 +73,10 @@ function SwipeableCard({ record }: { record: LinkedRecord<'opportunity'> }) {
   const deleteRecords = useDeleteRecords();
   const deleteRecord = () => void deleteRecords('opportunity', [record.id], record.name);
   return (
-    <SwipeActions actions={[{ label: 'Delete', glyph: Trash, hue: 'red', onPress: deleteRecord }]}>
+    <SwipeActions
+      itemId={record.id}
+      actions={[{ label: 'Delete', glyph: Trash, hue: 'red', onPress: deleteRecord }]}
+    >
       <OpportunityCard opportunity={record} />
     </SwipeActions>
   );
@@ -133,6 +136,7 @@ export function BoardPage({
     <RecordList
       {...board.getStageQuery(stage)}
       Row={SwipeableCard}
+      canRecycleRows
       layout="separate"
       header={header}
       footer={totals.data && OPEN_STAGES.includes(stage) ? footer : undefined}

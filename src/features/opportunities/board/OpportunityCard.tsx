@@ -147,13 +147,13 @@ export function OpportunityCard({
       </Touchable>
       {hasNextTask && isStacked && (
         <View style={styles.taskLine}>
-          <NextTaskBadge opportunity={opportunity} isMultiline />
+          <NextTaskBadge key={opportunity.id} opportunity={opportunity} isMultiline />
         </View>
       )}
       <View style={styles.footer}>
         {isTaskInline && (
           <View style={styles.inlineTask}>
-            <NextTaskBadge opportunity={opportunity} />
+            <NextTaskBadge key={opportunity.id} opportunity={opportunity} />
           </View>
         )}
         <View aria-hidden style={[styles.date, !isTaskInline && styles.grow]}>

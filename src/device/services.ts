@@ -1,6 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Storage } from 'expo-sqlite/kv-store';
 import { loadCloudSyncModule } from '../../modules/cloud-sync';
 import { createIdGenerator } from '../services/idGenerator';
 import { createKeyValueStore } from '../services/keyValueStore';
@@ -13,6 +12,7 @@ import { deviceContacts } from './deviceContacts';
 import { deviceDialogs } from './dialogs';
 import { deviceWidget } from './DueTodayWidget';
 import { deviceFiles } from './files';
+import { openKeyValueBackend } from './keyValueBackend';
 import { deviceMailComposer } from './mailComposer';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeMenu } from './NativeMenu';
@@ -37,11 +37,7 @@ export function createDeviceServices(): Services {
   const clock = createDeviceClock(deviceLifecycle);
   return {
     sqlDriver: deviceSqlDriver,
-    keyValueStore: createKeyValueStore({
-      getItem: (key) => Storage.getItemSync(key),
-      setItem: (key, value) => Storage.setItemSync(key, value),
-      removeItem: (key) => Storage.removeItemSync(key),
-    }),
+    keyValueStore: createKeyValueStore(openKeyValueBackend()),
     clock,
     createId: createIdGenerator(getRandomValues, clock),
     locale: getDeviceLocale(),

@@ -45,9 +45,11 @@ export async function putCloudRecordStates(
 ): Promise<void> {
   if (states.length === 0) return;
   await executor.query(sql`
-    INSERT OR REPLACE INTO cloud_record (recordId, changeTag, modifiedAt, textHistory)
+    INSERT INTO cloud_record (recordId, changeTag, modifiedAt, textHistory)
     SELECT value ->> 'id', value ->> 'changeTag', value ->> 'modifiedAt', value ->> 'textHistory'
-    FROM json_each(${JSON.stringify(states)})
+    FROM jsonb_each(${JSON.stringify(states)}) WHERE true
+    ON CONFLICT (recordId) DO UPDATE SET changeTag = excluded.changeTag,
+      modifiedAt = excluded.modifiedAt, textHistory = excluded.textHistory, downloadError = NULL
   `);
 }
 

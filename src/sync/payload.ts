@@ -37,9 +37,10 @@ export function getSyncedFields(entityType: EntityType, record: AnyRecord): AnyR
   const derivedFields = record._deleted
     ? {}
     : getUntypedDefinition(entityType).deriveFields(record);
-  return Object.fromEntries(
-    Object.entries(record).filter(([key]) => !key.startsWith('_') && !(key in derivedFields)),
-  ) as AnyRecord;
+  const syncedFields: Record<string, unknown> = {};
+  for (const key of Object.keys(record))
+    if (!key.startsWith('_') && !(key in derivedFields)) syncedFields[key] = record[key];
+  return syncedFields as AnyRecord;
 }
 
 export function encodePayload(payload: Payload): string {
@@ -54,7 +55,9 @@ export function decodePayload(id: string, text: string): Payload | null {
     // The schema supplies fields that an earlier release lacks, and would drop a later release's.
     const completeRecord = isTombstone
       ? createTombstone(record)
-      : { ...getUntypedDefinition(entityType).schema.parse(record), ...record, _deleted: false };
+      : Object.assign(getUntypedDefinition(entityType).schema.parse(record), record, {
+          _deleted: false,
+        });
     return {
       entityType,
       isTombstone,

@@ -160,6 +160,21 @@ describe('uploading', () => {
   });
 });
 
+test('a failed download keeps the pages that arrived before it', async () => {
+  const { phone, tablet, databaseId } = await createSyncedDevices();
+  await createContacts(phone, databaseId, 300);
+  await phone.sync();
+  tablet.cloudStore.interceptor = async (name, send) => {
+    if (name === 'fetchChanges')
+      tablet.cloudStore.interceptor = () => Promise.reject(new CloudError('networkFailure'));
+    return send();
+  };
+
+  await tablet.sync();
+
+  expect(await tablet.findRecords('contact')).not.toHaveLength(0);
+});
+
 describe('one bad record', () => {
   test.each(['invalidArguments', 'serverRejectedRequest'])(
     'a record refused with %s is reported and blocks no other',

@@ -13,7 +13,7 @@ import { getSyncState, resetCloudState, updateSyncState } from './syncState';
 export interface CycleOptions {
   /** Also purges, and retries the records that the cloud refused or that were unreadable. */
   includesMaintenance: boolean;
-  /** Called after each page of changes has been stored. */
+  /** Called after each page of changes has arrived. */
   onPage?: (recordCount: number) => void;
 }
 

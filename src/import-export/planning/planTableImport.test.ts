@@ -140,6 +140,20 @@ describe('related records', () => {
     ]);
   });
 
+  test.each([
+    ['M. Jean Dupont', 'Jean Dupont', 1],
+    ['Jean Dupont', 'Prof. Dr. Jean Dupont', 1],
+    ['M. Jean Dupont (jean@a.example)', 'Jean Dupont (jean@a.example)', 1],
+    ['M. Camille Dupont', 'Mme Camille Dupont', 2],
+    ['Mrs Lee', 'Lee', 2],
+  ])('links to %s and to %s create %i contacts', async (firstLink, secondLink, expectedCount) => {
+    const database = await openTestDatabase();
+
+    await importFile(database, `Subject,Contact\nQuote,${firstLink}\nCall,${secondLink}`, 'task');
+
+    expect(await listRecords(database, 'contact')).toHaveLength(expectedCount);
+  });
+
   test('a skipped row creates no organization', async () => {
     expect((await planFile(await openTestDatabase(), 'Name,Company\n,Acme')).changes).toEqual([]);
   });

@@ -3,6 +3,7 @@ import type { Reader } from '../../data/transaction';
 import type { EntityType } from '../../domain/entityTypes';
 import type { AnyRecord } from '../../domain/records';
 import { yieldToEventLoop, type JobControl } from '../job';
+import { isSamePersonName, removeHonorifics } from '../values/names';
 import { getIdentity, haveConflict, isUuid, normalizeId, type Identity } from './identity';
 
 /** A record of the target database, or one that the import will create. */
@@ -44,6 +45,14 @@ export class RecordIndex {
     return this.buckets.get(key)?.entries.slice(0, MAX_CANDIDATE_COUNT) ?? [];
   }
 
+  private getNameKey(name: string): string {
+    return `name:${this.entityType === 'contact' ? removeHonorifics(name) : name}`;
+  }
+
+  hasName(entry: IndexEntry, name: string): boolean {
+    return this.entityType === 'contact' ? isSamePersonName(entry.name, name) : entry.name === name;
+  }
+
   private findUnclaimed(key: string, isCompatible: (entry: IndexEntry) => boolean) {
     const bucket = this.buckets.get(key);
     if (!bucket) return undefined;
@@ -67,7 +76,7 @@ export class RecordIndex {
     if (externalId) this.addToBucket(`id:${externalId}`, entry);
     // Nothing links to a history entry or a task.
     if (this.entityType !== 'history' && this.entityType !== 'task')
-      this.addToBucket(`name:${name}`, entry);
+      this.addToBucket(this.getNameKey(name), entry);
     for (const email of emails) this.addToBucket(`email:${email}`, entry);
     for (const key of uniqueKeys) this.addToBucket(`unique:${key}`, entry);
     if (!state.isClaimed) for (const key of storedKeys) this.addToBucket(`key:${key}`, entry);
@@ -79,7 +88,11 @@ export class RecordIndex {
   }
 
   findByName(name: string): IndexEntry[] {
-    return this.getEntries(`name:${name}`);
+    const entries = this.getEntries(this.getNameKey(name));
+    const exactEntries = entries.filter((entry) => entry.name === name);
+    return exactEntries.length > 0
+      ? exactEntries
+      : entries.filter((entry) => this.hasName(entry, name));
   }
 
   findByEmail(email: string): IndexEntry[] {
@@ -95,7 +108,7 @@ export class RecordIndex {
     const entries = this.findById(id);
     if (isUuid(id)) return entries.find((entry) => entry.id === id) ?? entries[0];
     return entries.find(
-      (entry) => entry.name === name || entry.emails.some((email) => emails.includes(email)),
+      (entry) => this.hasName(entry, name) || entry.emails.some((email) => emails.includes(email)),
     );
   }
 

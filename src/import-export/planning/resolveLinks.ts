@@ -66,7 +66,7 @@ function findEntry(
 
   const emailEntries = index.findByEmail(email).filter((entry) => !hasOtherId(entry));
   const emailEntry =
-    emailEntries.find((entry) => entry.name === name) ??
+    emailEntries.find((entry) => index.hasName(entry, name)) ??
     emailEntries.find((entry) => !name || (emailEntries.length === 1 && !entry.isNew));
   if (emailEntry || !name) return emailEntry;
 

@@ -32,11 +32,13 @@ function getIndex({ indexes }: PlannerContext, recordType: RecordType): RecordIn
 }
 
 export function matchDraftId(context: PlannerContext, draft: RowDraft): IndexEntry | undefined {
-  const fileIds = [draft.id, draft.values.externalId].filter((id) => typeof id === 'string');
-  if (fileIds.length === 0) return undefined;
-  const identity = getIdentity(draft.recordType, draft.values);
   const index = getIndex(context, draft.recordType);
-  return fileIds.map((id) => index.matchId(id, identity)).find(Boolean);
+  const knownIds = [draft.id, draft.values.externalId]
+    .filter((id) => typeof id === 'string')
+    .filter((id) => index.findById(id).length > 0);
+  if (knownIds.length === 0) return undefined;
+  const identity = getIdentity(draft.recordType, draft.values);
+  return knownIds.map((id) => index.matchId(id, identity)).find(Boolean);
 }
 
 function buildValues(draft: RowDraft, { linkIds }: ResolvedLinks): Values {

@@ -1,3 +1,5 @@
+import dropWhile from 'lodash/dropWhile';
+
 export interface PersonName {
   firstName: string;
   lastName: string;
@@ -10,6 +12,18 @@ const SURNAME_PARTICLE =
 
 export function isHonorific(text: string): boolean {
   return text.split(' ').every((word) => HONORIFIC.test(word));
+}
+
+/** Returns "Jean Dupont" for "M. Jean Dupont". "Mrs Lee" stays, since "Lee" could be anyone. */
+export function removeHonorifics(fullName: string): string {
+  const words = fullName.split(' ');
+  const nameWords = dropWhile(words, isHonorific);
+  return nameWords.length > 1 ? nameWords.join(' ') : fullName;
+}
+
+/** Returns whether two names are equal, or differ only in that one of them has an honorific. */
+export function isSamePersonName(left: string, right: string): boolean {
+  return left === right || removeHonorifics(left) === right || left === removeHonorifics(right);
 }
 
 /** Splits "Piet van der Berg" or "van der Berg, Piet". No word is dropped. */

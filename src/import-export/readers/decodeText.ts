@@ -1,14 +1,36 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { analyse } from 'chardet';
+import { chardet } from 'jschardet';
 
-/** chardet's score for valid UTF-8 with one to three accents. It can rank Latin-1 prose higher. */
-const VALID_UTF8_CONFIDENCE = 80;
+/**
+ * The supported encodings: the decoder's label by the detector's name. Another Latin code page
+ * would be chosen for some Windows-1252 files with few accents.
+ */
+const LABELS_BY_ENCODING: Record<string, string> = {
+  ascii: 'utf-8',
+  'utf-8': 'utf-8',
+  'UTF-8-SIG': 'utf-8',
+  'UTF-16': 'utf-16le',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+  'Windows-1251': 'windows-1251',
+  'Windows-1252': 'windows-1252',
+  'Windows-1253': 'windows-1253',
+  'Windows-1255': 'windows-1255',
+  'Windows-1256': 'windows-1256',
+  CP932: 'shift_jis',
+  CP949: 'euc-kr',
+  GB18030: 'gb18030',
+  Big5: 'big5',
+};
 
-/** Decodes a text file in any common encoding. The result has `\n` line endings. */
+/** Decodes a text file in any supported encoding. The result has `\n` line endings. */
 export function decodeText(bytes: Uint8Array): string {
-  const matches = analyse(bytes);
-  const utf8Match = matches.find(
-    ({ name, confidence }) => name === 'UTF-8' && confidence >= VALID_UTF8_CONFIDENCE,
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: Object.keys(LABELS_BY_ENCODING),
+    maxBytes: Number.MAX_SAFE_INTEGER,
+  });
+  return legacyHookDecode(bytes, LABELS_BY_ENCODING[encoding ?? 'utf-8']).replace(
+    /\r*\n|\r/g,
+    '\n',
   );
-  return legacyHookDecode(bytes, (utf8Match ?? matches[0])?.name).replace(/\r*\n|\r/g, '\n');
 }

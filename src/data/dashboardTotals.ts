@@ -6,7 +6,6 @@ import { buildFieldSql } from '../storage/compileQuery';
 import { buildValueList, sql } from '../storage/sql';
 import { observeRead } from './liveQueries';
 import { getStageTotals, type StageTotal } from './opportunityTotals';
-
 import { buildScopeSql } from './recordQuery';
 import type { Store } from './store';
 import type { Reader } from './transaction';

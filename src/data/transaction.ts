@@ -90,19 +90,20 @@ function createEvent(
   const derivedFields = isTombstone ? {} : getUntypedDefinition(entityType).deriveFields(record);
   // SQLite scans a document's keys in order, so those that the indexes read come first.
   const leadingFields = {
+    _deleted: isTombstone,
     deletedAt: record.deletedAt,
     databaseId: record.databaseId,
     id: record.id,
   };
   const documentData: StoredDocument = {
-    _deleted: isTombstone,
+    _attachments: {},
     ...leadingFields,
     ...derivedFields,
     ...record,
     ...derivedFields,
+    _deleted: isTombstone,
     _rev: createRevision(store.revisionToken, previousDocumentData),
     _meta: { lwt: getWriteTime() },
-    _attachments: {},
   };
   const writeOperation = previous ? 'UPDATE' : 'INSERT';
   return {

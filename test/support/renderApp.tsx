@@ -103,9 +103,16 @@ export async function renderApp({
     services,
     databaseId,
     /** The running app's database, to inspect it or to write as sync would. */
-    async getDatabase() {
+    async getDatabase(): Promise<DatabaseFixture> {
       await waitFor(() => expect(appStore).toBeDefined());
-      return createDatabaseFixture(appStore, databaseId);
+      const fixture = createDatabaseFixture(appStore, databaseId);
+      // A write updates the live queries on screen.
+      return {
+        ...fixture,
+        createRecord: (entityType, values) => act(() => fixture.createRecord(entityType, values)),
+        updateRecord: (entityType, id, edit) =>
+          act(() => fixture.updateRecord(entityType, id, edit)),
+      };
     },
     /** Kills the app and starts it again on the same storage. */
     async restartApp() {

@@ -28,7 +28,7 @@ test('Calendar recovers after access is turned on in the system settings', async
   await app.press('Open Settings');
   await app.press('Calendars: Full Access', 'switch');
   await app.press('Done');
-  await app.press('Work');
+  await app.press('Work', 'radio');
 
   await expect(app.getControl(/^Lunch with Jonas/)).toBeVisible();
 });

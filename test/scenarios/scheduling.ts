@@ -10,12 +10,12 @@ export async function answerCalendarPrompt(app: PreviewApp, answer: string) {
 async function openCalendarChooser(app: PreviewApp) {
   await openSampleArea(app, 'Calendar');
   await answerCalendarPrompt(app, 'Allow Full Access');
-  await app.getControl('Work').waitFor();
+  await app.getControl('Work', 'radio').waitFor();
 }
 
 async function openAgenda(app: PreviewApp, calendarLabel = 'Work') {
   await openCalendarChooser(app);
-  await app.press(calendarLabel);
+  await app.press(calendarLabel, 'radio');
   await app.getControl(/^Calendar, /).waitFor();
 }
 
@@ -46,6 +46,12 @@ async function openDraft(app: PreviewApp) {
   await writeEmail(app);
 }
 
+async function openMailWithDraft(app: PreviewApp) {
+  await openDraft(app);
+  await app.press('Close');
+  await app.openArea('Mail');
+}
+
 async function openWidgetSettings(app: PreviewApp, size: string) {
   await app.openArea('Settings');
   await app.press(/^Widget/);
@@ -68,10 +74,10 @@ export const scenarios: Scenarios = {
     await app.launchWithDatabase();
     await app.openArea('Mail');
   },
-  'mail-list': async (app) => {
-    await openDraft(app);
-    await app.press('Close');
-    await app.openArea('Mail');
+  'mail-list': openMailWithDraft,
+  'mail-search': async (app) => {
+    await openMailWithDraft(app);
+    await app.search('maya');
   },
   'mail-no-results': async (app) => {
     await openSampleArea(app, 'Mail');

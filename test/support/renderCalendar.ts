@@ -3,7 +3,7 @@ import { findRecords } from '../../src/data/readRecords';
 import { setStoredValue } from '../../src/data/storedValue';
 import { STORED_CALENDAR_ID } from '../../src/features/calendar/calendarQueries';
 import { createFakeServices } from '../fakes/services';
-import { openArea, press, renderApp } from './renderApp';
+import { openArea, PHONE_WINDOW, press, renderApp } from './renderApp';
 
 /** Returns the instant of a local time in January 2027. Today is the 12th. */
 export const getInstant = (day, hours, minutes = 0) =>
@@ -15,6 +15,7 @@ export function renderCalendarApp({
   calendarId = 'work',
   events = [],
   hiddenAreas = [],
+  window = PHONE_WINDOW,
 } = {}) {
   const services = createFakeServices();
   services.calendar.state.permission = permission;
@@ -22,6 +23,7 @@ export function renderCalendarApp({
   setStoredValue(services.keyValueStore, STORED_CALENDAR_ID, calendarId);
   return renderApp({
     services,
+    window,
     preferences: { hiddenAreas },
     arrange: (database) => database.createRecord('contact', { firstName: 'Maya' }),
   });

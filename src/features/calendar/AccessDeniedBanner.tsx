@@ -10,7 +10,7 @@ export function AccessDeniedBanner({ consequence }: { consequence: string }) {
       glyph={CalendarOff}
       hue="amber"
       title="Calendar access is off"
-      message={`${consequence} To change that, choose Full Access under Calendars in the Settings app.`}
+      message={`${consequence} To turn access on, choose Full Access under Calendars in the Settings app.`}
       action={{ label: 'Open Settings', onPress: () => void calendar.openSettings() }}
     />
   );

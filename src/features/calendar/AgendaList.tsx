@@ -1,6 +1,6 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { use, useState } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { use, useState, type ReactNode } from 'react';
 import { View, type ViewInstance } from 'react-native';
 import { useRecords } from '../../data/hooks/useRecords';
 import type { IsoDate } from '../../domain/dates';
@@ -38,8 +38,14 @@ function useLinkedTasks(events: CalendarEvent[]) {
   return (event: CalendarEvent) => tasks?.find((task) => task.id === getLinkedId(event));
 }
 
+interface AgendaListProps {
+  calendarInfo: CalendarInfo;
+  /** Follows the day grid, in its column. */
+  children?: ReactNode;
+}
+
 /** The next 14 days of one calendar. It must be inside `ScrollContent`. */
-export function AgendaList({ calendarInfo }: { calendarInfo: CalendarInfo }) {
+export function AgendaList({ calendarInfo, children }: AgendaListProps) {
   const { calendar } = useServices();
   const { invalidate } = useCalendarContext();
   const { openScreen, openRecord } = useNavigator();
@@ -54,11 +60,7 @@ export function AgendaList({ calendarInfo }: { calendarInfo: CalendarInfo }) {
   );
   const getLinkedTask = useLinkedTasks(query.data ?? []);
 
-  if (query.hasError)
-    return <ErrorState title="Your events couldn’t be loaded" onRetry={query.retry} />;
-  if (!query.data) return null;
-
-  const days = buildAgenda(query.data, formatter.today);
+  const days = buildAgenda(query.data ?? [], formatter.today);
   const listedDays = days.filter(({ items }, index) => index === 0 || items.length > 0);
 
   function scrollToDay(date: IsoDate) {
@@ -101,7 +103,11 @@ export function AgendaList({ calendarInfo }: { calendarInfo: CalendarInfo }) {
     );
   }
 
-  if (days.every(({ items }) => items.length === 0)) {
+  function renderDays() {
+    if (query.hasError)
+      return <ErrorState title="Your events couldn’t be loaded" onRetry={query.retry} />;
+    if (!query.data) return null;
+    if (days.some(({ items }) => items.length > 0)) return listedDays.map(renderDay);
     return (
       <EmptyState
         glyph={CalendarIcon}
@@ -109,18 +115,20 @@ export function AgendaList({ calendarInfo }: { calendarInfo: CalendarInfo }) {
         title="No events coming up"
         message={`${calendarInfo.title} has nothing in the next ${AGENDA_DAY_COUNT} days.`}
       >
-        <Button
-          label="Schedule an event"
-          glyph={CalendarPlus}
-          onPress={() => openScreen('Schedule', {})}
-        />
+        <Button label="Add event" glyph={Plus} onPress={() => openScreen('Schedule', {})} />
       </EmptyState>
     );
   }
+
   return (
     <Columns
-      leading={<DayGrid days={days} color={calendarInfo.color} onSelect={scrollToDay} />}
-      trailing={listedDays.map(renderDay)}
+      leading={
+        <>
+          <DayGrid days={days} color={calendarInfo.color} onSelect={scrollToDay} />
+          {children}
+        </>
+      }
+      trailing={renderDays()}
       trailingRatio={1.5}
     />
   );

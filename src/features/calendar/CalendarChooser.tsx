@@ -5,8 +5,8 @@ import { joinParts } from '../../domain/text';
 import type { CalendarInfo } from '../../services/calendar';
 import type { MenuItem } from '../../services/controls';
 import { Card } from '../../ui/Card';
-import { Row } from '../../ui/Row';
 import { Group } from '../../ui/Section';
+import { RadioRow } from '../../ui/SettingRows';
 
 const DOT_SIZE = 12;
 
@@ -30,25 +30,25 @@ function CalendarDot({ color }: { color: string }) {
   return <View style={styles.dot(color)} />;
 }
 
-/** Lists `calendars` by account. */
-export function CalendarChooser({
-  calendars,
-  onSelect,
-}: {
+interface CalendarChooserProps {
   calendars: CalendarInfo[];
+  selectedId: string | null;
   onSelect(calendarId: string): void;
-}) {
+}
+
+/** Lists `calendars` by account. */
+export function CalendarChooser({ calendars, selectedId, onSelect }: CalendarChooserProps) {
   return Object.entries(groupBy(calendars, 'accountName')).map(([accountName, members]) => (
     <Group key={accountName} title={accountName}>
       <Card>
         {members.map(({ id, title, color, isWritable }) => (
-          <Row
+          <RadioRow
             key={id}
             title={title}
             trailing={isWritable ? undefined : 'Read-only'}
             leading={<CalendarDot color={color} />}
             leadingWidth={DOT_SIZE}
-            hasChevron
+            isSelected={id === selectedId}
             onPress={() => onSelect(id)}
           />
         ))}

@@ -74,10 +74,15 @@ function AccessDenied() {
 function ChosenCalendar({ calendars }: Pick<CalendarAccess, 'calendars'>) {
   const { keyValueStore } = useServices();
   const tryWrite = useTryWrite();
+  const { hasTwoColumns } = useColumnLayout();
   const chosenId = useStoredValue(STORED_CALENDAR_ID);
   const chosenCalendar = calendars.find(({ id }) => id === chosenId);
   const chooseCalendar = (calendarId: string) =>
     tryWrite(() => setStoredValue(keyValueStore, STORED_CALENDAR_ID, calendarId));
+
+  const chooser = (
+    <CalendarChooser calendars={calendars} selectedId={chosenId} onSelect={chooseCalendar} />
+  );
 
   if (calendars.length === 0) {
     return (
@@ -107,21 +112,23 @@ function ChosenCalendar({ calendars }: Pick<CalendarAccess, 'calendars'>) {
             message="It was deleted, or its account was removed from this device. Choose another."
           />
         )}
-        <CalendarChooser calendars={calendars} onSelect={chooseCalendar} />
+        {chooser}
       </>
     );
   }
   const description = joinParts(chosenCalendar.title, !chosenCalendar.isWritable && 'Read-only');
   return (
     <>
-      <ChipGroup>
-        <MenuChip
-          text={description}
-          label={`Calendar, ${description}`}
-          items={buildCalendarMenuItems(calendars, chosenCalendar.id, chooseCalendar)}
-        />
-      </ChipGroup>
-      <AgendaList calendarInfo={chosenCalendar} />
+      {!hasTwoColumns && (
+        <ChipGroup>
+          <MenuChip
+            text={description}
+            label={`Calendar, ${description}`}
+            items={buildCalendarMenuItems(calendars, chosenCalendar.id, chooseCalendar)}
+          />
+        </ChipGroup>
+      )}
+      <AgendaList calendarInfo={chosenCalendar}>{hasTwoColumns && chooser}</AgendaList>
     </>
   );
 }

@@ -1,9 +1,11 @@
 import chunk from 'lodash/chunk';
+import uniq from 'lodash/uniq';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { parseDateValue, type IsoDate } from '../../domain/dates';
 import { Card } from '../../ui/Card';
 import { useFormatter } from '../../ui/format/FormatterContext';
+import { Group } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import type { AgendaDay } from './agenda';
@@ -23,6 +25,7 @@ interface DayGridProps {
 export function DayGrid({ days, color, onSelect }: DayGridProps) {
   const { today, formatDate, formatLongDay, formatCount, formatNumber } = useFormatter();
   const weeks = chunk(days, DAYS_PER_ROW);
+  const months = uniq(days.map(({ date }) => formatDate(date, 'monthYear')));
 
   function renderDay({ date, items }: AgendaDay) {
     const isToday = date === today;
@@ -54,38 +57,40 @@ export function DayGrid({ days, color, onSelect }: DayGridProps) {
   }
 
   return (
-    <Card>
-      <View style={styles.grid}>
-        <View aria-hidden style={styles.week}>
-          {weeks[0]?.map(({ date }) => (
-            <Text
-              key={date}
-              variant="footnote"
-              color="secondaryText"
-              maxScale={MAX_TEXT_SCALE}
-              numberOfLines={1}
-              isCentered
-              style={styles.weekday}
-            >
-              {formatDate(date, 'weekday')}
-            </Text>
+    <Group title={months.join(' – ')}>
+      <Card>
+        <View style={styles.grid}>
+          <View aria-hidden style={styles.week}>
+            {weeks[0]?.map(({ date }) => (
+              <Text
+                key={date}
+                variant="footnote"
+                color="secondaryText"
+                maxScale={MAX_TEXT_SCALE}
+                numberOfLines={1}
+                isCentered
+                style={styles.weekday}
+              >
+                {formatDate(date, 'weekday')}
+              </Text>
+            ))}
+          </View>
+          {weeks.map((week, index) => (
+            <View key={index} style={styles.week}>
+              {week.map(renderDay)}
+            </View>
           ))}
         </View>
-        {weeks.map((week, index) => (
-          <View key={index} style={styles.week}>
-            {week.map(renderDay)}
-          </View>
-        ))}
-      </View>
-    </Card>
+      </Card>
+    </Group>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  grid: { gap: 4, paddingHorizontal: 4, paddingVertical: 12 },
+  grid: { gap: 4, paddingHorizontal: 4, paddingTop: 12, paddingBottom: 6 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1 },
-  cell: { flex: 1, minWidth: 0, alignItems: 'center', gap: 3 },
+  cell: { flex: 1, minWidth: 0, alignItems: 'center', gap: 2, paddingBottom: 6 },
   number: {
     width: 36,
     height: 36,

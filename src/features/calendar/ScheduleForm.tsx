@@ -9,6 +9,7 @@ import type { RecordOf } from '../../domain/records';
 import { validateRecord } from '../../domain/validation';
 import { ContactPickerRow } from '../../records/ContactPickerRow';
 import { useDiscardGuard } from '../../records/form/useDiscardGuard';
+import { RecordIcon } from '../../records/RecordIcon';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useReminderPermission } from '../../records/useReminderPermission';
 import { useServices } from '../../services/ServicesContext';
@@ -102,12 +103,18 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
       }}
     >
       <ScrollContent>
-        {context && <ScheduleNotice context={context} preferredId={values.calendarId} />}
+        {context && (
+          <ScheduleNotice context={context} preferredId={values.calendarId} isNewTask={!task} />
+        )}
         {isLoaded && (
           <>
             <Card>
               {task && !canHaveEvent ? (
-                <StaticRow title={task.title} lineCount={3} />
+                <StaticRow
+                  title={task.title}
+                  lineCount={3}
+                  leading={<RecordIcon entityType="task" id={task.id} title={task.title} />}
+                />
               ) : (
                 <TextField
                   label="Title"

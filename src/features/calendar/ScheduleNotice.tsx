@@ -6,20 +6,22 @@ import { AccessDeniedBanner } from './AccessDeniedBanner';
 import { useRequestCalendarPermission } from './calendarQueries';
 import { getTargetCalendar, type ScheduleContext } from './scheduleValues';
 
-const TASK_ONLY = 'This is saved as a task, with no event.';
+const NEW_TASK_ONLY = 'This is saved as a task, with no event.';
+const TASK_TIME_ONLY = 'Saving changes only the task’s time.';
 
-/** Says, before saving, why the event will not go where the user expects. */
-export function ScheduleNotice({
-  context,
-  preferredId,
-}: {
+interface ScheduleNoticeProps {
   context: ScheduleContext;
   preferredId: string | null;
-}) {
+  isNewTask: boolean;
+}
+
+/** Says, before saving, why the event will not go where the user expects. */
+export function ScheduleNotice({ context, preferredId, isNewTask }: ScheduleNoticeProps) {
   const requestPermission = useRequestCalendarPermission();
   const target = getTargetCalendar(context, preferredId);
+  const consequence = isNewTask ? NEW_TASK_ONLY : TASK_TIME_ONLY;
 
-  if (context.permission === 'denied') return <AccessDeniedBanner consequence={TASK_ONLY} />;
+  if (context.permission === 'denied') return <AccessDeniedBanner consequence={consequence} />;
   if (context.permission === 'undetermined') {
     return (
       <Banner
@@ -37,7 +39,7 @@ export function ScheduleNotice({
         glyph={Lock}
         hue="amber"
         title={context.event ? 'This event is read-only' : 'No calendar accepts new events'}
-        message={context.event ? 'Saving changes only the task’s time.' : TASK_ONLY}
+        message={consequence}
       />
     );
   }

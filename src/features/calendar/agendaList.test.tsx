@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { chooseMenuItem, fillIn, openArea, press } from '../../../test/support/renderApp';
+import {
+  chooseMenuItem,
+  fillIn,
+  openArea,
+  press,
+  TABLET_WINDOW,
+} from '../../../test/support/renderApp';
 import {
   LUNCH,
   openCalendar,
@@ -25,6 +31,14 @@ test('shows only the chosen calendar', async () => {
   await openCalendar({ events: [LUNCH] });
 
   await chooseMenuItem('Calendar, Work', 'Home');
+
+  expect(await screen.findByRole('heading', { name: 'No events coming up' })).toBeOnTheScreen();
+});
+
+test('a wide window lists the calendars beside the events', async () => {
+  await openCalendar({ events: [LUNCH], window: TABLET_WINDOW });
+
+  await press('Home', 'radio');
 
   expect(await screen.findByRole('heading', { name: 'No events coming up' })).toBeOnTheScreen();
 });

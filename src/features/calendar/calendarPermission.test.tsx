@@ -14,7 +14,7 @@ test('granting it and choosing a calendar shows that calendar’s events', async
   await openCalendar({ permission: 'undetermined', calendarId: null, events: [LUNCH] });
 
   await press('Connect calendar');
-  await press('Work');
+  await press('Work', 'radio');
 
   expect(
     await screen.findByRole('button', { name: /^Lunch, 12:00.PM to 1:00.PM/ }),

@@ -109,7 +109,7 @@ export function DuplicatesScreen({ route }: ScreenProps<'Duplicates'>) {
     route.params?.entityType ?? 'contact',
   );
   return (
-    <Screen title="Duplicates" titleStyle="large">
+    <Screen title="Duplicates">
       <ScrollContent>
         {TYPE_OPTIONS.every(({ value }) => isEntityVisible(value)) && (
           <SegmentedControl<MergeableType>

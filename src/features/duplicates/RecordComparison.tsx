@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import without from 'lodash/without';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -19,7 +20,7 @@ import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { Group } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { ComparisonRow } from './ComparisonRow';
+import { CombinedRow, ConflictRow } from './ComparisonRows';
 
 type MergeableRecord = LinkedRecord<MergeableType>;
 
@@ -45,7 +46,7 @@ interface RecordComparisonProps {
   onChange(paths: string[]): void;
 }
 
-/** Both records field by field, with a choice wherever the merged record holds only one value. */
+/** Both records field by field. The fields that need a choice come first. */
 export function RecordComparison({
   entityType,
   records,
@@ -64,24 +65,22 @@ export function RecordComparison({
     ),
   ];
 
-  function renderRow([path, field]: (typeof fields)[number]) {
-    const texts = records.map((record) => formatValue(formatter, record, path, field));
-    if (!texts.some(Boolean)) return null;
-    const isConflict =
-      singleValuePaths.includes(path) && texts.every(Boolean) && texts[0] !== texts[1];
-    const choice = {
-      index: Number(secondChosenPaths.includes(path)),
-      onChange: (index: number) =>
-        onChange(without(secondChosenPaths, path).concat(index === 1 ? path : [])),
-    };
-    return (
-      <ComparisonRow
-        key={path}
-        label={field.label}
-        texts={texts}
-        choice={isConflict ? choice : undefined}
-      />
-    );
+  const rows = fields
+    .map(([path, field]) => ({
+      path,
+      label: field.label,
+      texts: records.map((record) => formatValue(formatter, record, path, field)),
+    }))
+    .filter(({ texts }) => texts.some(Boolean));
+  const [conflicts, combinedRows] = partition(
+    rows,
+    ({ path, texts }) =>
+      singleValuePaths.includes(path) && texts.every(Boolean) && texts[0] !== texts[1],
+  );
+
+  function chooseValue(path: string, recordIndex: number) {
+    const otherPaths = without(secondChosenPaths, path);
+    onChange(recordIndex === 1 ? [...otherPaths, path] : otherPaths);
   }
 
   return (
@@ -104,9 +103,36 @@ export function RecordComparison({
           </View>
         ))}
       </View>
-      <Group footer="Choose the main value where the two differ. The other is kept as an extra email or phone, or in the notes. All related records move to the merged one.">
-        <Card>{fields.map(renderRow)}</Card>
-      </Group>
+      {conflicts.length > 0 && (
+        <Group
+          title="Choose the main value"
+          footer="The other is kept as an extra email or phone, or in the notes."
+        >
+          <Card>
+            {conflicts.map(({ path, label, texts }) => (
+              <ConflictRow
+                key={path}
+                label={label}
+                texts={texts}
+                chosenIndex={secondChosenPaths.includes(path) ? 1 : 0}
+                onChoose={(index) => chooseValue(path, index)}
+              />
+            ))}
+          </Card>
+        </Group>
+      )}
+      {combinedRows.length > 0 && (
+        <Group title="Combined for you">
+          <Card>
+            {combinedRows.map(({ path, label, texts }) => (
+              <CombinedRow key={path} label={label} texts={texts} />
+            ))}
+          </Card>
+        </Group>
+      )}
+      <Text variant="footnote" color="secondaryText" isCentered>
+        All related records move to the merged one.
+      </Text>
     </>
   );
 }

@@ -10,8 +10,9 @@ import { validateRecord } from '../../domain/validation';
 import { useDiscardGuard } from '../../records/form/useDiscardGuard';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useReminderPermission } from '../../records/useReminderPermission';
-import { useRunCommand } from '../../records/useRunCommand';
+import { showWriteError, useRunCommand } from '../../records/useRunCommand';
 import { useNavigator } from '../../routes/NavigatorContext';
+import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { DateRow } from '../../ui/DateRow';
@@ -29,13 +30,14 @@ function QuickTaskSheet() {
   const databaseId = useDatabaseId();
   const navigation = useNavigation();
   const { openScreen } = useNavigator();
+  const { dialogs } = useServices();
   const runCommand = useRunCommand();
   const { requestPermissionIfNeeded } = useReminderPermission();
   const customFields = useCustomFields('task').data ?? [];
   const quickTask = useQuickTask();
   const hasText = quickTask.text.trim() !== '';
   const markSaved = useDiscardGuard(hasText);
-  const isSavingRef = useRef(false);
+  const isSubmittingRef = useRef(false);
 
   function closeSheet() {
     markSaved();
@@ -49,24 +51,32 @@ function QuickTaskSheet() {
   }
 
   async function saveTask() {
-    if (!hasText || isSavingRef.current) return;
-    isSavingRef.current = true;
     const values = await quickTask.getTaskValues();
     // Only the full form can fill in a required custom field.
     if (!isEmpty(validateRecord('task', values, { isNew: true, customFields })))
       return openTaskForm();
     const change = buildCreateChange('task', { id: store.createId(), databaseId }, values);
     const commit = await runCommand(() => commitChanges(store, [change]), 'Task added');
-    isSavingRef.current = commit !== null;
+    isSubmittingRef.current = commit !== null;
     if (!commit) return;
     closeSheet();
     await requestPermissionIfNeeded(values.dueAt);
   }
 
+  /** Runs `action` once. It reads the store to parse the text, which can fail. */
+  function submitText(action: () => Promise<void>) {
+    if (!hasText || isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    action().catch((error: unknown) => {
+      isSubmittingRef.current = false;
+      void showWriteError(dialogs, error);
+    });
+  }
+
   return (
     <SheetScreen
       title={TITLE}
-      confirm={{ label: 'Save', isDisabled: !hasText, onPress: () => void saveTask() }}
+      confirm={{ label: 'Save', isDisabled: !hasText, onPress: () => submitText(saveTask) }}
     >
       <ScrollContent>
         <Card>
@@ -78,7 +88,7 @@ function QuickTaskSheet() {
             autoFocus
             returnKeyType="done"
             onChangeText={quickTask.setText}
-            onSubmitEditing={() => void saveTask()}
+            onSubmitEditing={() => submitText(saveTask)}
           />
           {hasText && (
             <>
@@ -98,7 +108,7 @@ function QuickTaskSheet() {
           )}
         </Card>
         {hasText ? (
-          <Button label="More details" variant="plain" onPress={() => void openTaskForm()} />
+          <Button label="More details" variant="plain" onPress={() => submitText(openTaskForm)} />
         ) : (
           <RecordTypeGrid title="Or start from a form" />
         )}

@@ -21,7 +21,7 @@ async function typeTask(text: string, arrange = async (_database) => {}) {
     const { store, databaseId } = await app.getDatabase();
     return findRecords(store, { entityType: 'task', databaseId, limit: 10 });
   }
-  return { maya, saveTask };
+  return { maya, saveTask, getDatabase: app.getDatabase };
 }
 
 test('the contact and the due time appear as chips', async () => {
@@ -86,6 +86,17 @@ test('a required custom field continues in the task form', async () => {
   await press('Save');
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Call Maya');
+});
+
+test('a failed read on save is reported', async () => {
+  const { getDatabase } = await typeTask('Call Maya');
+  await screen.findByRole('button', { name: 'Contact, Maya Okafor' });
+  const { store } = await getDatabase();
+  jest.spyOn(store.sql, 'query').mockRejectedValue(new Error('disk I/O error'));
+
+  await press('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Couldn’t save' })).toBeOnTheScreen();
 });
 
 test('Cancel asks before it discards the text', async () => {

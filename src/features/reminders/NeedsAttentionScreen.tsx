@@ -54,7 +54,7 @@ export function NeedsAttentionScreen({ route }: ScreenProps<'NeedsAttention'>) {
   const reason = route.params?.reason;
   if (!reason) {
     return (
-      <Screen title="Needs attention" titleStyle="large">
+      <Screen title="Needs attention">
         <ScrollContent>
           <ReasonSections />
         </ScrollContent>
@@ -64,7 +64,7 @@ export function NeedsAttentionScreen({ route }: ScreenProps<'NeedsAttention'>) {
 
   const { label, FullList } = ATTENTION_LISTS[reason];
   return (
-    <Screen title={label} titleStyle="large">
+    <Screen title={label}>
       <FullList
         emptyState={
           <EmptyState

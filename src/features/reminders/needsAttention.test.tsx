@@ -37,6 +37,19 @@ test('each row says why', async () => {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
+test('a warranty row names the organization', async () => {
+  await renderApp({
+    async arrange({ createRecord }) {
+      const { id: organizationId } = await createRecord('organization', { name: 'Halden Marine' });
+      await createRecord('asset', { organizationId, name: 'Saw', warrantyEndDate: '2027-01-29' });
+    },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Saw, Warranty ends Jan 29, Halden Marine' }),
+  ).toBeOnTheScreen();
+});
+
 test('hidden areas leave the section', async () => {
   await renderDashboard({ preferences: { hiddenAreas: ['opportunities', 'assets'] } });
 

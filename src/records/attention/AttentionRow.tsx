@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LinkedRecord } from '../../data/links';
@@ -19,6 +20,8 @@ interface AttentionRowProps<Type extends DetailType> {
   record: LinkedRecord<Type>;
   /** Why the record needs attention. */
   explanation: string;
+  /** Shown on a line below `explanation`. */
+  organizationName?: string;
   fix: { text: string; onPress(): void };
 }
 
@@ -27,6 +30,7 @@ export function AttentionRow<Type extends DetailType>({
   entityType,
   record,
   explanation,
+  organizationName,
   fix,
 }: AttentionRowProps<Type>) {
   const { openRecord } = useNavigator();
@@ -37,7 +41,8 @@ export function AttentionRow<Type extends DetailType>({
       <View style={!isLargeText && styles.record}>
         <Row
           title={title}
-          subtitle={explanation}
+          subtitle={compact([explanation, organizationName]).join('\n')}
+          label={compact([title, explanation, organizationName]).join(', ')}
           lineCount={2}
           leading={
             !isLargeText && (

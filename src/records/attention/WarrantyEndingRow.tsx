@@ -76,6 +76,7 @@ export function WarrantyEndingRow({ record: asset }: EntityRowProps<'asset'>) {
       entityType="asset"
       record={asset}
       explanation={`Warranty ends ${endDate === today ? 'today' : formatDate(endDate, 'monthDay')}`}
+      organizationName={asset.links.organization?.name}
       fix={{ text: 'Renew', onPress: () => void chooseFix() }}
     />
   );

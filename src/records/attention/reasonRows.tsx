@@ -1,7 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
 import { buildUpdateChange } from '../../domain/changes';
 import { addDaysToDate } from '../../domain/dates';
-import { joinParts } from '../../domain/text';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter } from '../../ui/format/FormatterContext';
@@ -72,6 +71,7 @@ export function PastCloseDateRow({ record: opportunity }: EntityRowProps<'opport
       entityType="opportunity"
       record={opportunity}
       explanation={`Due to close ${formatTimeAgo(formatter, closeDate ?? formatter.today)}`}
+      organizationName={opportunity.links.organization?.name}
       fix={{ text: 'Update', onPress: () => void updateOpportunity() }}
     />
   );
@@ -84,7 +84,8 @@ export function NoNextStepRow({ record: opportunity }: EntityRowProps<'opportuni
     <AttentionRow
       entityType="opportunity"
       record={opportunity}
-      explanation={joinParts('No next step', opportunity.links.organization?.name)}
+      explanation="No next step"
+      organizationName={opportunity.links.organization?.name}
       fix={{ text: 'Add task', onPress: () => openScreen('TaskForm', { initialValues }) }}
     />
   );

@@ -18,6 +18,8 @@ import { MARGIN } from '../../ui/theme/metrics';
 import { DraftRow, LoggedEmailRow } from './MailRows';
 import { useListedDrafts } from './useListedDrafts';
 
+const LOGGED_GROUP = { title: 'Logged' };
+
 function NoEmailsState({ onCompose }: { onCompose(): void }) {
   const isHistoryVisible = useIsEntityVisible()('history');
   return (
@@ -27,8 +29,8 @@ function NoEmailsState({ onCompose }: { onCompose(): void }) {
       title="No emails yet"
       message={
         isHistoryVisible
-          ? 'Write to a contact from here. Your drafts and the emails you log stay in one list.'
-          : 'Write to a contact from here. Your drafts stay in this list.'
+          ? 'Write to a contact, and find your drafts and logged emails here.'
+          : 'Write to a contact, and find your drafts here.'
       }
     >
       <Button label="Write an email" glyph={SquarePen} onPress={onCompose} />
@@ -75,10 +77,11 @@ export function MailScreen() {
           searchText={searchText}
           Row={LoggedEmailRow}
           layout="grouped"
-          getGroup={() => ({ title: 'Logged' })}
+          getGroup={() => LOGGED_GROUP}
+          searchGroup={LOGGED_GROUP}
           header={draftList && <View style={styles.drafts}>{draftList}</View>}
           emptyState={renderEmptyState()}
-          noResultsState={renderEmptyState() ?? <></>}
+          noResultsState={renderEmptyState()}
         />
       ) : (
         <ScrollContent>{draftList ?? renderEmptyState()}</ScrollContent>

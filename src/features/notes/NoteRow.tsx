@@ -14,7 +14,7 @@ interface NoteRowProps {
   /** The note's depth in the tree. */
   depth?: number;
   /** Replaces the title, date and first line. */
-  content?: Pick<RowProps, 'label' | 'title' | 'subtitle'>;
+  content?: Pick<RowProps, 'label' | 'title' | 'subtitle' | 'lineCount'>;
 }
 
 export function NoteRow({ record, depth = 0, content }: NoteRowProps) {

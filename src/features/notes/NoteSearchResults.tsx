@@ -24,6 +24,7 @@ function MatchRow({ record: note }: EntityRowProps<'note'>) {
     label: subtitle ? `${title}, ${subtitle}` : title,
     title: <HighlightedText text={title} tokens={tokens} variant="body" />,
     subtitle: subtitle && <HighlightedText text={subtitle} tokens={tokens} variant="secondary" />,
+    lineCount: 2,
   };
   return <NoteRow record={note} content={content} />;
 }

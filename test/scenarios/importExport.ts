@@ -106,6 +106,16 @@ export const scenarios: Scenarios = {
     await openBackups(app);
     await app.getControl(/^Restore/).waitFor();
   },
+  'backups-failed': async (app) => {
+    await app.launch();
+    await app.getControl('Create your first database').waitFor();
+    await app.page.evaluate(() => {
+      window.preview.services.files.writeFile = () => Promise.reject(new Error('No space left'));
+    });
+    await app.press('Try it with sample data');
+    await openBackups(app);
+    await app.getControl('Try again').waitFor();
+  },
   'backups-empty': async (app) => {
     await app.launchWithDatabase();
     await openBackups(app);

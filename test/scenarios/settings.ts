@@ -58,14 +58,18 @@ async function addDeletedBatch(
       await app.callHook('updateRecord', entityType, id, { deletedAt, deletionBatchId: deletedAt });
 }
 
-async function deleteSampleDatabase(app: PreviewApp) {
-  await app.launchWithSampleData();
+async function deleteOpenDatabase(app: PreviewApp) {
   const id = await app.callHook('getDatabaseId');
   await app.callHook('updateRecord', 'database', id, {
     deletedAt: '2027-01-10T18:00:00.000Z',
     deletionBatchId: id,
   });
   await app.getControl('Restore a deleted database').waitFor();
+}
+
+async function deleteSampleDatabase(app: PreviewApp) {
+  await app.launchWithSampleData();
+  await deleteOpenDatabase(app);
 }
 
 export const scenarios: Scenarios = {
@@ -133,6 +137,13 @@ export const scenarios: Scenarios = {
       noteFolder: [{ name: 'Old scripts' }],
       note: [{ title: 'Cold call' }, { title: 'Renewal' }],
     });
+  },
+  'database-list': async (app) => {
+    await app.launchWithDatabase(LONG_NAME.slice(0, 60));
+    await app.press(/switch database$/);
+    await app.press('Try it with sample data');
+    await app.getControl('Sample, switch database').waitFor();
+    await deleteOpenDatabase(app);
   },
   'welcome-deleted-database': deleteSampleDatabase,
   'deleted-databases': async (app) => {

@@ -18,7 +18,9 @@ interface BannerProps {
 export function Banner({ glyph, hue, title, message, action }: BannerProps) {
   return (
     <View style={styles.banner(hue)}>
-      <Icon glyph={glyph} color={hue} size={22} />
+      <View style={styles.icon}>
+        <Icon glyph={glyph} color={hue} size={22} />
+      </View>
       <View style={styles.texts}>
         <View role="alert" accessible style={styles.message}>
           <Text weight="semibold">{title}</Text>
@@ -44,7 +46,13 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: CARD_RADIUS,
     backgroundColor: theme.tints[hue],
   }),
+  icon: { height: theme.text.body.lineHeight, justifyContent: 'center' },
   texts: { flex: 1 },
   message: { gap: 2 },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -12 },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    paddingVertical: 12,
+    marginBottom: -12,
+  },
 }));

@@ -11,6 +11,8 @@ const VARIANTS = {
   plain: { foreground: 'accent', background: null },
 } satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
 
+const DISABLED_COLORS = { foreground: 'text', background: 'separator' } as const;
+
 interface ButtonProps {
   label: string;
   glyph?: IconGlyph;
@@ -20,7 +22,8 @@ interface ButtonProps {
 }
 
 export function Button({ label, glyph, variant = 'primary', isDisabled, onPress }: ButtonProps) {
-  const { foreground, background } = VARIANTS[variant];
+  const { foreground, background } =
+    isDisabled && variant !== 'plain' ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
       label={label}

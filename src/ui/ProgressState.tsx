@@ -1,9 +1,9 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from './Button';
 import { CenteredState } from './EmptyState';
 import { ProgressBar } from './ProgressBar';
-import { useTheme } from './theme/useTheme';
+import { Spinner } from './Spinner';
 
 interface ProgressStateProps {
   title: string;
@@ -15,11 +15,8 @@ interface ProgressStateProps {
 
 /** Fills a screen while a long job runs. */
 export function ProgressState({ title, message, percentage, onCancel }: ProgressStateProps) {
-  const { colors } = useTheme();
-  // It turns natively, so it shows activity while JavaScript is busy.
-  const spinner = <ActivityIndicator aria-hidden size="large" color={colors.accent} />;
   return (
-    <CenteredState icon={spinner} title={title} message={message}>
+    <CenteredState icon={<Spinner />} title={title} message={message}>
       <View style={styles.bar}>
         <ProgressBar label={title} fraction={percentage / 100} />
       </View>

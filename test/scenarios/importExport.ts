@@ -114,7 +114,7 @@ export const scenarios: Scenarios = {
     });
     await app.press('Try it with sample data');
     await openBackups(app);
-    await app.getControl('Try again').waitFor();
+    await app.getControl('Retry').waitFor();
   },
   'backups-empty': async (app) => {
     await app.launchWithDatabase();

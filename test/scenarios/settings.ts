@@ -139,7 +139,7 @@ export const scenarios: Scenarios = {
     });
   },
   'database-list': async (app) => {
-    await app.launchWithDatabase(LONG_NAME.slice(0, 60));
+    await app.launchWithDatabase('Consolidated Intercontinental Marine Engineering customers');
     await app.press(/switch database$/);
     await app.press('Try it with sample data');
     await app.getControl('Sample, switch database').waitFor();

@@ -1,60 +1,32 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useDatabaseSelection, useStore } from '../../data/hooks/contexts';
 import type { Backup } from '../../import-export/backups/backupFiles';
 import { KEPT_BACKUP_COUNT } from '../../import-export/backups/makeBackups';
 import { restoreBackup } from '../../import-export/backups/restoreBackup';
-import { MEGABYTE } from '../../import-export/limits';
 import { useJob } from '../../records/useJob';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { useServices } from '../../services/ServicesContext';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
+import { CenteredState, EmptyState, ErrorState } from '../../ui/EmptyState';
 import { useFormatter } from '../../ui/format/FormatterContext';
-import { IconTile } from '../../ui/IconTile';
+import { PageHeading } from '../../ui/PageHeading';
 import { ProgressState } from '../../ui/ProgressState';
-import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { ActionRow } from '../../ui/SettingRows';
-import { Text } from '../../ui/Text';
+import { Spinner } from '../../ui/Spinner';
 import { showToast } from '../../ui/Toast';
+import { BackupList } from './BackupList';
 import { useBackupGroups, type BackupGroup } from './useBackupGroups';
 
-const KILOBYTE = 1024;
-const EXPLANATION = `Each day that a database has changed, Solo CRM saves a copy on this device and keeps the last ${KEPT_BACKUP_COUNT}.`;
-
-function BackupList({ group, onRestore }: { group: BackupGroup; onRestore(backup: Backup): void }) {
-  const { formatDayAndTime, formatNumber } = useFormatter();
-  const formatSize = (byteCount: number) =>
-    byteCount < MEGABYTE
-      ? `${formatNumber(Math.ceil(byteCount / KILOBYTE))} KB`
-      : `${formatNumber(Number((byteCount / MEGABYTE).toFixed(1)))} MB`;
-  return (
-    <Group title={group.isDeleted ? `${group.databaseName} (deleted)` : group.databaseName}>
-      <Card>
-        {group.backups.map((backup) => (
-          <Row
-            key={backup.file.name}
-            label={`Restore ${group.databaseName} from ${formatDayAndTime(backup.createdAt)}`}
-            title={formatDayAndTime(backup.createdAt)}
-            subtitle={formatSize(backup.file.byteCount)}
-            leading={<IconTile glyph={ArchiveRestore} hue="amber" />}
-            trailing={
-              <Text variant="secondary" weight="medium" color="accent">
-                Restore
-              </Text>
-            }
-            onPress={() => onRestore(backup)}
-          />
-        ))}
-      </Card>
-    </Group>
-  );
-}
+const EXPLANATION = `Each day that a database changes, a copy is saved on this device. The last ${KEPT_BACKUP_COUNT} are kept.`;
+const FAILURE_TITLE = 'Today’s backup couldn’t be made';
+const FAILURE_REMEDY = 'Check that this device has free storage.';
 
 export function BackupsScreen() {
   const store = useStore();
@@ -92,12 +64,12 @@ export function BackupsScreen() {
 
   function renderContent() {
     if (progress) return <ProgressState {...progress} />;
+    if (!groups?.length && status === 'failed')
+      return <ErrorState title={FAILURE_TITLE} message={FAILURE_REMEDY} onRetry={retry} />;
     if (!groups?.length && status === 'running')
       return (
         groups && (
-          <Text role="status" variant="secondary" color="secondaryText" isCentered>
-            Making today’s backup…
-          </Text>
+          <CenteredState icon={<Spinner />} title="Making today’s backup…" message={EXPLANATION} />
         )
       );
     if (!groups?.length)
@@ -111,6 +83,22 @@ export function BackupsScreen() {
       );
     return (
       <>
+        {status === 'failed' ? (
+          <Banner
+            glyph={TriangleAlert}
+            hue="amber"
+            title={FAILURE_TITLE}
+            message={`Earlier backups are safe. ${FAILURE_REMEDY}`}
+            action={{ label: 'Retry', onPress: retry }}
+          />
+        ) : (
+          <PageHeading
+            glyph={ShieldCheck}
+            hue="green"
+            title="Backed up automatically"
+            message={EXPLANATION}
+          />
+        )}
         {groups.map((group) => (
           <BackupList
             key={group.databaseId}
@@ -118,9 +106,7 @@ export function BackupsScreen() {
             onRestore={(backup) => void confirmRestore(group, backup)}
           />
         ))}
-        <Group
-          footer={`${EXPLANATION} Deleting the app deletes them, so export a copy to keep one somewhere else.`}
-        >
+        <Group footer="Deleting the app deletes its backups. Export a copy to keep one somewhere else.">
           <Card>
             <ActionRow title="Export a copy" glyph={Share} onPress={() => openScreen('Export')} />
           </Card>
@@ -131,18 +117,7 @@ export function BackupsScreen() {
 
   return (
     <Screen title="Backups">
-      <ScrollContent>
-        {status === 'failed' && !progress && (
-          <Banner
-            glyph={TriangleAlert}
-            hue="amber"
-            title="Today’s backup couldn’t be made"
-            message={`${groups?.length ? 'Earlier backups are safe. ' : ''}Check that this device has free storage.`}
-            action={{ label: 'Try again', onPress: retry }}
-          />
-        )}
-        {renderContent()}
-      </ScrollContent>
+      <ScrollContent>{renderContent()}</ScrollContent>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Card, Separator } from '../../ui/Card';
+import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ReorderableRows } from '../../ui/reorder/ReorderableRows';
 import { Group } from '../../ui/Section';
@@ -79,18 +79,17 @@ export function ChoicesEditor({ choices, error, onChange }: ChoicesEditorProps) 
           renderItem={renderChoice}
           onReorder={onChange}
         />
-        {error !== undefined && (
-          <View style={styles.error}>
-            <FieldError message={error} />
-            <Separator />
-          </View>
-        )}
         <ActionRow
           title="Add choice"
           glyph={CirclePlus}
           onPress={() => insertChoice(choices.length)}
         />
       </Card>
+      {error !== undefined && (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      )}
     </Group>
   );
 }
@@ -105,5 +104,5 @@ const styles = StyleSheet.create({
     marginRight: -MARGIN,
   },
   input: { flex: 1 },
-  error: { paddingTop: 14 },
+  error: { paddingTop: 12, marginBottom: -8 },
 });

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import Database from 'lucide-react-native/icons/database';
 import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { commitChanges } from '../../data/commitChanges';
 import { buildDatabaseChange } from '../../data/databases';
 import { useDatabaseSelection, useStore } from '../../data/hooks/contexts';
@@ -13,6 +16,7 @@ import { useRunCommand } from '../../records/useRunCommand';
 import type { ScreenProps } from '../../routes/screens';
 import { Card } from '../../ui/Card';
 import { ColorPicker } from '../../ui/ColorPicker';
+import { IconTile } from '../../ui/IconTile';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { SheetScreen } from '../../ui/SheetScreen';
@@ -57,6 +61,9 @@ export function DatabaseFormScreen({ route }: ScreenProps<'DatabaseForm'>) {
       confirm={{ label: isNew ? 'Create' : 'Save', onPress: () => void save() }}
     >
       <ScrollContent>
+        <View style={styles.icon}>
+          <IconTile glyph={Database} hue={getDatabaseHue(values)} size={72} />
+        </View>
         <Card>
           <TextField
             label="Name"
@@ -70,7 +77,14 @@ export function DatabaseFormScreen({ route }: ScreenProps<'DatabaseForm'>) {
             onSubmitEditing={() => void save()}
           />
         </Card>
-        <Group title="Color">
+        <Group
+          title="Color"
+          footer={
+            isNew
+              ? 'A database holds its own contacts, tasks and notes. Most people need only one.'
+              : undefined
+          }
+        >
           <Card>
             <ColorPicker
               label="Color"
@@ -83,3 +97,5 @@ export function DatabaseFormScreen({ route }: ScreenProps<'DatabaseForm'>) {
     </SheetScreen>
   );
 }
+
+const styles = StyleSheet.create({ icon: { alignItems: 'center', paddingVertical: 8 } });

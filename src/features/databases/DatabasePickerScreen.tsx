@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDatabaseSelection } from '../../data/hooks/contexts';
 import { Screen } from '../../ui/Screen';
 import { SheetScreen } from '../../ui/SheetScreen';
+import { useIsWideWindow } from '../../ui/theme/useTheme';
 import { DatabaseList } from './DatabaseList';
 import { Welcome } from './Welcome';
 
@@ -10,9 +11,10 @@ const TITLE = 'Databases';
 /** The root screen while no database is open. */
 export function StartScreen() {
   const { databases, openDatabase } = useDatabaseSelection();
+  const isWideWindow = useIsWideWindow();
   if (databases.length === 0) return <Welcome />;
   return (
-    <Screen title={TITLE} titleStyle="large">
+    <Screen title={TITLE} titleStyle={isWideWindow ? 'inline' : 'large'}>
       <DatabaseList onSelect={openDatabase} />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
+import { useIsLargeText, useIsWideWindow } from '../../ui/theme/useTheme';
 import { DeletedDatabasesButton } from './DeletedDatabasesButton';
 import { useOpenSampleDatabase } from './useOpenSampleDatabase';
 
@@ -30,43 +31,64 @@ const BENEFITS = [
   },
 ] as const;
 
-/** The database picker while there is no database. */
-export function Welcome() {
+function Benefits() {
+  return (
+    <View style={styles.textBlock}>
+      {BENEFITS.map(({ glyph, hue, title, text }) => (
+        <View key={title} accessible style={styles.benefit}>
+          <IconTile glyph={glyph} hue={hue} size={46} />
+          <View style={styles.benefitTexts}>
+            <Text weight="semibold">{title}</Text>
+            <Text variant="secondary" color="secondaryText">
+              {text}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Actions() {
   const { openScreen } = useNavigator();
   const openSampleDatabase = useOpenSampleDatabase();
   return (
+    <View style={styles.actions}>
+      <FirstDownloadStatus />
+      <Button label="Create your first database" onPress={() => openScreen('DatabaseForm', {})} />
+      <View>
+        <Button label="Import a file" variant="plain" onPress={() => openScreen('Import')} />
+        <Button
+          label="Try it with sample data"
+          variant="plain"
+          onPress={() => void openSampleDatabase()}
+        />
+        <DeletedDatabasesButton />
+      </View>
+    </View>
+  );
+}
+
+/** The database picker while there is no database. */
+export function Welcome() {
+  const isWideWindow = useIsWideWindow();
+  // Large text fills the screen, so the benefits then follow the actions.
+  const isLargeText = useIsLargeText();
+  return (
     <Screen title="Welcome" titleStyle="hidden" background="surface">
       <ScrollContent maxWidth={480}>
-        <View style={styles.introduction}>
-          <Image source={appIcon} role="img" aria-label="Solo CRM" style={styles.icon} />
-          <Text role="heading" variant="screenTitle">
-            Your customers,{'\n'}kept by you
-          </Text>
-          {BENEFITS.map(({ glyph, hue, title, text }) => (
-            <View key={title} accessible style={styles.benefit}>
-              <IconTile glyph={glyph} hue={hue} size={46} />
-              <View style={styles.benefitTexts}>
-                <Text weight="semibold">{title}</Text>
-                <Text variant="secondary" color="secondaryText">
-                  {text}
-                </Text>
-              </View>
+        <View style={[styles.page, isWideWindow && styles.centeredPage]}>
+          <View style={styles.introduction}>
+            <View style={styles.textBlock}>
+              <Image source={appIcon} role="img" aria-label="Solo CRM" style={styles.icon} />
+              <Text role="heading" variant="screenTitle">
+                Your customers,{'\n'}kept by you
+              </Text>
             </View>
-          ))}
-        </View>
-        <FirstDownloadStatus />
-        <View style={styles.actions}>
-          <Button
-            label="Create your first database"
-            onPress={() => openScreen('DatabaseForm', {})}
-          />
-          <Button label="Import a file" variant="plain" onPress={() => openScreen('Import')} />
-          <Button
-            label="Try it with sample data"
-            variant="plain"
-            onPress={() => void openSampleDatabase()}
-          />
-          <DeletedDatabasesButton />
+            {!isLargeText && <Benefits />}
+          </View>
+          <Actions />
+          {isLargeText && <Benefits />}
         </View>
       </ScrollContent>
     </Screen>
@@ -74,9 +96,12 @@ export function Welcome() {
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexGrow: 1, gap: 24, paddingHorizontal: 16, paddingTop: 24 },
+  page: { flexGrow: 1, justifyContent: 'space-between', gap: 24 },
+  centeredPage: { justifyContent: 'center', gap: 48, paddingBottom: 44 },
+  introduction: { gap: 28, paddingTop: 24 },
+  textBlock: { gap: 24, paddingHorizontal: 16 },
   icon: { width: 76, height: 76 },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: 16 },
-  benefitTexts: { flex: 1 },
-  actions: { gap: 2, paddingHorizontal: 8 },
+  benefit: { flexDirection: 'row', gap: 16 },
+  benefitTexts: { flex: 1, justifyContent: 'center' },
+  actions: { gap: 12, paddingHorizontal: 8 },
 });

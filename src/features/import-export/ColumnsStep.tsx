@@ -115,13 +115,15 @@ export function ColumnsStep({ flow, input }: { flow: ImportFlow; input: TableInp
           </Card>
         </Group>
       </ScrollContent>
-      <ActionBar>
+      <ActionBar
+        note={
+          openQuestionCount > 0
+            ? `Answer ${formatCount(openQuestionCount, 'question')} first`
+            : undefined
+        }
+      >
         <Button
-          label={
-            openQuestionCount > 0
-              ? `Answer ${formatCount(openQuestionCount, 'question')} first`
-              : 'Preview'
-          }
+          label="Preview"
           isDisabled={!isCurrent || openQuestionCount > 0}
           onPress={() => void flow.previewImport(input)}
         />

@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { getContactName } from '../../domain/entities/contact';
 import { foldText, joinParts } from '../../domain/text';
+import { SelectionMark } from '../../records/list/Selection';
 import { RecordIcon } from '../../records/RecordIcon';
 import type { ContactCard } from '../../services/deviceContacts';
 import { useServices } from '../../services/ServicesContext';
@@ -15,7 +14,6 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { NoResultsState } from '../../ui/EmptyState';
 import { useFormatter } from '../../ui/format/FormatterContext';
-import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { SearchField } from '../../ui/SearchField';
 import { Section } from '../../ui/Section';
@@ -54,13 +52,7 @@ function CardRow({
           title={title}
         />
       }
-      accessory={
-        <Icon
-          glyph={isSelected ? CircleCheck : Circle}
-          size={24}
-          color={isSelected ? 'accent' : 'secondaryText'}
-        />
-      }
+      accessory={<SelectionMark isSelected={isSelected} />}
       touchableProps={{ role: 'checkbox', 'aria-checked': isSelected }}
       onPress={onPress}
     />

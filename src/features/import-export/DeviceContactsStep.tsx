@@ -54,7 +54,7 @@ export function DeviceContactsStep({
             glyph={Lock}
             hue="amber"
             title={status === 'denied' ? 'Contacts access is off' : 'No contacts are shared'}
-            message="Allow access in the Settings app to pick people. Solo CRM copies only those you choose, and never changes your address book."
+            message="Allow access in the Settings app. Solo CRM copies only the people you pick, and never changes your address book."
           >
             <Button label="Open Settings" onPress={() => void linking.openSettings()} />
           </EmptyState>

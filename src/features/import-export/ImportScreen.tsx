@@ -13,6 +13,7 @@ import { ColumnsStep } from './ColumnsStep';
 import { DeviceContactsStep } from './DeviceContactsStep';
 import { hasPendingChoices } from './importSteps';
 import { PreviewStep } from './PreviewStep';
+import { RefusalStep } from './RefusalStep';
 import { ResultStep } from './ResultStep';
 import { SourceStep } from './SourceStep';
 import { useImportFlow } from './useImportFlow';
@@ -54,12 +55,13 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
         return (
           <SourceStep
             flow={flow}
-            refusal={step.refusal}
             offersDeviceContacts={
               areContactsVisible && (initialRecordType ?? 'contact') === 'contact'
             }
           />
         );
+      case 'refusal':
+        return <RefusalStep flow={flow} fileName={step.fileName} error={step.error} />;
       case 'deviceContacts':
         return <DeviceContactsStep flow={flow} selectedIds={step.selectedIds} />;
       case 'columns':

@@ -59,12 +59,14 @@ function JsonDetails({ flow, input }: PreviewProps<JsonInput>) {
           <Card>
             <RadioRow
               title="A new database"
+              subtitle="Leaves your other databases as they are"
+              lineCount={2}
               isSelected={input.isNewDatabase}
               onPress={() => void flow.previewImport({ ...input, isNewDatabase: true })}
             />
             <RadioRow
               title={database.name}
-              subtitle="Updates the records that it already has"
+              subtitle="Adds new records and updates the rest"
               lineCount={2}
               isSelected={!input.isNewDatabase}
               onPress={() => void flow.previewImport({ ...input, isNewDatabase: false })}
@@ -98,7 +100,7 @@ export function PreviewStep({ flow, input, plan }: PreviewProps<ImportInput>) {
   return (
     <>
       <ScrollContent>
-        <StepIndicator currentLabel="Preview" />
+        <StepIndicator currentLabel="Preview" hasColumnsStep={input.kind === 'table'} />
         <Card>
           <FileRow input={input} />
         </Card>

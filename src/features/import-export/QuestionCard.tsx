@@ -67,6 +67,6 @@ export function QuestionCard({ question, answer, onAnswer }: QuestionCardProps) 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', gap: 12 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1, gap: 1 },
 });

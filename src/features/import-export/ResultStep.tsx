@@ -1,12 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { useDatabaseSelection } from '../../data/hooks/contexts';
 import { Button } from '../../ui/Button';
 import { useFormatter } from '../../ui/format/FormatterContext';
-import { IconTile } from '../../ui/IconTile';
+import { PageHeading } from '../../ui/PageHeading';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ActionBar } from './ActionBar';
 import type { ImportStep } from './importSteps';
@@ -38,20 +35,15 @@ export function ResultStep({
   return (
     <>
       <ScrollContent>
-        <StepIndicator currentLabel="Done" />
-        <View style={styles.headline}>
-          <IconTile glyph={Check} hue="green" size={72} shape="circle" />
-          <View role="alert" accessible style={styles.texts}>
-            <Text variant="section" weight="bold" isCentered>
-              {headline}
-            </Text>
-            <Text variant="secondary" color="secondaryText" isCentered>
-              {newDatabase
-                ? `Into the new database “${newDatabase.name}”`
-                : `Into “${database?.name}”`}
-            </Text>
-          </View>
-        </View>
+        <StepIndicator currentLabel="Done" hasColumnsStep={input.kind === 'table'} />
+        <PageHeading
+          glyph={Check}
+          hue="green"
+          title={headline}
+          message={
+            newDatabase ? `Into the new database “${newDatabase.name}”` : `Into “${database?.name}”`
+          }
+        />
         <PlanSummary plan={plan} input={input} isDone />
         {input.kind === 'table' && <SkippedRows flow={flow} input={input} plan={plan} isDone />}
         <Button
@@ -66,8 +58,3 @@ export function ResultStep({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: { alignItems: 'center', gap: 16, paddingTop: 20, paddingBottom: 8 },
-  texts: { width: '100%', gap: 4 },
-});

@@ -1,23 +1,18 @@
 import BookUser from 'lucide-react-native/icons/book-user';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import type { ImportFileError } from '../../import-export/errors';
-import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import { StepIndicator } from './StepIndicator';
 import type { ImportFlow } from './useImportFlow';
 
 interface SourceStepProps {
   flow: ImportFlow;
-  refusal?: { fileName: string; error: ImportFileError };
   offersDeviceContacts: boolean;
 }
 
@@ -35,34 +30,11 @@ function Introduction() {
   );
 }
 
-export function SourceStep({ flow, refusal, offersDeviceContacts }: SourceStepProps) {
-  const details = refusal?.error.details ?? [];
-  const refusalTitle = refusal && `“${refusal.fileName}” can’t be imported`;
-  useAnnouncement(refusalTitle);
+export function SourceStep({ flow, offersDeviceContacts }: SourceStepProps) {
   return (
     <ScrollContent>
       <StepIndicator currentLabel="File" />
-      {refusalTitle ? (
-        <Banner
-          glyph={CircleAlert}
-          hue="red"
-          title={refusalTitle}
-          message={refusal.error.message}
-        />
-      ) : (
-        <Introduction />
-      )}
-      {details.length > 0 && (
-        <Group title="What’s wrong in the file">
-          <Card isPadded>
-            {details.map((detail, index) => (
-              <Text key={index} variant="secondary" selectable>
-                {detail}
-              </Text>
-            ))}
-          </Card>
-        </Group>
-      )}
+      <Introduction />
       <Group footer="You see a preview before anything is saved. Moving from another CRM? Start with organizations, then contacts, then the rest.">
         <Card>
           <Row

@@ -6,16 +6,23 @@ const STEP_LABELS = ['File', 'Columns', 'Preview', 'Done'] as const;
 /** Four labels share one line, so they grow only this much. */
 const MAX_LABEL_SCALE = 1.25;
 
-export function StepIndicator({ currentLabel }: { currentLabel: (typeof STEP_LABELS)[number] }) {
-  const currentIndex = STEP_LABELS.indexOf(currentLabel);
+interface StepIndicatorProps {
+  currentLabel: (typeof STEP_LABELS)[number];
+  /** False for a JSON file, which has no columns to map. */
+  hasColumnsStep?: boolean;
+}
+
+export function StepIndicator({ currentLabel, hasColumnsStep = true }: StepIndicatorProps) {
+  const labels = STEP_LABELS.filter((label) => hasColumnsStep || label !== 'Columns');
+  const currentIndex = labels.indexOf(currentLabel);
   return (
     <View
       accessible
       role="img"
-      aria-label={`Step ${currentIndex + 1} of ${STEP_LABELS.length}: ${currentLabel}`}
+      aria-label={`Step ${currentIndex + 1} of ${labels.length}: ${currentLabel}`}
       style={styles.steps}
     >
-      {STEP_LABELS.map((label, index) => (
+      {labels.map((label, index) => (
         <View key={label} style={styles.step}>
           <View style={styles.bar(index <= currentIndex)} />
           <Text

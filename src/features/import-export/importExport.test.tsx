@@ -96,10 +96,17 @@ describe('import', () => {
     expect(await listRecords(await app.getDatabase(), 'customField')).toEqual([]);
   });
 
-  test('an ambiguous date must be answered before the preview', async () => {
+  test('an open question blocks the preview', async () => {
+    await chooseFile(await openImport('Tasks'), 'Subject,Due date\nCall,03/04/2027');
+
+    await screen.findByText('Answer 1 question first');
+
+    expect(screen.getByRole('button', { name: 'Preview' })).toBeDisabled();
+  });
+
+  test('an ambiguous date is read as answered', async () => {
     const app = await openImport('Tasks');
     await chooseFile(app, 'Subject,Due date\nCall,03/04/2027');
-    expect(await screen.findByRole('button', { name: 'Answer 1 question first' })).toBeDisabled();
 
     await press('Apr 3, 2027', 'radio');
     await openPreview();
@@ -114,7 +121,19 @@ describe('import', () => {
   test('invalid JSON shows the path of each error', async () => {
     await chooseFile(await openImport(), '{"formatVersion":1,"organizations":[{}]}', 'Sales.json');
 
-    expect(await screen.findByText('organizations[0].name: Name is required')).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText('Name is required, organizations[0].name'),
+    ).toBeOnTheScreen();
+  });
+
+  test('another file can be chosen after a refusal', async () => {
+    const app = await openImport();
+    await chooseFile(app, '{"formatVersion":1,"organizations":[{}]}', 'Sales.json');
+    await screen.findByText('“Sales.json” can’t be imported');
+
+    await chooseFile(app, CONTACTS_CSV);
+
+    expect(await screen.findByRole('button', { name: 'Import as, Contacts' })).toBeOnTheScreen();
   });
 
   test('a refused file is announced', async () => {

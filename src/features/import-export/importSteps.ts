@@ -27,7 +27,8 @@ export interface JsonInput {
 export type ImportInput = TableInput | JsonInput;
 
 export type ImportStep =
-  | { name: 'source'; refusal?: { fileName: string; error: ImportFileError } }
+  | { name: 'source' }
+  | { name: 'refusal'; fileName: string; error: ImportFileError }
   | { name: 'deviceContacts'; selectedIds: ReadonlySet<string> }
   | { name: 'columns'; input: TableInput }
   | { name: 'preview'; input: ImportInput; plan: ImportPlan }

@@ -127,7 +127,7 @@ export function useImportFlow(initialRecordType: RecordType | undefined) {
     await runJob(JOBS.read, (control) =>
       openFile(file, control).catch((error: unknown) => {
         if (!(error instanceof ImportFileError)) throw error;
-        setStep({ name: 'source', refusal: { fileName: file.name, error } });
+        setStep({ name: 'refusal', fileName: file.name, error });
       }),
     );
   }

@@ -15,7 +15,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useDatabaseSelection } from '../../data/hooks/contexts';
 import { usePreferences, useVisibleAreas } from '../../data/hooks/usePreferences';
 import { AREAS } from '../../domain/preferences';
-import { SyncSettingsSummary } from '../../records/SyncSettingsSummary';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Card } from '../../ui/Card';
@@ -26,6 +25,7 @@ import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { SyncGroup } from './SyncGroup';
 import { THEME_LABELS } from './ThemePicker';
 
 function PersonalizationGroup() {
@@ -160,7 +160,7 @@ export function SettingsScreen() {
         <Columns
           leading={
             <>
-              <SyncSettingsSummary />
+              <SyncGroup />
               <PersonalizationGroup />
             </>
           }

@@ -4,6 +4,7 @@ import { from } from 'rxjs';
 import { useLiveQuery } from '../../data/hooks/useLiveQuery';
 import type { Store } from '../../data/store';
 import { getDefinition } from '../../domain/records';
+import { RecordIcon } from '../../records/RecordIcon';
 import { useSyncStatus } from '../../records/sync/SyncContext';
 import { findRefusedRecords } from '../../sync/syncSummary';
 import { Banner } from '../../ui/Banner';
@@ -44,6 +45,7 @@ export function SyncProblems() {
                 key={id}
                 title={title}
                 subtitle={upperFirst(getDefinition(entityType).singularLabel)}
+                leading={<RecordIcon entityType={entityType} id={id} title={title} />}
               />
             ))}
           </Card>

@@ -1,8 +1,6 @@
 import GitMerge from 'lucide-react-native/icons/git-merge';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { FirstDownloadStatus } from '../../records/FirstDownloadStatus';
 import { describeSyncStatus } from '../../records/sync/describeSyncStatus';
 import { useSyncStatus } from '../../records/sync/SyncContext';
@@ -10,11 +8,11 @@ import { SyncDetailRows } from '../../records/sync/SyncDetailRows';
 import { SyncNotice } from '../../records/sync/SyncNotice';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
+import { PageHeading } from '../../ui/PageHeading';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { StaticRow } from '../../ui/StaticRow';
-import { Text } from '../../ui/Text';
 import { SyncProblems } from './SyncProblems';
 
 const MAX_EXPLANATION_LINE_COUNT = 8;
@@ -45,18 +43,13 @@ export function SyncSettingsScreen() {
   return (
     <Screen title="iCloud sync">
       <ScrollContent isRefreshable>
-        <View style={styles.status}>
-          <IconTile glyph={glyph} hue={hue} size={72} />
-          <Text role="status" variant="section" isCentered>
-            {label}
-          </Text>
-        </View>
+        <PageHeading glyph={glyph} hue={hue} title={label} />
         <SyncNotice />
         <FirstDownloadStatus />
+        <SyncProblems />
         <Card>
           <SyncDetailRows />
         </Card>
-        <SyncProblems />
         <Group title="How it works">
           <Card>
             {EXPLANATIONS.map((explanation) => (
@@ -74,7 +67,3 @@ export function SyncSettingsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { alignItems: 'center', gap: 12, paddingTop: 12, paddingBottom: 4 },
-});

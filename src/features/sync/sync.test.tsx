@@ -85,6 +85,18 @@ describe('status', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/Not signed in to iCloud/);
   });
 
+  test('a device that has never used iCloud counts no unsent changes', async () => {
+    await renderSyncedApp(
+      { arrange: (_database, services) => services.cloudStore.signOut() },
+      'On this device only',
+    );
+
+    await openSyncSettings();
+
+    await screen.findByLabelText('Last synced, Never');
+    expect(screen.queryByText('Unsent changes')).not.toBeOnTheScreen();
+  });
+
   test('the Dashboard leads to system settings when iCloud storage is full', async () => {
     const { services } = await renderApp({
       arrange: (_database, { cloudStore }) => void (cloudStore.server.isQuotaFull = true),

@@ -13,6 +13,7 @@ export function SyncDetailRows() {
   const controller = useSyncController();
   const { condition, lastSyncedAt, unsentCount } = useSyncStatus();
   const canSync = condition === null || !isLocalOnly(condition);
+  const usesCloud = canSync || lastSyncedAt !== null;
 
   async function syncAndReport() {
     await controller.syncNow();
@@ -26,10 +27,12 @@ export function SyncDetailRows() {
         title="Last synced"
         trailing={lastSyncedAt ? formatDayAndTime(lastSyncedAt) : 'Never'}
       />
-      <StaticRow
-        title="Unsent changes"
-        trailing={unsentCount > 0 ? formatNumber(unsentCount) : 'None'}
-      />
+      {usesCloud && (
+        <StaticRow
+          title="Unsent changes"
+          trailing={unsentCount > 0 ? formatNumber(unsentCount) : 'None'}
+        />
+      )}
       {canSync && (
         <ActionRow title="Sync now" glyph={RefreshCw} onPress={() => void syncAndReport()} />
       )}

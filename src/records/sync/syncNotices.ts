@@ -21,19 +21,18 @@ interface SyncNoticeText {
 const SYNC_NOTICES: Partial<Record<SyncCondition, SyncNoticeText>> = {
   signedOut: {
     title: 'Not signed in to iCloud',
-    message:
-      'Your data is saved on this device only. To sync it, sign in to iCloud in the Settings app.',
+    message: 'Your data is on this device only. To sync it, sign in to iCloud in the Settings app.',
     opensSettings: true,
   },
   restricted: {
     title: 'iCloud is restricted',
     message:
-      'Your data is saved on this device only. Screen Time or the organization that manages this device has to allow iCloud.',
+      'Your data is on this device only. Screen Time or the organization that manages this device has to allow iCloud.',
     opensSettings: true,
   },
   misconfigured: {
     title: 'This version can’t use iCloud',
-    message: 'Your data is saved on this device only. Update Solo CRM to sync it.',
+    message: 'Your data is on this device only. Update Solo CRM to sync it.',
   },
   accountUnavailable: {
     title: 'iCloud needs your attention',

@@ -21,6 +21,10 @@ function waitForStatus(status) {
   return screen.findByRole('button', { name: `Sync status: ${status}` });
 }
 
+function createTask(database) {
+  return act(() => database.createRecord('task', { title: 'Call' }));
+}
+
 function openSyncSettings() {
   return press(/^Sync status/);
 }
@@ -68,7 +72,7 @@ describe('status', () => {
     await openSyncSettings();
     await act(() => services.network.setConnected(false));
 
-    await (await getDatabase()).createRecord('task', { title: 'Call' });
+    await createTask(await getDatabase());
 
     expect(await screen.findByLabelText('Unsent changes, 1')).toBeOnTheScreen();
   });
@@ -150,7 +154,7 @@ describe('triggers', () => {
   test('a local change is uploaded without being asked', async () => {
     const { services, getDatabase } = await renderSyncedApp();
 
-    const { id } = await (await getDatabase()).createRecord('task', { title: 'Call' });
+    const { id } = await createTask(await getDatabase());
 
     await waitFor(() => expect(services.cloudStore.server.records.has(id)).toBe(true));
   });
@@ -182,9 +186,10 @@ describe('triggers', () => {
       { arrange: (_database, { cloudStore }) => cloudStore.signOut() },
       'On this device only',
     );
-    const { store, databaseId, createRecord, getStoredRecord } = await getDatabase();
-    const { id } = await createRecord('task', { title: 'Call' });
-    await deleteRecords(store, { entityType: 'task', databaseId, ids: [id] });
+    const database = await getDatabase();
+    const { store, databaseId, getStoredRecord } = database;
+    const { id } = await createTask(database);
+    await act(() => deleteRecords(store, { entityType: 'task', databaseId, ids: [id] }));
     services.clock.advance(RETENTION_MILLISECONDS);
 
     await act(() => services.lifecycle.emit('foreground'));
@@ -195,7 +200,7 @@ describe('triggers', () => {
   test('a preference from another device is applied', async () => {
     const { services } = await renderSyncedApp();
 
-    services.cloudKeyValueStore.receiveValues({ 'preference.theme': '"dark"' });
+    await act(() => services.cloudKeyValueStore.receiveValues({ 'preference.theme': '"dark"' }));
 
     await waitFor(() =>
       expect(getStoredValue(services.keyValueStore, STORED_PREFERENCES).theme).toBe('dark'),

@@ -102,3 +102,13 @@ test('scrolling up after a jump reaches the rows of earlier letters', async ({ a
 
   await expect(app.getControl(/^Pat T1000/)).toBeHidden();
 });
+
+test('scrolling to the top after a jump shows the filters again', async ({ app, page }) => {
+  await openLongContactList(app);
+  await app.getControl('Letter index', 'slider').getByText('B').click({ force: true });
+  await app.getControl(/^Pat B1000/).waitFor();
+
+  await scrollUntilVisible(page, -500, app.getControl(/^Pat A1000/));
+
+  await expect(page.getByText('No next step', { exact: true }).last()).toBeVisible();
+});

@@ -1,9 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useStore } from '../../data/hooks/contexts';
 import type { LinkedRecord } from '../../data/links';
-import { countRecords } from '../../data/readRecords';
 import type { RecordFilter } from '../../data/recordQuery';
 import type { SortOption } from '../../domain/entityDefinition';
 import type { EntityType } from '../../domain/entityTypes';
@@ -43,8 +41,8 @@ function getFooter<Type extends EntityType>(props: ListProps<Type>) {
   const { data, error, retry } = props.recordWindow;
   if (error) return <ErrorState onRetry={retry} />;
   if (!data) return null;
-  const rowCount = data.offset + data.records.length;
-  if (!searchText) return rowCount === 0 ? emptyState : footer;
+  const rowCount = data.records.length;
+  if (!searchText) return data.isAtStart && rowCount === 0 ? emptyState : footer;
   if (rowCount === 0)
     return noResultsState === undefined ? (
       <NoResultsState searchText={searchText} />
@@ -61,19 +59,14 @@ function getFooter<Type extends EntityType>(props: ListProps<Type>) {
 
 function List<Type extends EntityType>(props: ListProps<Type>) {
   const { filter, sort, searchText, searchGroup, isAlphabetical, recordWindow } = props;
-  const store = useStore();
-  const { offset = 0, records = [] } = recordWindow.data ?? {};
+  const { offset = 0, records = [], isAtStart = true } = recordWindow.data ?? {};
   const sortField = (sort ?? getDefinition(filter.entityType).sorts[0]).fields[0] ?? 'sortKey';
   const hasLetterIndex =
-    isAlphabetical && !searchText && offset + records.length >= MIN_INDEXED_ROW_COUNT;
+    isAlphabetical && !searchText && (!isAtStart || records.length >= MIN_INDEXED_ROW_COUNT);
 
-  async function jumpToLetter(letter: string, topInset: number) {
-    const boundary = letter === '#' ? NON_LETTER_SORT_PREFIX : letter.toLowerCase();
-    const index = await countRecords(store, {
-      ...filter,
-      selector: { ...filter.selector, [sortField]: { $lt: boundary } },
-    });
-    recordWindow.jumpToRow({ index, topInset });
+  function jumpToLetter(letter: string, topInset: number) {
+    const anchorKey = letter === '#' ? NON_LETTER_SORT_PREFIX : letter.toLowerCase();
+    recordWindow.jumpToKey({ anchorKey, topInset });
   }
 
   function getGroup(record: LinkedRecord<Type>): RowGroup | null {
@@ -92,15 +85,14 @@ function List<Type extends EntityType>(props: ListProps<Type>) {
         getGroup={getGroup}
         records={records}
         offset={offset}
-        initialRow={recordWindow.initialRow}
+        isAtStart={isAtStart}
+        initialTopInset={recordWindow.jump?.topInset}
         trailingInset={hasLetterIndex ? LETTER_INDEX_WIDTH : 0}
         header={props.header}
         footer={getFooter(props)}
         onFirstVisibleIndexChange={recordWindow.moveWindow}
       />
-      {hasLetterIndex && (
-        <LetterIndex onSelect={(letter, topInset) => void jumpToLetter(letter, topInset)} />
-      )}
+      {hasLetterIndex && <LetterIndex onSelect={jumpToLetter} />}
     </View>
   );
 }

@@ -101,17 +101,14 @@ const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
 const DRAW_DISTANCE = 250;
 const CONTENT_STYLE = { paddingBottom: 24 };
 
-/** The row that is at the top on mount, below a bar of height `topInset`. */
-export interface InitialRow {
-  index: number;
-  topInset: number;
-}
-
 interface VirtualRowsProps<Type extends EntityType> extends RowPresentation<Type> {
-  initialRow?: InitialRow;
+  /** Makes the list mount with row 0 at the top, below a bar of this height. */
+  initialTopInset?: number;
   /** The loaded records, which start at row `offset` and end the list. */
   records: LinkedRecord<Type>[];
   offset: number;
+  /** Whether no row precedes `records`. */
+  isAtStart: boolean;
   /** Keeps the rows clear of a control along the trailing edge. */
   trailingInset: number;
   header?: ReactElement;
@@ -126,9 +123,10 @@ export function VirtualRows<Type extends EntityType>({
   canRecycleRows,
   layout,
   getGroup,
-  initialRow,
+  initialTopInset,
   records,
   offset,
+  isAtStart,
   trailingInset,
   header,
   footer,
@@ -137,8 +135,10 @@ export function VirtualRows<Type extends EntityType>({
   const listRef = useRef<FlashListRef<number>>(null);
   // The list starts at the lowest `offset` since it mounted, because FlashList estimates unmeasured
   // rows and cannot scroll exactly across thousands. The rows from there to `offset` are blanks.
-  const [startIndex, setStartIndex] = useState(offset);
-  if (offset < startIndex) setStartIndex(offset);
+  const [start, setStart] = useState({ index: offset, hasHeader: isAtStart });
+  const startIndex = start.index;
+  if (offset < startIndex || (isAtStart && (offset > startIndex || !start.hasHeader)))
+    setStart({ index: offset, hasHeader: isAtStart });
   const endIndex = offset + records.length;
   const rowIndexes = useMemo(() => range(startIndex, endIndex, 1), [startIndex, endIndex]);
 
@@ -172,12 +172,14 @@ export function VirtualRows<Type extends EntityType>({
       data={rowIndexes}
       keyExtractor={String}
       renderItem={renderItem}
-      initialScrollIndex={initialRow && Math.min(initialRow.index, endIndex - 1) - startIndex}
-      initialScrollIndexParams={initialRow && { viewOffset: -initialRow.topInset }}
+      {...(initialTopInset !== undefined && {
+        initialScrollIndex: Math.min(0, endIndex - 1) - startIndex,
+        initialScrollIndexParams: { viewOffset: -initialTopInset },
+      })}
       overrideProps={OVERRIDE_PROPS}
       drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={
-        <View style={[styles.item, styles.header]}>{startIndex === 0 && header}</View>
+        <View style={[styles.item, styles.header]}>{start.hasHeader && header}</View>
       }
       ListFooterComponent={footer}
       viewabilityConfig={VIEWABILITY_CONFIG}

@@ -15,7 +15,7 @@ export interface Backup extends BackupIdentity {
 
 const BACKUP_NAME = /^([\w-]+)\.(\d+)\.(\d+)\.json$/;
 
-/** The name holds all that the app needs to know, so there is no catalog to fall out of step. */
+/** The name holds all of a backup's metadata, so there is no catalog to keep consistent. */
 export function formatBackupName({ databaseId, createdAt, fingerprint }: BackupIdentity): string {
   return `${databaseId}.${Date.parse(createdAt)}.${fingerprint}.json`;
 }

@@ -15,7 +15,7 @@ export const KEPT_BACKUP_COUNT = 7;
 
 const TEMPORARY_FILE: FileLocation = { directory: 'backups', name: 'incomplete.tmp' };
 
-/** Runs share `TEMPORARY_FILE`, so they take turns. */
+/** Runs share `TEMPORARY_FILE`, so they are serialized. */
 const mutex = new Mutex();
 
 /**

@@ -7,12 +7,16 @@ import { runImport } from '../runImport';
 import type { Backup } from './backupFiles';
 
 async function planRestore(store: Store, backup: Backup, nameSuffix: string, control: JobControl) {
-  const document = await readJson(await backup.file.readBytes(), control);
+  const document = await readJson(
+    await backup.file.readBytes(),
+    createPhaseControl(control, 0, 0.8),
+  );
   const newDatabase = {
     ...document.database,
     name: createDatabaseName(document.database.name ?? '', nameSuffix),
   };
-  return planJsonImport(store, document, { databaseId: store.createId(), newDatabase }, control);
+  const destination = { databaseId: store.createId(), newDatabase };
+  return planJsonImport(store, document, destination, createPhaseControl(control, 0.8, 1));
 }
 
 /** Imports `backup` as a new database whose name ends in `nameSuffix`, and returns its id. */

@@ -66,7 +66,7 @@ export async function parseInSlices(
         throw new SyntaxError(`Expected an array item at byte ${start}`);
       slices.push(items);
       if (boundary !== COMMA) return slices.flat();
-      await yieldToEventLoop(control);
+      await yieldToEventLoop(control, cursor.index / bytes.length);
     }
   }
 

@@ -123,7 +123,7 @@ async function planRecords(
       if (LINKED_TYPES.has(entityType)) targetIds.set(record.id ?? record.path ?? id, id);
 
       if (stored) {
-        // Without a matching id, the file knows nothing of the stored notes and lists, so they stay.
+        // Without a matching id, the file does not derive from the stored record, whose notes and lists stay.
         const keepsStoredValues = isRecordType(entityType) && !entriesByRecord?.has(record);
         const incoming = keepsStoredValues ? mergeCollections(entityType, stored, values) : values;
         addUpdate(plan, entityType, id, stored, buildEdit(stored, incoming));
@@ -137,7 +137,7 @@ async function planRecords(
   }
 }
 
-/** Works out what importing `document` would create and update. It writes nothing. */
+/** Computes what importing `document` would create and update. It writes nothing. */
 export async function planJsonImport(
   store: Store,
   document: JsonDocument,

@@ -1,13 +1,11 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import isPlainObject from 'lodash/isPlainObject';
+import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
 import { databaseDefinition } from '../../domain/entities/database';
 import { instantSchema } from '../../domain/fields';
 import { getUntypedDefinition } from '../../domain/records';
 import { ImportFileError, quoteValue } from '../errors';
-import { JOB_BATCH_SIZE, JobCancelledError, yieldToEventLoop, type JobControl } from '../job';
-import { MEGABYTE } from '../limits';
-import { decodeText } from '../readers/decodeText';
+import { createPhaseControl, JOB_BATCH_SIZE, yieldToEventLoop, type JobControl } from '../job';
 import {
   ARRAY_NAMES,
   CONTENT_TYPES,
@@ -15,7 +13,7 @@ import {
   getChildTypes,
   type ContentType,
 } from './format';
-import { parseInSlices } from './parseInSlices';
+import { parseJsonBytes } from './parseJsonBytes';
 
 type JsonObject = Record<string, unknown>;
 
@@ -38,12 +36,13 @@ interface Traversal {
   ids: Record<ContentType, Set<string>>;
   errors: string[];
   visitedCount: number;
+  totalCount: number;
   control: JobControl;
 }
 
 const MAX_ERROR_COUNT = 20;
-/** Detecting an encoding takes seconds per megabyte, so a larger file must be Unicode. */
-const MAX_DETECTED_BYTE_COUNT = MEGABYTE;
+/** The share of the progress that parsing takes. Validation takes the rest. */
+const PARSE_FRACTION = 0.2;
 const TOP_LEVEL_KEYS = ['formatVersion', 'exportedAt', 'database', ...Object.values(ARRAY_NAMES)];
 
 const metadataSchema = z.object({
@@ -57,22 +56,6 @@ const databaseSchema = z.object({
 });
 
 const isObject = (value: unknown): value is JsonObject => isPlainObject(value);
-
-async function parseBytes(bytes: Uint8Array, control: JobControl): Promise<unknown> {
-  try {
-    if (bytes.length <= MAX_DETECTED_BYTE_COUNT) return JSON.parse(decodeText(bytes));
-    const encoding = getBOMEncoding(bytes) ?? 'utf-8';
-    if (encoding === 'utf-8') return await parseInSlices(bytes, control);
-    return JSON.parse(new TextDecoder(encoding, { fatal: true }).decode(bytes));
-  } catch (error) {
-    if (error instanceof JobCancelledError) throw error;
-    const detail = error instanceof Error ? error.message : String(error);
-    throw new ImportFileError(
-      'This file isn’t valid JSON in UTF-8. It may be incomplete or edited.',
-      [detail],
-    );
-  }
-}
 
 function checkFormatVersion(root: unknown): asserts root is JsonObject {
   const formatVersion = isObject(root) ? root.formatVersion : undefined;
@@ -112,6 +95,15 @@ function validateRecord(
   ids[entityType].add(record.id);
 }
 
+/** Counts the items of `parent`'s arrays of `entityTypes`, with those that are nested in them. */
+function countItems(parent: unknown, entityTypes: readonly ContentType[]): number {
+  return sumBy(entityTypes, (entityType) => {
+    const items = (parent as JsonObject | null)?.[ARRAY_NAMES[entityType]];
+    if (!Array.isArray(items)) return 0;
+    return sumBy(items, (item) => 1 + countItems(item, getChildTypes(entityType)));
+  });
+}
+
 async function collectRecords(
   traversal: Traversal,
   entityType: ContentType,
@@ -134,7 +126,8 @@ async function collectRecords(
     validateRecord(traversal, entityType, record, itemPath);
     traversal.records[entityType].push(record);
     traversal.visitedCount += 1;
-    if (traversal.visitedCount % JOB_BATCH_SIZE === 0) await yieldToEventLoop(traversal.control);
+    if (traversal.visitedCount % JOB_BATCH_SIZE === 0)
+      await yieldToEventLoop(traversal.control, traversal.visitedCount / traversal.totalCount);
 
     for (const childType of getChildTypes(entityType)) {
       const arrayName = ARRAY_NAMES[childType];
@@ -153,7 +146,7 @@ async function collectRecords(
 
 /** Reads and validates a whole export. Throws `ImportFileError` with the first 20 errors. */
 export async function readJson(bytes: Uint8Array, control: JobControl = {}): Promise<JsonDocument> {
-  const root = await parseBytes(bytes, control);
+  const root = await parseJsonBytes(bytes, createPhaseControl(control, 0, PARSE_FRACTION));
   checkFormatVersion(root);
   const mapTypes = <Value>(createValue: () => Value) =>
     Object.fromEntries(CONTENT_TYPES.map((type) => [type, createValue()])) as Record<
@@ -165,7 +158,8 @@ export async function readJson(bytes: Uint8Array, control: JobControl = {}): Pro
     ids: mapTypes(() => new Set()),
     errors: [],
     visitedCount: 0,
-    control,
+    totalCount: countItems(root, CONTENT_TYPES),
+    control: createPhaseControl(control, PARSE_FRACTION, 1),
   };
 
   const database = databaseSchema.safeParse(root.database ?? {});

@@ -12,8 +12,8 @@ function getNewKeys(fileFields: JsonRecord[], storedFields: CustomField[]): Map<
   const usedKeys = [...fileFields, ...storedFields].map(({ key }) => String(key));
   const newKeys = new Map<unknown, string>();
   for (const { key, label, type = 'text' } of fileFields) {
-    const namesakes = storedFields.filter((field) => field.key === key);
-    if (namesakes.length === 0 || namesakes.some((field) => field.type === type)) continue;
+    const sameKeyFields = storedFields.filter((field) => field.key === key);
+    if (sameKeyFields.length === 0 || sameKeyFields.some((field) => field.type === type)) continue;
     // An earlier import of the same file has already created the field.
     const importedField = storedFields.find(
       (field) => field.label === label && field.type === type,

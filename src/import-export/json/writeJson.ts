@@ -20,7 +20,7 @@ interface RecordToken {
   rowId: number;
 }
 
-/** Literal JSON text, or the position of a record's fields. */
+/** Literal JSON text, or a reference to the record whose fields go there. */
 type Token = string | RecordToken;
 
 function* listArrayTokens(

@@ -2,6 +2,7 @@ import type { EntityType } from '../domain/entityTypes';
 import { buildFieldSql } from '../storage/compileQuery';
 import { buildTableSql } from '../storage/documentTable';
 import { sql } from '../storage/sql';
+import { listRowIdRanges } from './rowIds';
 import type { Reader } from './transaction';
 
 const PAGE_SIZE = 5000;
@@ -19,15 +20,11 @@ export async function getFingerprint(
 ): Promise<number> {
   let fingerprint = 0;
   for (const entityType of entityTypes) {
-    const table = buildTableSql(entityType);
-    const [last] = await reader.sql.query<{ rowId: number | null }>(
-      sql`SELECT max(rowId) AS rowId FROM ${table}`,
-    );
-    for (let firstRowId = 1; firstRowId <= (last?.rowId ?? 0); firstRowId += PAGE_SIZE) {
+    for (const rowIdRange of await listRowIdRanges(reader.sql, entityType, PAGE_SIZE)) {
       const [page] = await reader.sql.query<{ sum: number }>(sql`
         SELECT total(CAST(${buildFieldSql('_meta.lwt')} * 100 AS INTEGER) % ${MODULUS}) AS sum
-        FROM ${table} NOT INDEXED
-        WHERE rowId BETWEEN ${firstRowId} AND ${firstRowId + PAGE_SIZE - 1} AND ${buildFieldSql('databaseId')} = ${databaseId}
+        FROM ${buildTableSql(entityType)} NOT INDEXED
+        WHERE rowId ${rowIdRange} AND ${buildFieldSql('databaseId')} = ${databaseId}
       `);
       fingerprint += page?.sum ?? 0;
     }

@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -77,16 +78,37 @@ test('purged text is in none of the SQLite files after compaction', async () => 
   expect(/xwvu|nmlk/i.test(fileText)).toBe(false);
 });
 
-test('a purged database with more records than one batch is erased whole', async () => {
+async function createExpiredDatabase(taskCount) {
   const { store, clock, databaseId } = await openTestDatabase();
-  const changes = Array.from({ length: 401 }, () =>
+  const changes = times(taskCount, () =>
     buildCreateChange('task', { id: store.createId(), databaseId }, { title: 'Call' }),
   );
   await commitChanges(store, changes);
   await deleteRecords(store, { entityType: 'database', databaseId, ids: [databaseId] });
   clock.advance(RETENTION_MILLISECONDS);
+  return { store, countTasks: () => countRecords(store, { entityType: 'task', databaseId }) };
+}
+
+test('a purged database with more records than one batch is erased whole', async () => {
+  const { store, countTasks } = await createExpiredDatabase(401);
 
   await purgeLocally(store);
 
-  expect(await countRecords(store, { entityType: 'task', databaseId })).toBe(0);
+  expect(await countTasks()).toBe(0);
+});
+
+test('the next purge resumes one that failed between two transactions', async () => {
+  const { store, countTasks } = await createExpiredDatabase(401);
+  const { runTransaction } = store.sql;
+  jest
+    .spyOn(store.sql, 'runTransaction')
+    .mockImplementationOnce(runTransaction)
+    .mockImplementationOnce(runTransaction)
+    .mockRejectedValueOnce(new Error('database or disk is full'));
+  await expect(purgeLocally(store)).rejects.toThrow('disk is full');
+  expect(await countTasks()).toBe(201);
+
+  await purgeLocally(store);
+
+  expect(await countTasks()).toBe(0);
 });

@@ -8,6 +8,7 @@ import { buildTableSql, getDocumentsById, selectDocuments } from '../storage/doc
 import { buildValueList, sql, type SqlFragment } from '../storage/sql';
 import { requestCompaction } from './compaction';
 import { clearChangeTags, enqueueRecords } from './outbox';
+import { selectRowIds } from './rowIds';
 import type { Store } from './store';
 import { runTransaction, type Reader, type RecordWrite, type Transaction } from './transaction';
 
@@ -17,7 +18,7 @@ export const RETENTION_MILLISECONDS = RETENTION_DAYS * millisecondsInDay;
 
 const BATCH_SIZE = 200;
 /**
- * Each commit rewrites pages all over a table's indexes. A fixed number of records per transaction
+ * Each commit rewrites pages throughout a table's indexes. A fixed number of records per transaction
  * would make the total superlinear in the size of the table; a fixed number of transactions does not.
  */
 const MAX_TRANSACTIONS_PER_TABLE = 40;
@@ -91,19 +92,6 @@ interface EraseOptions {
   canReplaceCloudRecords: boolean;
 }
 
-/** Returns the row ids of the records that match `condition` and are not tombstones, ascending. */
-async function findRowIds(
-  reader: Reader,
-  entityType: EntityType,
-  condition: SqlFragment,
-): Promise<number[]> {
-  // ORDER BY rowId would let the planner scan the table instead of the index of `condition`.
-  const [row] = await reader.sql.query<{ rowIds: string }>(
-    sql`SELECT json_group_array(rowId) AS rowIds ${buildUnpurgedSourceSql(entityType, condition)}`,
-  );
-  return (JSON.parse(row?.rowIds ?? '[]') as number[]).sort((left, right) => left - right);
-}
-
 /** Replaces the records with `rowIds` with tombstones, and queues those for upload. */
 async function eraseRows(
   transaction: Transaction,
@@ -141,7 +129,7 @@ async function eraseDatabaseContents(
   );
   for (const entityType of ENTITY_TYPES) {
     for (const condition of conditions) {
-      const rowIds = await findRowIds(store, entityType, condition);
+      const rowIds = await selectRowIds(store.sql, buildUnpurgedSourceSql(entityType, condition));
       const groupSize = Math.max(BATCH_SIZE, Math.ceil(rowIds.length / MAX_TRANSACTIONS_PER_TABLE));
       for (const group of chunk(rowIds, groupSize))
         await runTransaction(store, (transaction) =>
@@ -162,8 +150,13 @@ export async function purgeLocally(store: Store): Promise<void> {
     const cutoff = new Date(transaction.now.getTime() - RETENTION_MILLISECONDS).toISOString();
     const isExpired = sql`${buildFieldSql('deletedAt')} <= ${cutoff}`;
     for (const entityType of ENTITY_TYPES) {
-      const rowIds = await findRowIds(transaction, entityType, isExpired);
-      await eraseRows(transaction, entityType, rowIds, options);
+      const source = buildUnpurgedSourceSql(entityType, isExpired);
+      await eraseRows(
+        transaction,
+        entityType,
+        await selectRowIds(transaction.sql, source),
+        options,
+      );
     }
   });
   await eraseDatabaseContents(store, sql`true`, options);

@@ -5,6 +5,7 @@ import { buildFieldSql } from '../storage/compileQuery';
 import { buildTableSql } from '../storage/documentTable';
 import { buildValueList, createRawSql, sql, type SqlFragment } from '../storage/sql';
 import { buildScopeSql } from './recordQuery';
+import { listRowIdRanges } from './rowIds';
 import type { Store } from './store';
 
 interface OutlineRow {
@@ -35,13 +36,13 @@ function buildTriggerDdl(name: string, entityType: EntityType, operation: string
 
 /**
  * Opens a copy-on-write snapshot. Temporary triggers save the old version of each row that changes,
- * so reading takes short queries on the shared connection and never holds up other reads or writes.
+ * so reading takes short queries on the shared connection and never blocks other reads or writes.
  */
 export async function openSnapshot(store: Store, databaseId: string): Promise<Snapshot> {
   const name = uniqueId('snapshot_');
   const savedRows = createRawSql(name);
-  const lastRowIds = new Map<EntityType, number>();
-  const forEachTrigger = (buildDdl: (entityType: EntityType, operation: string) => string) =>
+  const rowIdRanges = new Map<EntityType, SqlFragment[]>();
+  const joinTriggerDdl = (buildDdl: (entityType: EntityType, operation: string) => string) =>
     ENTITY_TYPES.flatMap((entityType) =>
       OPERATIONS.map((operation) => buildDdl(entityType, operation)),
     ).join('');
@@ -49,14 +50,13 @@ export async function openSnapshot(store: Store, databaseId: string): Promise<Sn
   await store.sql.runTransaction(async (transaction) => {
     await transaction.execute(`
       CREATE TEMP TABLE ${name} (entityType TEXT, savedRowId INTEGER, id TEXT, data BLOB, PRIMARY KEY (entityType, savedRowId));
-      ${forEachTrigger((entityType, operation) => buildTriggerDdl(name, entityType, operation))}
+      ${joinTriggerDdl((entityType, operation) => buildTriggerDdl(name, entityType, operation))}
     `);
-    for (const entityType of ENTITY_TYPES) {
-      const [row] = await transaction.query<{ lastRowId: number | null }>(
-        sql`SELECT max(rowId) AS lastRowId FROM ${buildTableSql(entityType)}`,
+    for (const entityType of ENTITY_TYPES)
+      rowIdRanges.set(
+        entityType,
+        await listRowIdRanges(transaction, entityType, OUTLINE_PAGE_SIZE),
       );
-      lastRowIds.set(entityType, row?.lastRowId ?? 0);
-    }
   });
 
   /** `rowIdTest` is the part of a comparison after the row id, such as `BETWEEN 1 AND 9`. */
@@ -71,13 +71,11 @@ export async function openSnapshot(store: Store, databaseId: string): Promise<Sn
 
   return {
     async *iterateOutline(entityType, parentFieldName) {
-      const lastRowId = lastRowIds.get(entityType) ?? 0;
       const parentIdSql = parentFieldName ? buildFieldSql(parentFieldName) : sql`NULL`;
-      for (let first = 1; first <= lastRowId; first += OUTLINE_PAGE_SIZE) {
-        const last = Math.min(first + OUTLINE_PAGE_SIZE - 1, lastRowId);
+      for (const rowIdRange of rowIdRanges.get(entityType) ?? []) {
         yield store.sql.query<OutlineRow>(sql`
           SELECT rowId, id, ${parentIdSql} AS parentId
-          ${buildSourceSql(entityType, sql`BETWEEN ${first} AND ${last}`)}
+          ${buildSourceSql(entityType, rowIdRange)}
           WHERE ${buildScopeSql('record', databaseId)} ORDER BY rowId
         `);
       }
@@ -91,7 +89,7 @@ export async function openSnapshot(store: Store, databaseId: string): Promise<Sn
     close: () =>
       store.sql.runTransaction((transaction) =>
         transaction.execute(`
-          ${forEachTrigger((entityType, operation) => `DROP TRIGGER ${name}_${entityType}_${operation};`)}
+          ${joinTriggerDdl((entityType, operation) => `DROP TRIGGER ${name}_${entityType}_${operation};`)}
           DROP TABLE ${name};
         `),
       ),

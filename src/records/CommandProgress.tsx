@@ -13,7 +13,7 @@ interface RunningCommand extends WriteProgress {
   controller: AbortController;
 }
 
-/** Transactions take turns, so at most one command reports progress at a time. */
+/** Transactions are serialized, so at most one command reports progress at a time. */
 const runningCommand = new BehaviorSubject<RunningCommand | null>(null);
 
 function subscribeToRunningCommand(listener: () => void): () => void {

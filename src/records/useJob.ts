@@ -13,7 +13,8 @@ interface JobDescription {
 
 function describeFailure(error: unknown): string {
   if (error instanceof ImportFileError) return error.message;
-  return isDiskFullError(error) || /space/i.test(String(error))
+  // The file system reports a full disk only in the message, as "No space" or "not enough space".
+  return isDiskFullError(error) || /\bspace\b/i.test(String(error))
     ? 'This device is out of storage, and nothing was changed. Free up some space, then try again.'
     : 'Something went wrong, and nothing was changed. Try again.';
 }

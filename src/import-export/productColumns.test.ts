@@ -55,6 +55,11 @@ test.each([
     'BEGIN:VCARD\nVERSION:2.1\nN:Lee;Sam\nNOTE;ENCODING=QUOTED-PRINTABLE:C:\\new=0D=0Aend\nEND:VCARD',
     { notes: 'C:\\new\nend' },
   ],
+  [
+    'Outlook’s version 2.1 address without a charset',
+    'BEGIN:VCARD\nVERSION:2.1\nN:Lee;Sam\nADR;ENCODING=QUOTED-PRINTABLE:;;Hauptstra=DFe 1;K=F6ln\nEND:VCARD',
+    { address: 'Hauptstraße 1\nKöln' },
+  ],
 ])('reads a contact with %s', async (_description, csv, expected) => {
   expect(await importRecords(csv, 'contact')).toMatchObject([expected]);
 });

@@ -39,3 +39,17 @@ test.each([
 ])('a file in %s is decoded', (_encoding, hexBytes, expectedText) => {
   expect(decodeText(new Uint8Array(Buffer.from(hexBytes, 'hex')))).toBe(expectedText);
 });
+
+describe('text that starts with the signature of a bitmap', () => {
+  const text = `BMW dealers\n${CONTACT_TEXT}`;
+
+  test('is decoded in UTF-8', () => {
+    expect(decodeText(new TextEncoder().encode(text))).toBe(text);
+  });
+
+  test('is refused in Windows-1252, instead of losing its accents', () => {
+    expect(() => decodeText(new Uint8Array(Buffer.from(text, 'latin1')))).toThrow(
+      'save it as UTF-8',
+    );
+  });
+});

@@ -1,5 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet';
+import { ImportFileError } from '../errors';
 
 /**
  * The supported encodings: the decoder's label by the detector's name. Another Latin code page
@@ -23,14 +24,19 @@ const LABELS_BY_ENCODING: Record<string, string> = {
   Big5: 'big5',
 };
 
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 /** Decodes a text file in any supported encoding. The result has `\n` line endings. */
 export function decodeText(bytes: Uint8Array): string {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: Object.keys(LABELS_BY_ENCODING),
     maxBytes: Number.MAX_SAFE_INTEGER,
   });
-  return legacyHookDecode(bytes, LABELS_BY_ENCODING[encoding ?? 'utf-8']).replace(
-    /\r*\n|\r/g,
-    '\n',
-  );
+  const text = legacyHookDecode(bytes, LABELS_BY_ENCODING[encoding ?? 'utf-8']);
+  // `encoding` is null for binary data, and for text that starts like it, such as "BMW dealers".
+  if (encoding === null && text.includes(REPLACEMENT_CHARACTER))
+    throw new ImportFileError(
+      'This file isn’t a CSV, Excel, vCard or Solo CRM JSON file in a known encoding. If it is text, save it as UTF-8.',
+    );
+  return text.replace(/\r*\n|\r/g, '\n');
 }

@@ -1,5 +1,6 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import ICAL from 'ical.js';
+import { decodeText } from './decodeText';
 
 export interface VCardProperty {
   /** Lower case, as are `group` and `types`. */
@@ -39,7 +40,8 @@ function decodeQuotedPrintable(value: string, charset = ''): string {
   const bytes = Uint8Array.from(tokens, (token) =>
     token.length > 1 ? parseInt(token.slice(1), 16) : token.charCodeAt(0),
   );
-  const text = legacyHookDecode(bytes, normalizeEncoding(charset) ?? 'utf-8');
+  const encoding = normalizeEncoding(charset);
+  const text = encoding ? legacyHookDecode(bytes, encoding) : decodeText(bytes);
   // Version 2.1 escapes only separators, so any other backslash is text, as in a Windows path.
   return text.replace(/\\(?![;,])/g, '\\\\').replace(/\r\n?|\n/g, '\\n');
 }

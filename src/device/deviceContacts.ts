@@ -8,7 +8,12 @@ import {
 } from 'expo-contacts';
 import upperFirst from 'lodash/upperFirst';
 import { formatAddress } from '../domain/addresses';
-import type { ContactCard, DeviceContacts, LabeledValue } from '../services/deviceContacts';
+import {
+  unwrapAppleLabel,
+  type ContactCard,
+  type DeviceContacts,
+  type LabeledValue,
+} from '../services/deviceContacts';
 
 /** The note field is absent, because reading it needs an entitlement from Apple. */
 const FIELDS = [
@@ -31,8 +36,7 @@ function listEntries<Entry extends { label?: string }>(
 ): LabeledValue[] {
   return entries
     .map((entry) => ({
-      // The system wraps its built-in labels: "_$!<Mobile>!$_".
-      label: upperFirst(entry.label?.replace(/^_\$!<|>!\$_$/g, '')),
+      label: upperFirst(unwrapAppleLabel(entry.label ?? '')),
       value: getValue(entry) ?? '',
     }))
     .filter(({ value }) => value);

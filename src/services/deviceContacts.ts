@@ -29,3 +29,8 @@ export interface DeviceContacts {
   /** Rejects when access is denied. */
   listContacts(): Promise<ContactCard[]>;
 }
+
+/** Returns "Mobile" for "_$!<Mobile>!$_", as Apple's address book stores a built-in label. */
+export function unwrapAppleLabel(label: string): string {
+  return label.replace(/^_\$!<|>!\$_$/g, '');
+}

@@ -1,15 +1,10 @@
 import { createFakeCloudKeyValueStore } from '../../test/fakes/cloudKeyValueStore';
 import { createMemoryKeyValueStore } from '../../test/fakes/system';
-import { createSyncedDevices } from '../../test/support/syncDevices';
+import { createSharedContact, createSyncedDevices } from '../../test/support/syncDevices';
 import { STORED_PREFERENCES, updatePreferences } from '../data/preferences';
 import { getStoredValue } from '../data/storedValue';
 import { exchangePreferences } from './preferenceSync';
 import { approveUpload } from './syncCycle';
-
-async function createSharedContact() {
-  const account = await createSyncedDevices();
-  return { ...account, id: await account.createSharedRecord('contact', { firstName: 'Maya' }) };
-}
 
 describe('records', () => {
   test('signing out keeps local data', async () => {

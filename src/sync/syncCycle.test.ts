@@ -1,14 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { createSyncedDevices } from '../../test/support/syncDevices';
+import { createSharedContact, createSyncedDevices } from '../../test/support/syncDevices';
 import { commitChanges } from '../data/commitChanges';
 import { buildCreateChange } from '../domain/changes';
 import { CloudError } from '../services/cloudStore';
 import { REQUEST_TIMEOUT_MILLISECONDS } from './cloudSession';
-
-async function createSharedContact() {
-  const account = await createSyncedDevices();
-  return { ...account, id: await account.createSharedRecord('contact', { firstName: 'Maya' }) };
-}
 
 async function createContacts(device, databaseId, count) {
   const store = await device.getStore();

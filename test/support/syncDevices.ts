@@ -85,3 +85,9 @@ export async function createSyncedDevices() {
     },
   };
 }
+
+/** Like `createSyncedDevices`, with the `id` of a contact that both devices have. */
+export async function createSharedContact() {
+  const account = await createSyncedDevices();
+  return { ...account, id: await account.createSharedRecord('contact', { firstName: 'Maya' }) };
+}

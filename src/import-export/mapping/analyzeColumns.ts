@@ -1,3 +1,4 @@
+import { CUSTOM_PATH_PREFIX } from '../../domain/customFields';
 import type { FieldKind } from '../../domain/fields';
 import { iterateBatches, type JobControl } from '../job';
 import { getSampleValues, type Table } from '../readers/table';
@@ -62,17 +63,33 @@ function findTableDateOrder(table: Table): DateOrder | undefined {
   return getOnlyItem(orders);
 }
 
-async function decideDateOrder(analysis: Analysis, column: Column, values: string[]) {
-  const orders = new Set<DateOrder>();
+/** Returns the formats that `values` prove, and the first value whose reading depends on one. */
+async function collectEvidence<Format>(
+  { control }: Analysis,
+  values: string[],
+  getEvidence: (value: string) => Format | 'ambiguous' | null,
+) {
+  const formats = new Set<Format>();
   let example: string | undefined;
-  for await (const batch of iterateBatches(values, analysis.control)) {
+  for await (const batch of iterateBatches(values, control)) {
     for (const value of batch) {
-      const parts = parseDateParts(value);
-      const evidence = parts && getDateEvidence(parts);
+      const evidence = getEvidence(value);
       if (evidence === 'ambiguous') example ??= value;
-      else if (evidence) orders.add(evidence);
+      else if (evidence) formats.add(evidence);
     }
   }
+  return { formats, example };
+}
+
+async function decideDateOrder(analysis: Analysis, column: Column, values: string[]) {
+  const { formats: orders, example } = await collectEvidence<DateOrder>(
+    analysis,
+    values,
+    (value) => {
+      const parts = parseDateParts(value);
+      return parts && getDateEvidence(parts);
+    },
+  );
   if (example === undefined || orders.size === 1) return getOnlyItem(orders);
   const { dayFirst = '', monthFirst = '', isDotted } = parseDateParts(example) ?? {};
   // No locale writes the month first with dots.
@@ -87,16 +104,14 @@ async function decideDateOrder(analysis: Analysis, column: Column, values: strin
 }
 
 async function decideNumberFormat(analysis: Analysis, column: Column, values: string[]) {
-  const separators = new Set<DecimalSeparator>();
-  let example: string | undefined;
-  for await (const batch of iterateBatches(values, analysis.control)) {
-    for (const value of batch) {
+  const { formats: separators, example } = await collectEvidence<DecimalSeparator>(
+    analysis,
+    values,
+    (value) => {
       const parts = parseNumberParts(value);
-      const evidence = parts && getNumberEvidence(parts);
-      if (evidence === 'ambiguous') example ??= value;
-      else if (evidence) separators.add(evidence);
-    }
-  }
+      return parts && getNumberEvidence(parts);
+    },
+  );
   if (example === undefined || separators.size === 1) return getOnlyItem(separators);
   const { point = '', comma = '', unit = '' } = parseNumberParts(example) ?? {};
   if (separators.size === 0) {
@@ -153,7 +168,7 @@ async function analyzeColumn(analysis: Analysis, column: Column): Promise<Column
         holdsFractions: column.target === 'probability' && holdsFractions(getValues()),
       };
     case 'choice':
-      if (column.target.startsWith('custom.')) return column;
+      if (column.target.startsWith(CUSTOM_PATH_PREFIX)) return column;
       return { ...column, choiceValues: decideChoiceValues(analysis, column, getValues()) };
     default:
       return column;

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
-import { getCustomPath } from '../../domain/customFields';
+import { CUSTOM_PATH_PREFIX, getCustomPath } from '../../domain/customFields';
 import { RECORD_TYPES, type RecordType } from '../../domain/entityTypes';
 import { getDefinition } from '../../domain/records';
 import { getSampleValues, type Table } from '../readers/table';
@@ -166,7 +166,7 @@ function suggestTargets(
   );
 
   // Counting the columns that an earlier import turned into fields keeps a second import the same.
-  let customFieldCount = targets.filter((target) => target?.startsWith('custom.')).length;
+  let customFieldCount = targets.filter((target) => target?.startsWith(CUSTOM_PATH_PREFIX)).length;
   return targets.map((target) => {
     if (target) return target;
     customFieldCount += 1;

@@ -1,7 +1,11 @@
 import sortBy from 'lodash/sortBy';
 import upperFirst from 'lodash/upperFirst';
 import { formatAddress } from '../../domain/addresses';
-import type { ContactCard, LabeledValue } from '../../services/deviceContacts';
+import {
+  unwrapAppleLabel,
+  type ContactCard,
+  type LabeledValue,
+} from '../../services/deviceContacts';
 import { ImportFileError } from '../errors';
 import { iterateBatches, type JobControl } from '../job';
 import { checkRowCount } from '../limits';
@@ -28,7 +32,7 @@ function getLabel(property: VCardProperty, properties: VCardProperty[]): string 
   const appleLabel = properties.find(
     ({ name, group }) => name === 'x-ablabel' && group !== '' && group === property.group,
   );
-  if (appleLabel) return appleLabel.values.join(' ').replace(/^_\$!<|>!\$_$/g, '');
+  if (appleLabel) return unwrapAppleLabel(appleLabel.values.join(' '));
   return property.types
     .filter((type) => !UNINFORMATIVE_TYPES.includes(type))
     .map((type) => upperFirst(type === 'cell' ? 'mobile' : type.replace(/^x-/, '')))

@@ -35,9 +35,14 @@ export function MergeRecordsScreen({ route }: ScreenProps<'MergeRecords'>) {
   async function mergePair() {
     setIsMerging(true);
     const commit = await runCommand(
-      () =>
-        mergeDuplicates(store, { entityType, databaseId, keptId, removedId, removedChosenPaths }),
+      (onProgress) =>
+        mergeDuplicates(
+          store,
+          { entityType, databaseId, keptId, removedId, removedChosenPaths },
+          onProgress,
+        ),
       `${upperFirst(pluralLabel)} merged`,
+      'Merging…',
     );
     if (commit) navigation.goBack();
     else setIsMerging(false);

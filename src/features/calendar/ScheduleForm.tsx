@@ -9,7 +9,6 @@ import type { RecordOf } from '../../domain/records';
 import { validateRecord } from '../../domain/validation';
 import { ContactPickerRow } from '../../records/ContactPickerRow';
 import { useDiscardGuard } from '../../records/form/useDiscardGuard';
-import { RecordIcon } from '../../records/RecordIcon';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useReminderPermission } from '../../records/useReminderPermission';
 import { useServices } from '../../services/ServicesContext';
@@ -110,11 +109,7 @@ export function ScheduleForm({ task, contactId: initialContactId }: ScheduleForm
           <>
             <Card>
               {task && !canHaveEvent ? (
-                <StaticRow
-                  title={task.title}
-                  lineCount={3}
-                  leading={<RecordIcon entityType="task" id={task.id} title={task.title} />}
-                />
+                <StaticRow title="Task" trailing={task.title} lineCount={3} />
               ) : (
                 <TextField
                   label="Title"

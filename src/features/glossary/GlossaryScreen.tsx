@@ -51,6 +51,7 @@ export function GlossaryScreen() {
         filter={{ entityType: 'glossaryTerm', databaseId }}
         searchText={searchText}
         Row={GlossaryTermRow}
+        canRecycleRows
         layout="plain"
         isAlphabetical
         emptyState={

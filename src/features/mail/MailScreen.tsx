@@ -76,6 +76,7 @@ export function MailScreen() {
           filter={{ entityType: 'history', databaseId, selector: { type: 'email' } }}
           searchText={searchText}
           Row={LoggedEmailRow}
+          canRecycleRows
           layout="grouped"
           getGroup={() => LOGGED_GROUP}
           searchGroup={LOGGED_GROUP}

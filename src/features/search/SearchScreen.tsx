@@ -42,7 +42,7 @@ function RecentRecords() {
         glyph={Search}
         hue="accent"
         title="Find anything"
-        message="Search by name, organization, part of a phone number or serial, or any word you wrote."
+        message="Search by name, phone number, serial or any word you wrote."
       />
     );
   return (
@@ -101,7 +101,7 @@ export function SearchScreen() {
       <View style={styles.bar(insets.top)}>
         <View style={styles.field}>
           <SearchField
-            placeholder="Search everything"
+            placeholder="Search"
             text={searchText}
             onChangeText={setSearchText}
             autoFocus

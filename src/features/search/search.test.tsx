@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import range from 'lodash/range';
-import { fillIn, press, renderApp } from '../../../test/support/renderApp';
+import { press, renderApp, user } from '../../../test/support/renderApp';
 import { addDatabase } from '../../../test/support/testStore';
 import { deleteRecords } from '../../data/deletion';
 import { addRecentRecord } from '../../data/recentRecords';
@@ -9,7 +9,7 @@ import { HUES } from '../../ui/theme/palette';
 async function searchFor(searchText, options = { database: 'sample' }) {
   const app = await renderApp(options);
   await press('Search');
-  await fillIn('Search everything', searchText);
+  await user.paste(await screen.findByRole('searchbox', { name: 'Search' }), searchText);
   return app;
 }
 

@@ -2,11 +2,11 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { Backup } from '../../import-export/backups/backupFiles';
 import { MEGABYTE } from '../../import-export/limits';
 import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import { IconTile } from '../../ui/IconTile';
-import { Row } from '../../ui/Row';
+import { RowContent } from '../../ui/Row';
 import { Group } from '../../ui/Section';
-import { Text } from '../../ui/Text';
 import type { BackupGroup } from './useBackupGroups';
 
 const KILOBYTE = 1024;
@@ -27,18 +27,19 @@ export function BackupList({
     <Group title={group.isDeleted ? `${group.databaseName} (deleted)` : group.databaseName}>
       <Card>
         {group.backups.map((backup) => (
-          <Row
+          <RowContent
             key={backup.file.name}
-            label={`Restore ${group.databaseName} from ${formatDayAndTime(backup.createdAt)}`}
             title={formatDayAndTime(backup.createdAt)}
             subtitle={formatSize(backup.file.byteCount)}
+            lineCount={2}
             leading={<IconTile glyph={ArchiveRestore} hue="amber" />}
             trailing={
-              <Text variant="secondary" weight="medium" color="accent">
-                Restore
-              </Text>
+              <Chip
+                text="Restore"
+                label={`Restore ${group.databaseName} from ${formatDayAndTime(backup.createdAt)}`}
+                onPress={() => onRestore(backup)}
+              />
             }
-            onPress={() => onRestore(backup)}
           />
         ))}
       </Card>

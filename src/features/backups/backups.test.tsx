@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { openArea, press, renderApp } from '../../../test/support/renderApp';
 
 const addContact = (database) => database.createRecord('contact', { firstName: 'Sam' });
@@ -43,6 +44,22 @@ test('a first backup that fails is reported', async () => {
   await openBackups();
 
   expect(await screen.findByText('Today’s backup couldn’t be made')).toBeOnTheScreen();
+});
+
+test('a later backup that fails leaves the earlier one listed', async () => {
+  const { services, getDatabase, restartApp } = await renderApp({ arrange: addContact });
+  await openBackups();
+  await screen.findByRole('button', { name: /^Restore Sales from Today/ });
+  services.clock.advance(millisecondsInDay);
+  const database = await getDatabase();
+  await act(() => addContact(database));
+  services.files.setDiskFull(true);
+  await restartApp();
+
+  await openBackups();
+
+  await screen.findByText(/^Earlier backups are safe/);
+  expect(screen.getByRole('button', { name: /^Restore Sales from Yesterday/ })).toBeOnTheScreen();
 });
 
 test('Retry makes the backup that failed', async () => {

@@ -81,9 +81,9 @@ function OpenForm({ recordType, id, customFields }: OpenFormProps) {
     setSubmitCount(submitCount + 1);
     if (labelError || choicesError || isSavingRef.current) return;
     isSavingRef.current = true;
-    const commit = await runCommand(() =>
+    const commit = await runCommand((onProgress) =>
       savedField
-        ? updateCustomField(store, savedField, edit, getRenamedChoices(input))
+        ? updateCustomField(store, savedField, edit, getRenamedChoices(input), onProgress)
         : createCustomField(store, { id, databaseId, recordType }, settings),
     );
     if (commit) closeForm();

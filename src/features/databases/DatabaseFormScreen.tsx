@@ -64,27 +64,22 @@ export function DatabaseFormScreen({ route }: ScreenProps<'DatabaseForm'>) {
         <View style={styles.icon}>
           <IconTile glyph={Database} hue={getDatabaseHue(values)} size={72} />
         </View>
-        <Card>
-          <TextField
-            label="Name"
-            placeholder="Sales, Support, Side project…"
-            value={values.name}
-            onChangeText={(name) => setValues({ ...values, name })}
-            error={isSubmitted ? nameError : undefined}
-            autoFocus
-            autoCapitalize="words"
-            enterKeyHint="done"
-            onSubmitEditing={() => void save()}
-          />
-        </Card>
-        <Group
-          title="Color"
-          footer={
-            isNew
-              ? 'A database holds its own contacts, tasks and notes. Most people need only one.'
-              : undefined
-          }
-        >
+        <Group footer="Each database keeps its own contacts, tasks and notes.">
+          <Card>
+            <TextField
+              label="Name"
+              placeholder="Sales, Support, Side project…"
+              value={values.name}
+              onChangeText={(name) => setValues({ ...values, name })}
+              error={isSubmitted ? nameError : undefined}
+              autoFocus
+              autoCapitalize="words"
+              enterKeyHint="done"
+              onSubmitEditing={() => void save()}
+            />
+          </Card>
+        </Group>
+        <Group title="Color">
           <Card>
             <ColorPicker
               label="Color"

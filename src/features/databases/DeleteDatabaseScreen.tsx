@@ -43,7 +43,7 @@ export function DeleteDatabaseScreen({ route }: ScreenProps<'DeleteDatabase'>) {
           glyph={TriangleAlert}
           hue="red"
           title={`Delete “${name}” and everything in it?`}
-          message="It’s deleted from all your devices. You can restore it from Recently Deleted for 30 days."
+          message="This applies to all your devices. Recently Deleted keeps it for 30 days."
         />
         <Group footer={`Type “${name}” to confirm.`}>
           <Card>

@@ -66,7 +66,7 @@ function JsonDetails({ flow, input }: PreviewProps<JsonInput>) {
             />
             <RadioRow
               title={database.name}
-              subtitle="Adds new records and updates the rest"
+              subtitle="Adds new records and updates matching ones"
               lineCount={2}
               isSelected={!input.isNewDatabase}
               onPress={() => void flow.previewImport({ ...input, isNewDatabase: false })}

@@ -9,6 +9,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
 import { StaticRow } from '../../ui/StaticRow';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useHasRoomForIcon } from '../../ui/useHasRoomForIcon';
 import { ActionBar } from './ActionBar';
 import { StepIndicator } from './StepIndicator';
 import type { ImportFlow } from './useImportFlow';
@@ -18,13 +19,13 @@ const MAX_DETAIL_LINE_COUNT = 4;
 /** `detail` is "path: problem", or only a problem. */
 function DetailRow({ detail }: { detail: string }) {
   const [, path, problem = detail] = /^(\S+): (.+)$/.exec(detail) ?? [];
+  const hasIcon = useHasRoomForIcon();
   return (
     <StaticRow
       title={problem}
       subtitle={path}
       lineCount={MAX_DETAIL_LINE_COUNT}
-      leading={<Icon glyph={CircleAlert} color="red" />}
-      leadingWidth={20}
+      {...(hasIcon && { leading: <Icon glyph={CircleAlert} color="red" />, leadingWidth: 20 })}
     />
   );
 }

@@ -25,6 +25,23 @@ async function scrollUntilVisible(page, distance, locator) {
   }).toPass({ intervals: [0], timeout: 60_000 });
 }
 
+/** Swipes the row with `name` to the left, and returns the y coordinate of its center. */
+async function swipeRow({ page, getControl }, name) {
+  const { y, height } = await getControl(name).boundingBox();
+  const centerY = y + height / 2;
+  await page.mouse.move(340, centerY);
+  await page.mouse.down();
+  await page.mouse.move(150, centerY, { steps: 12 });
+  await page.mouse.up();
+  await getDeleteAction(page).waitFor();
+  return centerY;
+}
+
+/** Swipe actions are hidden from assistive technology, so this one has no role to query. */
+function getDeleteAction(page) {
+  return page.getByLabel('Delete', { exact: true });
+}
+
 test('the letter index jumps to the first contact of a letter', async ({ app }) => {
   await openLongContactList(app);
 
@@ -50,20 +67,42 @@ test('scrolling loads the rows beyond the first pages', async ({ app, page }) =>
 test('swiping a row reveals Delete, which asks first', async ({ app, page }) => {
   await app.launchWithSampleData();
   await app.openArea('Contacts');
-  const { y, height } = await app.getControl(/^Priya Anand/).boundingBox();
 
-  await page.mouse.move(340, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(150, y + height / 2, { steps: 12 });
-  await page.mouse.up();
-  // Swipe actions are hidden from assistive technology, so this one has no role to query.
-  await app
-    .getControl(/^Priya Anand/)
-    .locator('xpath=ancestor::*[.//*[@aria-label="Delete"]][1]')
-    .getByLabel('Delete')
-    .click();
+  await swipeRow(app, /^Priya Anand/);
+  await getDeleteAction(page).click();
 
   await expect(page.getByRole('alertdialog', { name: 'Delete “Priya Anand”?' })).toBeVisible();
+});
+
+test('a tap on a swiped row closes it without opening its record', async ({ app, page }) => {
+  await app.launchWithSampleData();
+  await app.openArea('Contacts');
+  const centerY = await swipeRow(app, /^Priya Anand/);
+
+  await page.mouse.click(150, centerY);
+
+  await expect(getDeleteAction(page)).toBeHidden();
+  await expect(app.getControl('Priya Anand', 'heading')).toBeHidden();
+});
+
+test('a swiped row closes when the list reuses it for another record', async ({ app, page }) => {
+  await openLongContactList(app);
+  await swipeRow(app, /^Pat A1002/);
+
+  await app.search('T10');
+
+  await expect(app.getControl(/^Pat A1002/)).toBeHidden();
+  await expect(getDeleteAction(page)).toBeHidden();
+});
+
+test('a new sort after a jump starts at the first row', async ({ app }) => {
+  await openLongContactList(app);
+  await app.getControl('Letter index', 'slider').getByText('T').click({ force: true });
+  await app.getControl(/^Pat T1000/).waitFor();
+
+  await app.chooseMenuItem('Sort', 'First name');
+
+  await expect(app.getControl(/^Pat A1000/)).toBeInViewport();
 });
 
 test('resizing keeps the selection and a half-typed form', async ({ app, page }) => {

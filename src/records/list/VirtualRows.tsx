@@ -17,7 +17,7 @@ import type { EntityType } from '../../domain/entityTypes';
 import { Card } from '../../ui/Card';
 import { useRefreshControl } from '../../ui/ScrollContent';
 import { GroupHeading } from '../../ui/Section';
-import { MARGIN, MAX_CONTENT_WIDTH } from '../../ui/theme/metrics';
+import { MARGIN } from '../../ui/theme/metrics';
 import type { ColorName } from '../../ui/theme/theme';
 import { useIsRecordSelected } from './Selection';
 
@@ -71,7 +71,7 @@ function Item<Type extends EntityType>({
   const row = <Row key={canRecycleRows ? undefined : record.id} record={record} />;
   const isSeparate = layout === 'separate';
   return (
-    <View style={[styles.item, (isLast || isSeparate) && styles.lastItem]}>
+    <View style={(isLast || isSeparate) && styles.lastItem}>
       {heading && (
         <View style={styles.inset}>
           <GroupHeading {...heading} />
@@ -97,8 +97,9 @@ const MemoizedItem = memo(Item, isEqual) as typeof Item;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 /** FlashList's default of 2 takes a render and a layout for every two rows of the first screen. */
 const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
-/** The default on iOS. In a browser it would be twice that. */
-const DRAW_DISTANCE = 250;
+/** A list that was never scrolled keeps about one spare row, so a new query renders few rows. */
+const RESTING_DRAW_DISTANCE = 30;
+const SCROLLED_DRAW_DISTANCE = 250;
 const CONTENT_STYLE = { paddingBottom: 24 };
 
 interface VirtualRowsProps<Type extends EntityType> extends RowPresentation<Type> {
@@ -139,11 +140,18 @@ export function VirtualRows<Type extends EntityType>({
   const startIndex = start.index;
   if (offset < startIndex || (isAtStart && (offset > startIndex || !start.hasHeader)))
     setStart({ index: offset, hasHeader: isAtStart });
+  const [wasScrolled, setWasScrolled] = useState(false);
   const endIndex = offset + records.length;
   const rowIndexes = useMemo(() => range(startIndex, endIndex, 1), [startIndex, endIndex]);
 
   // FlashList reports visible positions only when they change, but a new start changes their rows.
   useEffect(() => listRef.current?.recomputeViewableItems(), [startIndex]);
+
+  function handleFirstVisibleIndex(index: number) {
+    // A mouse wheel and VoiceOver scroll without a drag.
+    if (Math.abs(index) > 1) setWasScrolled(true);
+    onFirstVisibleIndexChange(index);
+  }
 
   function renderItem({ item: index }: { item: number }) {
     const record = records[index - offset];
@@ -177,14 +185,13 @@ export function VirtualRows<Type extends EntityType>({
         initialScrollIndexParams: { viewOffset: -initialTopInset },
       })}
       overrideProps={OVERRIDE_PROPS}
-      drawDistance={DRAW_DISTANCE}
-      ListHeaderComponent={
-        <View style={[styles.item, styles.header]}>{start.hasHeader && header}</View>
-      }
+      drawDistance={wasScrolled ? SCROLLED_DRAW_DISTANCE : RESTING_DRAW_DISTANCE}
+      onScrollBeginDrag={() => setWasScrolled(true)}
+      ListHeaderComponent={<View style={styles.header}>{start.hasHeader && header}</View>}
       ListFooterComponent={footer}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems: [firstItem] }) =>
-        firstItem && onFirstVisibleIndexChange(firstItem.item)
+        firstItem && handleFirstVisibleIndex(firstItem.item)
       }
       refreshControl={useRefreshControl()}
       contentContainerStyle={CONTENT_STYLE}
@@ -199,7 +206,6 @@ export function VirtualRows<Type extends EntityType>({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  item: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: { paddingBottom: 8 },
   lastItem: { paddingBottom: 12 },
   inset: { paddingHorizontal: MARGIN },

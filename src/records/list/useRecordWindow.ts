@@ -33,8 +33,9 @@ interface Position {
   isScrolled: boolean;
 }
 
+/** Page 0 extends to both sides of row 0, so the rows under the bar after a jump load no page. */
 function locateRow(rowIndex: number) {
-  return { pageIndex: Math.floor(rowIndex / PAGE_SIZE), isScrolled: rowIndex > 0 };
+  return { pageIndex: Math.trunc(rowIndex / PAGE_SIZE), isScrolled: rowIndex > 0 };
 }
 
 function getWindow({ pageIndex, jump }: Position) {

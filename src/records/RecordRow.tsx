@@ -9,6 +9,7 @@ import { useServices } from '../services/ServicesContext';
 import { Row, type RowProps } from '../ui/Row';
 import { SwipeActions, type SwipeAction } from '../ui/SwipeActions';
 import { SelectionContext, SelectionMark, useIsRecordSelected } from './list/Selection';
+import { setPressedRecord } from './pressedRecord';
 import { useDeleteRecords } from './useDeleteRecords';
 
 /** The props of each entity's row component. */
@@ -60,6 +61,11 @@ export function RecordRow<Type extends DetailType>({
     },
   ];
 
+  function openDetail() {
+    setPressedRecord(record);
+    openRecord(entityType, record.id);
+  }
+
   function runAction(label: string | null) {
     allActions.find((action) => action.label === label)?.onPress();
   }
@@ -92,7 +98,7 @@ export function RecordRow<Type extends DetailType>({
         title={title}
         {...rowProps}
         isHighlighted={isSelected}
-        onPress={() => openRecord(entityType, record.id)}
+        onPress={openDetail}
         touchableProps={{
           onLongPress: () => void showActions(),
           accessibilityState: { selected: isSelected },

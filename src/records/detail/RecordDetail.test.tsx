@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { firstValueFrom, Subject } from 'rxjs';
 import { fillIn, openArea, press, renderApp } from '../../../test/support/renderApp';
 
 async function openContact({ hiddenAreas = [], arrangeMore = async (_database, _ids) => {} } = {}) {
@@ -73,4 +74,22 @@ test("an organization's timeline names the contact and quotes the entry", async 
   expect(
     await screen.findByRole('button', { name: /^Pricing, Call, Maya · Wants a quote\./ }),
   ).toBeOnTheScreen();
+});
+
+test('a detail that a row opens shows its record while a transaction is running', async () => {
+  const app = await renderApp({
+    arrange: ({ createRecord }) => createRecord('contact', { firstName: 'Maya' }),
+  });
+  const { store } = await app.getDatabase();
+  await openArea('Contacts');
+  await screen.findByRole('button', { name: /^Maya/ });
+  const commitSignal = new Subject<void>();
+  const transaction = store.sql.runTransaction(() => firstValueFrom(commitSignal));
+
+  await press(/^Maya/);
+  const heading = screen.queryByRole('heading', { name: 'Maya' });
+  commitSignal.next();
+  await act(() => transaction);
+
+  expect(heading).toBeOnTheScreen();
 });

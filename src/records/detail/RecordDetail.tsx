@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import upperFirst from 'lodash/upperFirst';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useDatabaseId } from '../../data/hooks/contexts';
 import { useRecord } from '../../data/hooks/useRecords';
 import type { LinkedRecord } from '../../data/links';
@@ -18,6 +19,7 @@ import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { HeaderButton, HeaderMenu } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { getPressedRecord } from '../pressedRecord';
 import { useDeleteRecords } from '../useDeleteRecords';
 
 /** Past this scroll offset, the record's name has left the screen and moves to the navigation bar. */
@@ -51,6 +53,14 @@ export function useMarkRecordOpened(entityType: DetailType, id: string): void {
   );
 }
 
+/** Starts with the record of the pressed row, since a query waits for any running transaction. */
+function useDetailRecord<Type extends RecordType>(entityType: Type, id: string) {
+  const [initialRecord] = useState(() => getPressedRecord<Type>(id));
+  const { data, error, retry } = useRecord(entityType, id);
+  const isLoading = data === undefined && !error;
+  return { record: isLoading || isEqual(data, initialRecord) ? initialRecord : data, error, retry };
+}
+
 interface RecordDetailProps<Type extends RecordType> {
   entityType: Type;
   id: string;
@@ -69,7 +79,8 @@ export function RecordDetail<Type extends RecordType>({
   const navigation = useNavigation();
   const { openScreen } = useNavigator();
   const deleteRecords = useDeleteRecords();
-  const { data: record, error, retry } = useRecord(entityType, id);
+  const { record, error, retry } = useDetailRecord(entityType, id);
+  const content = useMemo(() => record && children(record), [children, record]);
   const { singularLabel } = getDefinition(entityType);
   const title = record ? getRecordTitle(entityType, record) : upperFirst(singularLabel);
   const [isHeaderHidden, setIsHeaderHidden] = useState(false);
@@ -105,7 +116,7 @@ export function RecordDetail<Type extends RecordType>({
       <ScrollContent onScroll={(offset) => setIsHeaderHidden(offset > HEADER_HEIGHT)}>
         {Boolean(error) && <ErrorState onRetry={retry} />}
         {record === null && <DeletedRecordState entityType={entityType} />}
-        {record && children(record)}
+        {content}
       </ScrollContent>
     </Screen>
   );

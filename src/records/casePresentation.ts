@@ -15,6 +15,11 @@ export const CASE_PRIORITY_HUES: Record<CasePriority, Hue> = {
   low: 'gray',
 };
 
+/** Returns whether `priority` is above normal, and so gets a color in lists. */
+export function isHighPriority(priority: CasePriority): boolean {
+  return priority === 'urgent' || priority === 'high';
+}
+
 const STATUS_GLYPHS: Record<CaseStatus, IconGlyph> = {
   new: LifeBuoy,
   working: Wrench,

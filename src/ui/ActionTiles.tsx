@@ -17,6 +17,7 @@ export function ActionTiles({ actions }: { actions: (TileAction | false | null)[
   const isLargeText = useIsLargeText();
   const tiles = compact(actions);
   if (tiles.length === 0) return null;
+  const isSingle = tiles.length === 1;
   return (
     <View style={styles.tiles}>
       {tiles.map(({ label, glyph, onPress }, index) => {
@@ -26,10 +27,14 @@ export function ActionTiles({ actions }: { actions: (TileAction | false | null)[
             key={label}
             label={label}
             onPress={() => onPress()}
-            style={[styles.tile(index === 0), isLargeText && styles.largeTile]}
+            style={[
+              styles.tile(index === 0),
+              isLargeText && styles.largeTile,
+              isSingle && styles.singleTile,
+            ]}
           >
             <Icon glyph={glyph} color={color} size={22} />
-            <Text variant="footnote" weight="medium" color={color} isCentered>
+            <Text variant={isSingle ? 'body' : 'footnote'} weight="medium" color={color} isCentered>
               {label}
             </Text>
           </Touchable>
@@ -52,5 +57,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: 16,
     backgroundColor: isPrimary ? theme.colors.accent : theme.colors.surface,
   }),
+  singleTile: { flexDirection: 'row', gap: 8, paddingVertical: 14 },
   largeTile: { flexBasis: '45%' },
 }));

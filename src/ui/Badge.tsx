@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { joinParts } from '../domain/text';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import type { Hue } from './theme/theme';
@@ -22,7 +21,8 @@ export function Badge({ text, detail, hue, glyph, isMultiline = false }: BadgePr
     <View style={[styles.badge(hue), isMultiline && styles.multiline]}>
       {glyph && <Icon glyph={glyph} color={hue} size={13} />}
       <Text {...textProps} numberOfLines={isMultiline ? 3 : 1} style={styles.text}>
-        {isMultiline ? joinParts(text, detail) : text}
+        {text}
+        {isMultiline && detail !== undefined && <>&nbsp;· {detail}</>}
       </Text>
       {!isMultiline && detail !== undefined && <Text {...textProps}>· {detail}</Text>}
     </View>

@@ -95,6 +95,14 @@ test.describe('the board in a wide window', () => {
     await expect(app.getControl('Lost, 2 opportunities, $33,000', 'heading')).toBeVisible();
   });
 
+  test('in portrait, a card drops on a closed stage below the columns', async ({ app, page }) => {
+    await page.setViewportSize({ width: 820, height: 1180 });
+
+    await dragCard(app, /^Dock crane inspection/, /^Lost, /);
+
+    await expect(app.getControl('Lost, 2 opportunities, $33,000', 'heading')).toBeVisible();
+  });
+
   test('dropping a card outside the columns changes nothing', async ({ app }) => {
     await dragCard(app, /^Dock crane inspection/, 'Opportunities');
 

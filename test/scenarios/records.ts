@@ -34,6 +34,13 @@ async function openLongNames(app: PreviewApp) {
   await app.openArea('Contacts');
 }
 
+/** Deletes the contact that `openSampleContact` opens, as sync would. */
+async function deleteSampleContact(app: PreviewApp) {
+  const contacts = await app.callHook('findRecords', 'contact');
+  const { id } = contacts.find(({ firstName }) => firstName === 'Maya');
+  await app.callHook('updateRecord', 'contact', id, { deletedAt: '2027-01-12T17:00:00.000Z' });
+}
+
 async function openDuplicates(app: PreviewApp) {
   await openSampleArea(app, 'Contacts');
   await app.callHook('createRecords', 'contact', [
@@ -81,10 +88,13 @@ export const scenarios: Scenarios = {
   },
   'contact-detail-deleted': async (app) => {
     await openSampleContact(app);
-    const { id } = (await app.callHook('findRecords', 'contact')).find(
-      ({ firstName }) => firstName === 'Maya',
-    );
-    await app.callHook('updateRecord', 'contact', id, { deletedAt: '2027-01-12T17:00:00.000Z' });
+    await deleteSampleContact(app);
+  },
+  'contact-form-deleted': async (app) => {
+    await openSampleContact(app);
+    await app.press('Edit');
+    await app.fillIn('Job title', 'Purchasing director');
+    await deleteSampleContact(app);
   },
   'contact-detail-related': async (app) => {
     await openSampleContact(app);
@@ -104,6 +114,12 @@ export const scenarios: Scenarios = {
     await app.launchWithDatabase();
     await app.callHook('runSql', 'DROP TABLE organization');
     await app.openArea('Organizations');
+  },
+  'list-no-matches': async (app) => {
+    await openSampleArea(app, 'Tasks');
+    await app.press('Done', 'radio');
+    await app.chooseMenuItem('Filter by Priority', 'Low');
+    await app.getControl('No matching tasks', 'heading').waitFor();
   },
   'list-sort-menu': async (app) => {
     await openSampleArea(app, 'Contacts');

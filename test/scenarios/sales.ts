@@ -99,7 +99,8 @@ export const scenarios: Scenarios = {
   },
   'pipeline-dashboard': async (app) => {
     await app.launchWithSampleData();
-    await app.getControl(/^Urgent, /).scrollIntoViewIfNeeded();
+    await app.getControl('Latest history', 'heading').waitFor();
+    await app.getControl('Open cases', 'heading').evaluate((heading) => heading.scrollIntoView());
   },
   'pipeline-dashboard-currencies': async (app) => {
     await launchWithMixedCurrencies(app);

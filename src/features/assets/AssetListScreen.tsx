@@ -4,7 +4,12 @@ import { AssetRow } from '../../records/rows/AssetRow';
 import type { ScreenProps } from '../../routes/screens';
 
 const PRESETS: [ListPreset, ...ListPreset[]] = [
-  { key: 'active', label: 'Active', selector: { status: 'active' } },
+  {
+    key: 'active',
+    label: 'Active',
+    selector: { status: 'active' },
+    emptyMessage: 'Every asset is retired.',
+  },
   { key: 'retired', label: 'Retired', selector: { status: 'retired' } },
   { key: 'all', label: 'All' },
 ];

@@ -34,6 +34,14 @@ test('the list shows the open cases by priority, then oldest first', async () =>
   ]);
 });
 
+test('the open cases have a heading per priority', async () => {
+  await openSampleCases();
+
+  expect(
+    await screen.findAllByRole('heading', { name: /^(Urgent|High|Normal|Low)$/ }),
+  ).toHaveLength(4);
+});
+
 test('a finished case shows how long it took', async () => {
   await openSampleCases();
 

@@ -63,7 +63,9 @@ function OpportunityContent({ opportunity }: { opportunity: LinkedRecord<'opport
       <FieldList
         entityType="opportunity"
         record={opportunity}
-        names={['contactId', 'closeDate', 'notes']}
+        names={
+          OPEN_STAGES.includes(stage) ? ['contactId', 'closeDate', 'notes'] : ['contactId', 'notes']
+        }
       />
       <RelatedLists
         parentType="opportunity"

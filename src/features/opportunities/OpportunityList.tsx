@@ -12,7 +12,12 @@ import { useSelectView } from './opportunityView';
 import { CLOSED_SORTS } from './sorts';
 
 const PRESETS: [ListPreset, ...ListPreset[]] = [
-  { key: 'open', label: 'Open', selector: { stage: { $in: OPEN_STAGES } } },
+  {
+    key: 'open',
+    label: 'Open',
+    selector: { stage: { $in: OPEN_STAGES } },
+    emptyMessage: 'Every deal is won or lost.',
+  },
   { key: 'won', label: 'Won', selector: { stage: 'won' }, sorts: CLOSED_SORTS },
   { key: 'lost', label: 'Lost', selector: { stage: 'lost' }, sorts: CLOSED_SORTS },
   { key: 'all', label: 'All' },

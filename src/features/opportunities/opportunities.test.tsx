@@ -143,8 +143,11 @@ describe('board', () => {
     expect(await findButton(/^Spray booth, Won/)).toBeOnTheScreen();
   });
 
-  test('a wide window shows a column for every stage', async () => {
-    await openSampleBoard({ window: TABLET_WINDOW });
+  test.each([
+    ['landscape', TABLET_WINDOW],
+    ['portrait', { ...TABLET_WINDOW, width: 820, height: 1180 }],
+  ])('a tablet in %s shows a column for every stage', async (_orientation, window) => {
+    await openSampleBoard({ window });
     await findHeading('Won, 4 opportunities, $59,900');
 
     expect(screen.getAllByRole('heading', { name: /, \d opportunit/ })).toHaveLength(5);

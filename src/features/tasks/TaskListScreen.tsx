@@ -47,15 +47,18 @@ function GroupedTaskRow({ record }: EntityRowProps<'task'>) {
 
 export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
   const { today } = useFormatter();
-  const isGroupedByDueDate = (route.params?.sortKey ?? 'due') === 'due';
   return (
     <RecordListScreen
       entityType="task"
       parameters={route.params}
-      Row={isGroupedByDueDate ? GroupedTaskRow : TaskRow}
+      Row={TaskRow}
       layout="grouped"
       presets={buildPresets(today)}
-      getGroup={(task, sort) => (sort.key === 'due' ? getDueGroup(task.dueAt, today) : null)}
+      grouping={{
+        sortKey: 'due',
+        getGroup: (task) => getDueGroup(task.dueAt, today),
+        Row: GroupedTaskRow,
+      }}
       filterFields={['priority', 'organizationId', 'contactId']}
       emptyMessage="Give every customer a next step, and see what’s due on the Dashboard."
     />

@@ -6,6 +6,7 @@ import {
   performRowAction,
   press,
   renderApp,
+  searchInHeader,
 } from '../../../test/support/renderApp';
 import { findRecords } from '../../data/readRecords';
 
@@ -42,6 +43,17 @@ describe('list', () => {
 
     for (const name of ['Overdue', 'Today', 'Upcoming', 'No date'])
       expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  });
+
+  test('a search result says that a task is due today, since it has no heading', async () => {
+    await renderApp({ database: 'sample' });
+    await openArea('Tasks');
+
+    await searchInHeader('spare filters');
+
+    expect(
+      await screen.findByRole('button', { name: /^Order spare filters, .*Today$/ }),
+    ).toBeOnTheScreen();
   });
 
   test('a completed task moves to Done', async () => {

@@ -8,7 +8,6 @@ import type { ReactElement } from 'react';
 import { useRecordCount } from '../../data/hooks/useRecords';
 import type { LinkedRecord } from '../../data/links';
 import { buildSearchCondition } from '../../data/search';
-import type { SortOption } from '../../domain/entityDefinition';
 import type { RecordType } from '../../domain/entityTypes';
 import { getDefinition, getLinkFields } from '../../domain/records';
 import { AREA_INFO } from '../../routes/areas';
@@ -32,6 +31,15 @@ import { UnfilteredMatches } from './UnfilteredMatches';
 import { useListFilter, type ListFilterOptions } from './useListFilter';
 import type { RowGroup, RowPresentation } from './VirtualRows';
 
+/** The headings of a list. Search results have none. */
+interface ListGrouping<Type extends RecordType> {
+  /** The only sort that gets the headings. Without it, every sort does. */
+  sortKey?: string;
+  getGroup(record: LinkedRecord<Type>): RowGroup;
+  /** Replaces the list's row with one that leaves out what its heading says. */
+  Row?: RowPresentation<Type>['Row'];
+}
+
 interface RecordListScreenProps<Type extends RecordType>
   extends ListFilterOptions<Type>, Omit<RowPresentation<Type>, 'getGroup'> {
   /** The fields that get a filter chip, before tags and custom fields. */
@@ -40,7 +48,7 @@ interface RecordListScreenProps<Type extends RecordType>
   emptyMessage: string;
   /** The keys of the sorts that get letter headings and the letter index. */
   alphabeticalSorts?: string[];
-  getGroup?(record: LinkedRecord<Type>, sort: SortOption): RowGroup | null;
+  grouping?: ListGrouping<Type>;
   /** Further items of the "More" menu. */
   menuItems?: MenuItem[];
   /** Switches to another view. It takes the Sort button's position, and the sorts move to "More". */
@@ -56,7 +64,7 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
     filterFields,
     emptyMessage,
     alphabeticalSorts = [],
-    getGroup,
+    grouping,
     menuItems = [],
     viewButton,
   } = props;
@@ -72,6 +80,10 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
   const { singularLabel, pluralLabel } = getDefinition(entityType);
   const { label: title, glyph, hue } = AREA_INFO[ENTITY_AREAS[entityType]];
 
+  const isSearching = searchText.trim() !== '';
+  const isSortGrouped = grouping?.sortKey === undefined || grouping.sortKey === sort.key;
+  const activeGrouping = isSortGrouped && !isSearching ? grouping : undefined;
+
   function addFilteredRecord() {
     const linkValues = pickBy(listFilter.values, (_value, path) =>
       getLinkFields(entityType).some((link) => link.fieldName === path),
@@ -80,7 +92,7 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
   }
 
   function getVisibleFilter() {
-    const searchConditions = searchText.trim() ? [buildSearchCondition(filter, searchText)] : [];
+    const searchConditions = isSearching ? [buildSearchCondition(filter, searchText)] : [];
     return { ...filter, conditions: [...(filter.conditions ?? []), ...searchConditions] };
   }
 
@@ -139,7 +151,7 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
           glyph={CircleCheck}
           hue="green"
           title={`No ${listFilter.preset.label.toLowerCase()} ${pluralLabel}`}
-          message="You’re all caught up."
+          message={listFilter.preset.emptyMessage ?? 'You’re all caught up.'}
         >
           <Button label={`Add ${singularLabel}`} glyph={Plus} onPress={addFilteredRecord} />
         </EmptyState>
@@ -184,11 +196,11 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
           filter={filter}
           sort={sort}
           searchText={searchText}
-          Row={Row}
+          Row={activeGrouping?.Row ?? Row}
           canRecycleRows
           layout={layout}
           isAlphabetical={alphabeticalSorts.includes(sort.key)}
-          getGroup={getGroup && ((record) => getGroup(record, sort))}
+          getGroup={activeGrouping?.getGroup}
           header={
             totalCount === 0 ? undefined : (
               <FilterChips listFilter={listFilter} fieldNames={filterFields} />

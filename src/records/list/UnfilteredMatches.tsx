@@ -7,7 +7,7 @@ import type { RecordType } from '../../domain/entityTypes';
 import { Card } from '../../ui/Card';
 import { ErrorState, NoResultsState } from '../../ui/EmptyState';
 import { Group } from '../../ui/Section';
-import { MARGIN, MAX_CONTENT_WIDTH } from '../../ui/theme/metrics';
+import { MARGIN } from '../../ui/theme/metrics';
 import type { RowPresentation } from './VirtualRows';
 
 const MAX_ROW_COUNT = 20;
@@ -49,10 +49,5 @@ export function UnfilteredMatches<Type extends RecordType>({
 }
 
 const styles = StyleSheet.create({
-  container: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: MARGIN,
-  },
+  container: { paddingHorizontal: MARGIN },
 });

@@ -16,6 +16,8 @@ export interface ListPreset {
   conditions?: SqlCondition[];
   /** Replaces the entity's sort options. */
   sorts?: [SortOption, ...SortOption[]];
+  /** Replaces "You’re all caught up." when this is the default preset and it lists nothing. */
+  emptyMessage?: string;
   /** Has a chip only while active, for a view that another screen opens. */
   isTransient?: boolean;
 }

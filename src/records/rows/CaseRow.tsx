@@ -9,19 +9,25 @@ import {
   describeCaseAge,
   getCaseAgeInDays,
   getCaseIcon,
+  isHighPriority,
 } from '../casePresentation';
 import { describeOwner } from '../describeOwner';
 import { RecordRow, type EntityRowProps } from '../RecordRow';
 
 const ICON_SIZE = 32;
 
-export function CaseRow({ record: supportCase, omittedTypes }: EntityRowProps<'case'>) {
+/** With `isPriorityImplied`, the row has no badge, because its heading names the priority. */
+export function CaseRow({
+  record: supportCase,
+  omittedTypes,
+  isPriorityImplied = false,
+}: EntityRowProps<'case'> & { isPriorityImplied?: boolean }) {
   const formatter = useFormatter();
   const { subject, status, priority, isOpen, links } = supportCase;
   const owner = describeOwner(links, omittedTypes);
   const dayCount = getCaseAgeInDays(formatter, supportCase);
   const age = dayCount === 0 ? 'Today' : formatter.formatCount(dayCount, 'day');
-  const hasBadge = isOpen && (priority === 'urgent' || priority === 'high');
+  const hasBadge = isOpen && isHighPriority(priority) && !isPriorityImplied;
   return (
     <RecordRow
       entityType="case"

@@ -9,12 +9,14 @@ import { useNavigator } from '../../../routes/NavigatorContext';
 import type { ListParameters } from '../../../routes/recordParameters';
 import { HeaderButton } from '../../../ui/HeaderButton';
 import { Screen } from '../../../ui/Screen';
-import { SPLIT_BREAKPOINT } from '../../../ui/theme/metrics';
 import { useIsLargeText } from '../../../ui/theme/useTheme';
 import { useSelectView } from '../opportunityView';
 import { BoardColumns } from './BoardColumns';
 import { BoardPage } from './BoardPage';
 import { useBoard, type BoardState } from './useBoard';
+
+/** From this width, three columns fit beside the sidebar. */
+const MIN_COLUMNS_WINDOW_WIDTH = 800;
 
 /** Holds the stage of the page. It starts at the first open stage that has a card. */
 function usePageStage(board: BoardState) {
@@ -30,7 +32,7 @@ export function Board({ parameters }: { parameters: ListParameters }) {
   const selectView = useSelectView(parameters);
   const board = useBoard(parameters);
   const isLargeText = useIsLargeText();
-  const hasColumns = useWindowDimensions().width >= SPLIT_BREAKPOINT && !isLargeText;
+  const hasColumns = useWindowDimensions().width >= MIN_COLUMNS_WINDOW_WIDTH && !isLargeText;
   const [pageStage, setPageStage] = usePageStage(board);
   const [isFilterBarOpen, setIsFilterBarOpen] = useState(false);
 

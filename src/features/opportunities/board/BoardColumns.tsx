@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { useEffect, useEffectEvent, useState, type Ref } from 'react';
-import { View, type ViewInstance } from 'react-native';
+import { useWindowDimensions, View, type ViewInstance } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
@@ -14,7 +14,7 @@ import { ErrorState } from '../../../ui/EmptyState';
 import { useFormatter } from '../../../ui/format/FormatterContext';
 import { SearchField } from '../../../ui/SearchField';
 import { Text } from '../../../ui/Text';
-import { CARD_RADIUS, MARGIN } from '../../../ui/theme/metrics';
+import { CARD_RADIUS, MARGIN, SPLIT_BREAKPOINT } from '../../../ui/theme/metrics';
 import type { Hue } from '../../../ui/theme/theme';
 import { CardSummary, OpportunityCard } from './OpportunityCard';
 import { BOARD_FILTER_FIELDS, type BoardState } from './useBoard';
@@ -24,6 +24,9 @@ const ACTIVATION_DISTANCE = 10;
 /** A vertical move of this length scrolls the column instead of dragging the card. */
 const SCROLL_DISTANCE = 16;
 const COLUMN_PADDING = 6;
+const COLUMN_GAP = 8;
+/** Translucent, so that a column is darker than its cards in both themes. */
+const COLUMN_COLOR = 'rgba(120, 120, 140, 0.08)';
 const NO_BREAK_SPACE = '\u00A0';
 const PREVIEW_FRAME = {
   position: 'absolute',
@@ -103,8 +106,7 @@ function Column({ board, stage, isDropTarget, ref }: ColumnProps) {
       style={styles.column(isDropTarget ? STAGE_HUES[stage] : null)}
     >
       <View accessible role="heading" aria-label={label} style={styles.header}>
-        <View style={styles.rule(STAGE_HUES[stage])} />
-        <Text weight="semibold">
+        <Text weight="semibold" color={STAGE_HUES[stage]}>
           {STAGE_LABELS[stage]}
           <Text color="secondaryText">{isLoaded && ` ${formatter.formatNumber(count)}`}</Text>
         </Text>
@@ -127,9 +129,14 @@ function Column({ board, stage, isDropTarget, ref }: ColumnProps) {
   );
 }
 
-/** A column per open stage, and one shared by won and lost. Dropping a card on one moves it there. */
+/**
+ * A column per stage. Won and lost share the last one, or a row below the others in a narrow or
+ * portrait window. Dropping a card on a column moves it there.
+ */
 export function BoardColumns({ board }: { board: BoardState }) {
   const { boardRef, handlers, dragged, targetStage, previewStyle, registerColumn } = useCardDrag();
+  const { width, height } = useWindowDimensions();
+  const isClosedBelow = width < SPLIT_BREAKPOINT || width < height;
   if (board.totals.error) return <ErrorState onRetry={board.totals.retry} />;
 
   const renderColumn = (stage: Stage) => (
@@ -153,9 +160,11 @@ export function BoardColumns({ board }: { board: BoardState }) {
         </View>
       </View>
       <DragHandlersContext value={handlers}>
-        <View style={styles.columns}>
-          {OPEN_STAGES.map(renderColumn)}
-          <View style={styles.closedColumns}>
+        <View style={[styles.columns, !isClosedBelow && styles.row]}>
+          <View style={[styles.openColumns(isClosedBelow), styles.row]}>
+            {OPEN_STAGES.map(renderColumn)}
+          </View>
+          <View style={[styles.closedColumns, isClosedBelow && styles.row]}>
             {renderColumn('won')}
             {renderColumn('lost')}
           </View>
@@ -177,33 +186,31 @@ const styles = StyleSheet.create((theme) => ({
   toolbar: { flexDirection: 'row', alignItems: 'center', paddingLeft: MARGIN, paddingVertical: 8 },
   search: { width: 260 },
   filters: { flex: 1 },
-  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: MARGIN - COLUMN_PADDING },
-  closedColumns: { flex: 1, gap: 8 },
+  columns: {
+    flex: 1,
+    gap: COLUMN_GAP,
+    paddingHorizontal: MARGIN,
+    paddingTop: 4,
+    paddingBottom: MARGIN,
+  },
+  row: { flexDirection: 'row' },
+  openColumns: (isClosedBelow: boolean) => ({
+    flexGrow: isClosedBelow ? 2 : 3,
+    flexBasis: 2 * COLUMN_GAP,
+    gap: COLUMN_GAP,
+  }),
+  closedColumns: { flex: 1, gap: COLUMN_GAP },
   column: (dropHue: Hue | null) => ({
     flex: 1,
     overflow: 'hidden',
-    borderRadius: CARD_RADIUS,
-    backgroundColor: dropHue ? theme.tints[dropHue] : theme.colors.background,
+    borderRadius: CARD_RADIUS + COLUMN_PADDING,
+    backgroundColor: dropHue ? theme.tints[dropHue] : COLUMN_COLOR,
   }),
-  header: { paddingHorizontal: COLUMN_PADDING + 4, paddingTop: 12, paddingBottom: 2 },
-  rule: (hue: Hue) => ({
-    height: 4,
-    marginBottom: 8,
-    borderRadius: 2,
-    backgroundColor: theme.colors[hue],
-  }),
+  header: { paddingHorizontal: COLUMN_PADDING + 12, paddingTop: 14, paddingBottom: 2 },
   // A list insets its cards by the screen margin, which is too wide for a column.
   cards: { flex: 1, marginHorizontal: COLUMN_PADDING - MARGIN },
   footer: { paddingHorizontal: MARGIN },
-  emptyState: {
-    marginHorizontal: MARGIN,
-    paddingHorizontal: MARGIN,
-    paddingVertical: 32,
-    borderRadius: CARD_RADIUS,
-    borderWidth: 1.5,
-    borderStyle: 'dashed',
-    borderColor: theme.colors.separator,
-  },
+  emptyState: { paddingHorizontal: 2 * MARGIN, paddingVertical: 32 },
   draggedCard: { opacity: 0.3 },
   preview: {
     paddingBottom: 14,

@@ -1,5 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { useDatabaseId } from '../../../data/hooks/contexts';
 import { useLiveQuery } from '../../../data/hooks/useLiveQuery';
 import { getCurrencies, observeStageTotals } from '../../../data/opportunityTotals';
@@ -103,14 +105,22 @@ function Charts({
         </ChipGroup>
       )}
       <ForecastSection scope={scope} />
-      <SegmentedControl
-        label="Period"
-        options={RANGE_OPTIONS}
-        value={String(monthCount)}
-        onChange={(value) => setMonthCount(Number(value))}
-      />
-      <WonSection scope={scope} monthCount={monthCount} />
-      <WinRateSection currency={currency} monthCount={monthCount} />
+      <View style={styles.period}>
+        <SegmentedControl
+          label="Period"
+          options={RANGE_OPTIONS}
+          value={String(monthCount)}
+          onChange={(value) => setMonthCount(Number(value))}
+        />
+      </View>
+      <View style={styles.outcomes}>
+        <View style={styles.won}>
+          <WonSection scope={scope} monthCount={monthCount} />
+        </View>
+        <View style={styles.winRate}>
+          <WinRateSection currency={currency} monthCount={monthCount} />
+        </View>
+      </View>
     </>
   );
 }
@@ -137,3 +147,11 @@ export function PipelineChartsScreen({ route }: ScreenProps<'PipelineCharts'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  // The period applies to the charts below it, so it sits closer to them.
+  period: { marginTop: 12, marginBottom: -8 },
+  outcomes: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
+  won: { flexGrow: 2, flexShrink: 1, flexBasis: 400 * theme.fontScale },
+  winRate: { flexGrow: 1, flexShrink: 1, flexBasis: 270 * theme.fontScale },
+}));

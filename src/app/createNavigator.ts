@@ -27,11 +27,11 @@ export function createNavigator(
 ): Navigator {
   return buildNavigator((name, parameters) => {
     // A double tap must not open a screen twice.
-    const withoutRequestId = (values?: object) => ({ ...values, requestId: null });
+    const omitRequestId = (values?: object) => ({ ...values, requestId: null });
     const currentRoute = containerRef.getCurrentRoute();
     if (
       currentRoute?.name === name &&
-      isEqual(withoutRequestId(currentRoute.params), withoutRequestId(parameters))
+      isEqual(omitRequestId(currentRoute.params), omitRequestId(parameters))
     )
       return;
 

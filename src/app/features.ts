@@ -1,4 +1,5 @@
 import type { ParamListBase, RouteProp } from '@react-navigation/native';
+import type { ComponentType } from 'react';
 import { assetsFeature } from '../features/assets/feature';
 import { backupsFeature } from '../features/backups/feature';
 import { calendarFeature } from '../features/calendar/feature';
@@ -23,10 +24,8 @@ import { remindersFeature } from '../features/reminders/feature';
 import { searchFeature } from '../features/search/feature';
 import { settingsFeature } from '../features/settings/feature';
 import { syncFeature } from '../features/sync/feature';
-
 import { tasksFeature } from '../features/tasks/feature';
 import { widgetFeature } from '../features/widget/feature';
-import type { ComponentType } from 'react';
 import type { Feature } from '../routes/screens';
 
 export type RouteComponent = ComponentType<{ route: RouteProp<ParamListBase> }>;
@@ -56,7 +55,6 @@ export const FEATURES: Feature[] = [
   searchFeature,
   settingsFeature,
   syncFeature,
-
   tasksFeature,
   widgetFeature,
 ];

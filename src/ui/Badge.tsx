@@ -4,9 +4,11 @@ import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import type { Hue } from './theme/theme';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export interface BadgeProps {
   text: string;
-  /** Follows `text`, and is never truncated on one line. */
+  /** Follows `text`, and is never truncated on one line or broken across lines. */
   detail?: string;
   hue: Hue;
   glyph?: IconGlyph;
@@ -22,7 +24,9 @@ export function Badge({ text, detail, hue, glyph, isMultiline = false }: BadgePr
       {glyph && <Icon glyph={glyph} color={hue} size={13} />}
       <Text {...textProps} numberOfLines={isMultiline ? 3 : 1} style={styles.text}>
         {text}
-        {isMultiline && detail !== undefined && <>&nbsp;· {detail}</>}
+        {isMultiline &&
+          detail !== undefined &&
+          `${NO_BREAK_SPACE}· ${detail.replaceAll(' ', NO_BREAK_SPACE)}`}
       </Text>
       {!isMultiline && detail !== undefined && <Text {...textProps}>· {detail}</Text>}
     </View>

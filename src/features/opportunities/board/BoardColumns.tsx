@@ -1,10 +1,8 @@
 import range from 'lodash/range';
-import { useEffect, useEffectEvent, useState, type Ref } from 'react';
+import { type Ref } from 'react';
 import { useWindowDimensions, View, type ViewInstance } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
-import type { LinkedRecord } from '../../../data/links';
 import { OPEN_STAGES, STAGE_LABELS, type Stage } from '../../../domain/entities/opportunity';
 import { FilterChips } from '../../../records/list/FilterChips';
 import { RecordList } from '../../../records/list/RecordList';
@@ -16,17 +14,15 @@ import { SearchField } from '../../../ui/SearchField';
 import { Text } from '../../../ui/Text';
 import { CARD_RADIUS, MARGIN, SPLIT_BREAKPOINT } from '../../../ui/theme/metrics';
 import type { Hue } from '../../../ui/theme/theme';
-import { CardSummary, OpportunityCard } from './OpportunityCard';
+import { DraggableCard } from './DraggableCard';
+import { CardSummary } from './OpportunityCard';
 import { BOARD_FILTER_FIELDS, type BoardState } from './useBoard';
-import { DragHandlersContext, useCardDrag, useDragHandlers } from './useCardDrag';
+import { DragHandlersContext, useCardDrag } from './useCardDrag';
 
-const ACTIVATION_DISTANCE = 10;
-/** A vertical move of this length scrolls the column instead of dragging the card. */
-const SCROLL_DISTANCE = 16;
 const COLUMN_PADDING = 6;
 const COLUMN_GAP = 8;
 /** Translucent, so that a column is darker than its cards in both themes. */
-const COLUMN_COLOR = 'rgba(120, 120, 140, 0.08)';
+const COLUMN_COLOR = 'rgba(120, 120, 140, 0.06)';
 const NO_BREAK_SPACE = '\u00A0';
 const PREVIEW_FRAME = {
   position: 'absolute',
@@ -35,39 +31,6 @@ const PREVIEW_FRAME = {
   width: 212,
   pointerEvents: 'none',
 } as const;
-
-function DraggableCard({ record }: { record: LinkedRecord<'opportunity'> }) {
-  const { startDrag, updateDrag, endDrag } = useDragHandlers();
-  const [isDragged, setIsDragged] = useState(false);
-  // Each drop remounts the card, so that the press that began the drag does not complete.
-  const [dropCount, setDropCount] = useState(0);
-  const cancelDrag = useEffectEvent(() => isDragged && endDrag(record, null));
-  // Sync can remove a card during its drag, and then the gesture never ends.
-  useEffect(() => () => void cancelDrag(), []);
-
-  const gesture = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    failOffsetY: [-SCROLL_DISTANCE, SCROLL_DISTANCE],
-    onActivate: (event) => {
-      setIsDragged(true);
-      startDrag(record, event);
-    },
-    onUpdate: updateDrag,
-    onDeactivate: (event) => {
-      setIsDragged(false);
-      setDropCount((count) => count + 1);
-      endDrag(record, event.canceled ? null : event);
-    },
-  });
-  return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View style={isDragged && styles.draggedCard}>
-        <OpportunityCard key={dropCount} opportunity={record} isCompact />
-      </View>
-    </GestureDetector>
-  );
-}
 
 interface ColumnProps {
   board: BoardState;
@@ -211,7 +174,6 @@ const styles = StyleSheet.create((theme) => ({
   cards: { flex: 1, marginHorizontal: COLUMN_PADDING - MARGIN },
   footer: { paddingHorizontal: MARGIN },
   emptyState: { paddingHorizontal: 2 * MARGIN, paddingVertical: 32 },
-  draggedCard: { opacity: 0.3 },
   preview: {
     paddingBottom: 14,
     borderRadius: CARD_RADIUS,

@@ -166,7 +166,7 @@ export function OpportunityCard({
             color={dateColor}
             style={styles.shrink}
           >
-            {isTaskInline ? dateText : dateLabel}
+            {isTaskInline || (isCompact && dateText) ? dateText : dateLabel}
           </Text>
         </View>
         <Menu label={`Move or delete ${opportunity.name}`} items={actions}>

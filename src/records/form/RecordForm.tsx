@@ -38,9 +38,10 @@ function OpenForm({ loaded: latest, ...props }: RecordFormProps & { loaded: Load
   const [{ isNew, baseValues }] = useState(latest);
   const [textInputPaths] = useState(() => new Set<string>());
   const { form, save } = useRecordForm(props, { ...latest, isNew, baseValues });
+  const { setFocus } = form;
   const context = useMemo(
-    () => ({ entityType, isNew, customFields: latest.customFields, textInputPaths }),
-    [entityType, isNew, latest.customFields, textInputPaths],
+    () => ({ entityType, isNew, customFields: latest.customFields, textInputPaths, setFocus }),
+    [entityType, isNew, latest.customFields, textInputPaths, setFocus],
   );
   return (
     <SheetScreen

@@ -8,6 +8,8 @@ export interface RecordFormInfo {
   customFields: RecordOf<'customField'>[];
   /** The paths of the mounted text inputs, in the order that the Next key follows. */
   textInputPaths: Set<string>;
+  /** `useFormContext` has it too, but renders its caller after each change of the form's state. */
+  setFocus(path: string): void;
 }
 
 export const [RecordFormContext, useRecordFormInfo] =

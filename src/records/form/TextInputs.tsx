@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import type { TextFormat } from '../../domain/fields';
 import { useServices } from '../../services/ServicesContext';
@@ -24,8 +24,7 @@ export function FormTextInput({ path, ...props }: FormTextInputProps) {
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ name: path });
-  const { setFocus } = useFormContext();
-  const { textInputPaths } = useRecordFormInfo();
+  const { textInputPaths, setFocus } = useRecordFormInfo();
 
   useEffect(() => {
     textInputPaths.add(path);

@@ -1,9 +1,10 @@
+import chunk from 'lodash/chunk';
 import isEmpty from 'lodash/isEmpty';
 import type { EntityType } from '../domain/entityTypes';
 import type { RecordOf } from '../domain/records';
 import { compilePage } from '../storage/compileQuery';
 import { buildTableSql, getDocumentsById, selectDocuments } from '../storage/documentTable';
-import { sql } from '../storage/sql';
+import { buildValueList, sql } from '../storage/sql';
 import { splitFacets } from './facets';
 import { getRecordCount } from './recordCounts';
 import {
@@ -14,6 +15,7 @@ import {
   type RecordQuery,
   type SqlCondition,
 } from './recordQuery';
+import { selectRowIds } from './rowIds';
 import type { Reader } from './transaction';
 
 /** Identifies one record. */
@@ -117,15 +119,11 @@ export async function* iterateRecords<Type extends EntityType>(
   filter: RecordFilter<Type>,
   pageSize = 500,
 ): AsyncGenerator<RecordOf<Type>[]> {
-  const [row] = await reader.sql.query<{ rowIds: string }>(
-    sql`SELECT json_group_array(rowId) AS rowIds ${buildSourceSql(filter)}`,
-  );
-  const rowIds = (JSON.parse(row?.rowIds ?? '[]') as number[]).sort((left, right) => left - right);
-  for (let start = 0; start < rowIds.length; start += pageSize) {
-    const pageRowIds = JSON.stringify(rowIds.slice(start, start + pageSize));
+  const rowIds = await selectRowIds(reader.sql, buildSourceSql(filter));
+  for (const pageRowIds of chunk(rowIds, pageSize)) {
     yield selectDocuments<RecordOf<Type>>(
       reader.sql,
-      sql`FROM ${buildTableSql(filter.entityType)} WHERE rowId IN (SELECT value FROM json_each(${pageRowIds})) AND NOT data ->> '$._deleted' ORDER BY rowId`,
+      sql`FROM ${buildTableSql(filter.entityType)} WHERE rowId IN ${buildValueList(pageRowIds)} AND NOT data ->> '$._deleted' ORDER BY rowId`,
     );
   }
 }

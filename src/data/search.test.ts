@@ -110,10 +110,22 @@ test('a search condition counts each match once', async () => {
 });
 
 test.each(['t', 'b', 's'])('the token marker %s matches no record', async (searchText) => {
-  const { store, databaseId, createRecord } = await openTestDatabase();
-  await createRecord('contact', { firstName: 'Maya', notes: 'Owner' });
+  const database = await openTestDatabase();
+  await database.createRecord('contact', { firstName: 'Maya', notes: 'Owner' });
 
-  const search = { entityType: 'contact', databaseId, searchText, limit: 10 };
+  expect(await searchTitles(database, 'contact', searchText)).toEqual([]);
+});
 
-  expect(await searchRecords(store, search)).toEqual([]);
+test('history matches are ordered as the history list is, newest first', async () => {
+  const database = await openTestDatabase();
+  await database.createRecord('history', {
+    subject: 'Quote B',
+    occurredAt: '2026-12-01T10:00:00Z',
+  });
+  await database.createRecord('history', {
+    subject: 'Quote A',
+    occurredAt: '2026-11-01T10:00:00Z',
+  });
+
+  expect(await searchTitles(database, 'history', 'quote')).toEqual(['Quote B', 'Quote A']);
 });

@@ -1,6 +1,7 @@
+import orderBy from 'lodash/orderBy';
 import type { Observable } from 'rxjs';
 import type { EntityType } from '../domain/entityTypes';
-import { getLinkFields, type LinkField, type RecordOf } from '../domain/records';
+import { getDefinition, getLinkFields, type LinkField, type RecordOf } from '../domain/records';
 import { tokenizeQuery } from '../domain/searchTokens';
 import { buildFieldSql } from '../storage/compileQuery';
 import { buildTableSql, selectDocuments } from '../storage/documentTable';
@@ -89,6 +90,7 @@ async function readTiers<Type extends EntityType>(
 ): Promise<RecordOf<Type>[]> {
   const tokens = getTokens(search.searchText);
   if (tokens.length === 0) return [];
+  const { fields, direction } = getDefinition(search.entityType).sorts[0];
   const results: RecordOf<Type>[] = [];
   for (const matches of buildTiers(search, tokens)) {
     if (results.length >= search.limit) break;
@@ -99,7 +101,13 @@ async function readTiers<Type extends EntityType>(
         WHERE ${buildWhereSql(search)} AND record.id NOT IN ${buildValueList(results.map((record) => record.id))}
         LIMIT ${search.limit - results.length}`,
     );
-    results.push(...records.sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1)));
+    results.push(
+      ...orderBy(
+        records,
+        fields,
+        fields.map(() => direction),
+      ),
+    );
   }
   return results;
 }

@@ -3,7 +3,7 @@ import { useDatabaseSelection, useStore } from '../../data/hooks/contexts';
 import type { RecordType } from '../../domain/entityTypes';
 import { createDatabaseName } from '../../import-export/databaseName';
 import { ImportFileError } from '../../import-export/errors';
-import type { JobControl } from '../../import-export/job';
+import { createPhaseControl, type JobControl } from '../../import-export/job';
 import { planJsonImport } from '../../import-export/json/planJsonImport';
 import { suggestMapping, suggestRecordType } from '../../import-export/mapping/suggestMapping';
 import type { ImportDestination, ImportPlan } from '../../import-export/planning/importPlan';
@@ -20,6 +20,9 @@ import type { ReadableFile } from '../../services/files';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../ui/Toast';
 import { getPreviousStep, type ImportInput, type ImportStep, type TableInput } from './importSteps';
+
+/** The part of the progress bar for reading a file. Planning a JSON file takes the rest. */
+const READ_FRACTION = 0.8;
 
 const JOBS = {
   read: {
@@ -97,9 +100,12 @@ export function useImportFlow(initialRecordType: RecordType | undefined) {
   }
 
   async function openFile(file: ReadableFile, control: JobControl) {
-    const source = await readImportFile(file, control);
+    const source = await readImportFile(file, createPhaseControl(control, 0, READ_FRACTION));
     if (source.kind === 'json')
-      return openPreview({ ...source, fileName: file.name, isNewDatabase: true }, control);
+      return openPreview(
+        { ...source, fileName: file.name, isNewDatabase: true },
+        createPhaseControl(control, READ_FRACTION, 1),
+      );
     const { table } = source;
     const recordType =
       table.format === 'cards'

@@ -1,12 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Copy from 'lucide-react-native/icons/copy';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ImportFileError } from '../../import-export/errors';
+import { useCopyText } from '../../records/useOpenUrl';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { PageHeading } from '../../ui/PageHeading';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Group } from '../../ui/Section';
+import { ActionRow } from '../../ui/SettingRows';
 import { StaticRow } from '../../ui/StaticRow';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useHasRoomForIcon } from '../../ui/useHasRoomForIcon';
@@ -38,6 +41,7 @@ interface RefusalStepProps {
 
 export function RefusalStep({ flow, fileName, error }: RefusalStepProps) {
   const title = `“${fileName}” can’t be imported`;
+  const copyText = useCopyText();
   useAnnouncement(title);
   return (
     <>
@@ -50,6 +54,11 @@ export function RefusalStep({ flow, fileName, error }: RefusalStepProps) {
               {error.details.map((detail, index) => (
                 <DetailRow key={index} detail={detail} />
               ))}
+              <ActionRow
+                title="Copy this list"
+                glyph={Copy}
+                onPress={() => void copyText('List', error.details.join('\n'))}
+              />
             </Card>
           </Group>
         )}

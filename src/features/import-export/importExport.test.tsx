@@ -126,6 +126,16 @@ describe('import', () => {
     ).toBeOnTheScreen();
   });
 
+  test('the errors of a refused file can be copied', async () => {
+    const app = await openImport();
+    const copyText = jest.spyOn(app.services.clipboard, 'copyText');
+    await chooseFile(app, '{"formatVersion":1,"organizations":[{}]}', 'Sales.json');
+
+    await press('Copy this list');
+
+    expect(copyText).toHaveBeenCalledWith('organizations[0].name: Name is required');
+  });
+
   test('another file can be chosen after a refusal', async () => {
     const app = await openImport();
     await chooseFile(app, '{"formatVersion":1,"organizations":[{}]}', 'Sales.json');

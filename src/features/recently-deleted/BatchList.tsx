@@ -60,7 +60,7 @@ function BatchRow({ batch, onRestored }: BatchRowProps) {
     <RowContent
       title={subject.title}
       subtitle={describeBatchContents(formatter, batch)}
-      lineCount={4}
+      lineCount={3}
       leading={hasIcon && icon}
       trailing={
         <Chip

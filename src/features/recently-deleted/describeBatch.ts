@@ -5,6 +5,7 @@ import upperFirst from 'lodash/upperFirst';
 import type { DeletionBatch } from '../../data/deletionBatches';
 import { RETENTION_DAYS, RETENTION_MILLISECONDS } from '../../data/purge';
 import { getDefinition } from '../../domain/records';
+import { formatList } from '../../ui/format/formatList';
 import type { Formatter } from '../../ui/format/formatter';
 
 const MAX_NAMED_TYPE_COUNT = 2;
@@ -22,21 +23,23 @@ export function describeRemainingDays(formatter: Formatter, dayCount: number): s
   return dayCount === 0 ? 'About to be erased' : `${formatter.formatCount(dayCount, 'day')} left`;
 }
 
-/** "Task", "Contact with 11 more contacts" or "Organization with 3 contacts, 1 task, 4 other records". */
-export function describeBatchContents(
-  formatter: Formatter,
-  { subject, otherCounts }: DeletionBatch,
-): string {
-  const countTexts = otherCounts.slice(0, MAX_NAMED_TYPE_COUNT).map(({ entityType, count }) => {
+/** Returns one count per entity type, or their sum if there are too many types for a row. */
+function listCountTexts(formatter: Formatter, { subject, otherCounts }: DeletionBatch): string[] {
+  if (otherCounts.length > MAX_NAMED_TYPE_COUNT) {
+    const noun = subject.entityType === 'database' ? 'record' : 'other record';
+    return [formatter.formatCount(sumBy(otherCounts, 'count'), noun)];
+  }
+  return otherCounts.map(({ entityType, count }) => {
     const { singularLabel, pluralLabel } = getDefinition(entityType);
     const prefix = entityType === subject.entityType ? 'more ' : '';
     return formatter.formatCount(count, prefix + singularLabel, prefix + pluralLabel);
   });
-  const unnamedCount = sumBy(otherCounts.slice(MAX_NAMED_TYPE_COUNT), 'count');
-  if (unnamedCount > 0) countTexts.push(formatter.formatCount(unnamedCount, 'other record'));
+}
 
-  const subjectLabel = upperFirst(getDefinition(subject.entityType).singularLabel);
+/** "Task", "Organization with 3 contacts and 1 task" or "Database with 86 records". */
+export function describeBatchContents(formatter: Formatter, batch: DeletionBatch): string {
+  const subjectLabel = upperFirst(getDefinition(batch.subject.entityType).singularLabel);
   // A no-break space keeps each number on the line of its noun.
-  const contents = countTexts.map((text) => text.replace(' ', '\u00a0')).join(', ');
-  return contents ? `${subjectLabel} with ${contents}` : subjectLabel;
+  const countTexts = listCountTexts(formatter, batch).map((text) => text.replace(' ', '\u00a0'));
+  return countTexts.length > 0 ? `${subjectLabel} with ${formatList(countTexts)}` : subjectLabel;
 }

@@ -32,10 +32,10 @@ function deleteDatabase({ store, databaseId }) {
 test('a row says what its batch holds', async () => {
   await openRecentlyDeleted(addDeletedCustomer);
 
-  expect(await screen.findByText('Organization with 2 contacts, 1 task')).toBeOnTheScreen();
+  expect(await screen.findByText('Organization with 2 contacts and 1 task')).toBeOnTheScreen();
 });
 
-test('a deleted database names two record types and sums the rest', async () => {
+test('a batch of more than two record types shows their sum', async () => {
   await renderApp({
     arrange: async (database) => {
       await database.createRecord('contact', { firstName: 'Maya' });
@@ -48,9 +48,7 @@ test('a deleted database names two record types and sums the rest', async () => 
 
   await press('Restore a deleted database');
 
-  expect(
-    await screen.findByText('Database with 1 contact, 1 task, 2 other records'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Database with 4 records')).toBeOnTheScreen();
 });
 
 test.each([
@@ -83,7 +81,7 @@ test('Undo of a restore lists the batch again', async () => {
 
   await press('Undo');
 
-  expect(await screen.findByText('Organization with 2 contacts, 1 task')).toBeOnTheScreen();
+  expect(await screen.findByText('Organization with 2 contacts and 1 task')).toBeOnTheScreen();
 });
 
 test('older batches load one page at a time', async () => {

@@ -1,14 +1,13 @@
 // Imports a file into an empty in-memory database and prints the result as JSON.
 // Usage: npm run --silent import:dry-run -- FILE --entity TYPE
 import { randomUUID } from 'node:crypto';
-import { readFile, stat } from 'node:fs/promises';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { isRecordType, RECORD_TYPES } from '../src/domain/entityTypes';
 import { ImportFileError } from '../src/import-export/errors';
 import { openStore } from '../src/data/store';
 import { systemClock } from '../src/services/clock';
 import { createMemorySqlDriver } from '../test/fakes/sqlDriver';
+import { describeLocalFile } from './describeLocalFile';
 import { runDryImport } from './runDryImport';
 
 async function main(): Promise<void> {
@@ -20,11 +19,7 @@ async function main(): Promise<void> {
   if (!filePath || !values.entity || !isRecordType(values.entity))
     throw new Error(`Usage: npm run import:dry-run -- FILE --entity ${RECORD_TYPES.join('|')}`);
 
-  const file = {
-    name: path.basename(filePath),
-    byteCount: (await stat(filePath)).size,
-    readBytes: () => readFile(filePath),
-  };
+  const file = await describeLocalFile(filePath);
   const store = await openStore({
     sqlDriver: createMemorySqlDriver(),
     clock: systemClock,

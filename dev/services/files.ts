@@ -20,6 +20,8 @@ function describeFile(file: File): ReadableFile {
     name: file.name,
     byteCount: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readRange: async (offset, byteCount) =>
+      new Uint8Array(await file.slice(offset, offset + byteCount).arrayBuffer()),
   };
 }
 

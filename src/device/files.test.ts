@@ -27,6 +27,13 @@ test('a renamed backup is in the documents directory, which the system never cle
   expect(new File(Paths.document, 'backups', 'a.json').exists).toBe(true);
 });
 
+test('a range of a file ends at the end of the file', async () => {
+  await deviceFiles.writeFile({ directory: 'exports', name: 'b.json' }, iterateChunks('abcde'));
+  const file = (await deviceFiles.listFiles('exports')).find(({ name }) => name === 'b.json');
+
+  expect(Buffer.from(await file.readRange(3, 10)).toString()).toBe('de');
+});
+
 test('deleting a missing file does nothing', async () => {
   await expect(
     deviceFiles.deleteFile({ directory: 'exports', name: 'none' }),

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileDirectory, FileLocation, Files, ReadableFile } from '../services/files';
 
@@ -18,8 +18,23 @@ function getFile({ directory, name }: FileLocation): File {
   return new File(openDirectory(directory), name);
 }
 
+async function readRange(file: File, offset: number, byteCount: number): Promise<Uint8Array> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return await handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
 function describeFile(file: File): ReadableFile {
-  return { name: file.name, byteCount: file.size, readBytes: () => file.bytes() };
+  return {
+    name: file.name,
+    byteCount: file.size,
+    readBytes: () => file.bytes(),
+    readRange: (offset, byteCount) => readRange(file, offset, byteCount),
+  };
 }
 
 export const deviceFiles: Files = {

@@ -10,6 +10,8 @@ export interface ReadableFile {
   name: string;
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
+  /** Returns `byteCount` bytes from `offset` on, or fewer at the end of the file. */
+  readRange(offset: number, byteCount: number): Promise<Uint8Array>;
 }
 
 export type SharedFileType = 'csv' | 'json' | 'vcf';

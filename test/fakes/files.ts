@@ -11,7 +11,12 @@ export interface FakeFiles extends Files {
 
 export function createReadableFile(name: string, content: string | Uint8Array): ReadableFile {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return { name, byteCount: bytes.length, readBytes: async () => bytes };
+  return {
+    name,
+    byteCount: bytes.length,
+    readBytes: async () => bytes,
+    readRange: async (offset, byteCount) => bytes.subarray(offset, offset + byteCount),
+  };
 }
 
 export function createFakeFiles(): FakeFiles {

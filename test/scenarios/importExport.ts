@@ -60,6 +60,7 @@ export const scenarios: Scenarios = {
         name: 'contacts.csv',
         byteCount: 1,
         readBytes: () => new Promise(() => undefined),
+        readRange: () => new Promise(() => undefined),
       });
     });
     await app.press(/^Choose a file/);

@@ -7,10 +7,7 @@ import { runImport } from '../runImport';
 import type { Backup } from './backupFiles';
 
 async function planRestore(store: Store, backup: Backup, nameSuffix: string, control: JobControl) {
-  const document = await readJson(
-    await backup.file.readBytes(),
-    createPhaseControl(control, 0, 0.8),
-  );
+  const document = await readJson(backup.file, createPhaseControl(control, 0, 0.8));
   const newDatabase = {
     ...document.database,
     name: createDatabaseName(document.database.name ?? '', nameSuffix),

@@ -1,7 +1,3 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { yieldToEventLoop, type JobControl } from '../job';
-
-const SLICE_BYTE_COUNT = 100_000;
 const QUOTE = 0x22;
 const COMMA = 0x2c;
 const BACKSLASH = 0x5c;
@@ -9,76 +5,85 @@ const OPENING_BRACKET = 0x5b;
 const CLOSING_BRACKET = 0x5d;
 const OPENING_BRACE = 0x7b;
 const CLOSING_BRACE = 0x7d;
+const BLANK_TEXT = /^[ \t\r\n]*$/;
 
 /** The nesting depth of the items of an array that is a member of the root. */
 const ITEM_DEPTH = 2;
 
-interface Cursor {
-  index: number;
+/** What the scanner carries from one chunk to the next. */
+interface ScannerState {
   depth: number;
+  isInMemberArray: boolean;
+  isInString: boolean;
+  isEscaped: boolean;
 }
 
-/**
- * Advances `cursor` to the next bracket that opens or closes a member array of the root, or to the
- * next comma between its items from `minCommaIndex` on. Returns that byte, or null at the end.
- */
-function findBoundary(bytes: Uint8Array, cursor: Cursor, minCommaIndex: number): number | null {
-  let { index, depth } = cursor;
-  let boundary: number | null = null;
-  while (boundary === null && ++index < bytes.length) {
-    const byte = bytes[index];
-    if (byte === QUOTE) {
-      while (++index < bytes.length && bytes[index] !== QUOTE)
-        if (bytes[index] === BACKSLASH) index += 1;
-    } else if (byte === OPENING_BRACKET || byte === OPENING_BRACE) {
-      depth += 1;
-      if (depth === ITEM_DEPTH && byte === OPENING_BRACKET) boundary = byte;
-    } else if (byte === CLOSING_BRACKET || byte === CLOSING_BRACE) {
-      if (depth === ITEM_DEPTH && byte === CLOSING_BRACKET) boundary = byte;
-      depth -= 1;
-    } else if (byte === COMMA && depth === ITEM_DEPTH && index >= minCommaIndex) boundary = byte;
+/** Advances `state` past `code`. Returns whether it opens, separates or closes a member array's items. */
+function scanCharacter(state: ScannerState, code: number): boolean {
+  if (state.isInString) {
+    state.isInString = state.isEscaped || code !== QUOTE;
+    state.isEscaped = !state.isEscaped && code === BACKSLASH;
+    return false;
   }
-  Object.assign(cursor, { index, depth });
-  return boundary;
+  const isBetweenItems = state.isInMemberArray && state.depth === ITEM_DEPTH;
+  switch (code) {
+    case QUOTE:
+      state.isInString = true;
+      return false;
+    case OPENING_BRACKET:
+    case OPENING_BRACE:
+      state.depth += 1;
+      if (state.depth !== ITEM_DEPTH) return false;
+      state.isInMemberArray = code === OPENING_BRACKET;
+      return state.isInMemberArray;
+    case CLOSING_BRACKET:
+    case CLOSING_BRACE:
+      state.depth -= 1;
+      return isBetweenItems;
+    default:
+      return isBetweenItems && code === COMMA;
+  }
 }
 
 /**
- * Returns what `JSON.parse` would for the UTF-8 `bytes`. It parses the member arrays of the root a
- * slice at a time, because the text of a whole export takes more memory than its records.
+ * Returns what `JSON.parse` would for the text of `chunks`. It parses the member arrays of the root
+ * an item at a time, because the text of a whole export takes more memory than its records.
  */
 export async function parseInSlices(
-  bytes: Uint8Array,
-  control: JobControl,
-  sliceByteCount = SLICE_BYTE_COUNT,
+  chunks: AsyncIterable<string> | Iterable<string>,
+  itemReviver?: (key: string, value: unknown) => unknown,
 ): Promise<unknown> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const cursor = { index: -1, depth: 0 };
-  let start = 0;
-  const readText = () => decoder.decode(bytes.subarray(start, cursor.index));
-
-  async function parseArray(): Promise<unknown[]> {
-    const slices: unknown[][] = [];
-    for (;;) {
-      start = cursor.index + 1;
-      const boundary = findBoundary(bytes, cursor, start + sliceByteCount);
-      const items = JSON.parse(`[${readText()}]`) as unknown[];
-      if (items.length === 0 && (slices.length > 0 || boundary === COMMA))
-        throw new SyntaxError(`Expected an array item at byte ${start}`);
-      slices.push(items);
-      if (boundary !== COMMA) return slices.flat();
-      await yieldToEventLoop(control, cursor.index / bytes.length);
-    }
-  }
-
+  const state = { depth: 0, isInMemberArray: false, isInString: false, isEscaped: false };
   // The root is parsed last, with each member array holding only its index in `arrays`.
-  const arrays: unknown[][] = [];
   let rootText = '';
-  while (findBoundary(bytes, cursor, Infinity) === OPENING_BRACKET) {
-    rootText += `${readText()}[${arrays.length}`;
-    arrays.push(await parseArray());
-    start = cursor.index;
+  const arrays: unknown[][] = [];
+  let items: unknown[] = [];
+
+  function addSlice(text: string, boundary: string): void {
+    if (boundary === '[') {
+      rootText += `${text}[${arrays.length}`;
+      items = [];
+      arrays.push(items);
+      return;
+    }
+    const isEmptyArray = boundary !== ',' && items.length === 0 && BLANK_TEXT.test(text);
+    if (!isEmptyArray) items.push(JSON.parse(text, itemReviver));
+    if (boundary !== ',') rootText += boundary;
   }
-  const root: unknown = JSON.parse(rootText + decoder.decode(bytes.subarray(start)));
+
+  let pendingText = '';
+  for await (const chunk of chunks) {
+    let start = 0;
+    for (let index = 0; index < chunk.length; index += 1) {
+      if (!scanCharacter(state, chunk.charCodeAt(index))) continue;
+      addSlice(pendingText + chunk.slice(start, index), chunk.charAt(index));
+      pendingText = '';
+      start = index + 1;
+    }
+    pendingText += chunk.slice(start);
+  }
+
+  const root: unknown = JSON.parse(rootText + pendingText);
   for (const [key, value] of Object.entries(root ?? {}))
     if (Array.isArray(value)) Reflect.set(root as object, key, arrays[Number(value[0])]);
   return root;

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { databaseDefinition } from '../../domain/entities/database';
 import { instantSchema } from '../../domain/fields';
 import { getUntypedDefinition } from '../../domain/records';
+import type { ReadableFile } from '../../services/files';
 import { ImportFileError, quoteValue } from '../errors';
 import { createPhaseControl, JOB_BATCH_SIZE, yieldToEventLoop, type JobControl } from '../job';
 import {
@@ -13,7 +14,7 @@ import {
   getChildTypes,
   type ContentType,
 } from './format';
-import { parseJsonBytes } from './parseJsonBytes';
+import { parseJsonFile } from './parseJsonFile';
 
 type JsonObject = Record<string, unknown>;
 
@@ -87,7 +88,9 @@ function validateRecord(
   for (const { data, error } of results) {
     addIssues(errors, path, error);
     const values: JsonObject = data ?? {};
-    for (const name in record) if (name in values) record[name] = values[name];
+    // Replacing a string with an equal copy would only leave garbage in the old generation.
+    for (const name in record)
+      if (name in values && values[name] !== record[name]) record[name] = values[name];
   }
   if (record.id === undefined) return;
   if (ids[entityType].has(record.id))
@@ -145,8 +148,11 @@ async function collectRecords(
 }
 
 /** Reads and validates a whole export. Throws `ImportFileError` with the first 20 errors. */
-export async function readJson(bytes: Uint8Array, control: JobControl = {}): Promise<JsonDocument> {
-  const root = await parseJsonBytes(bytes, createPhaseControl(control, 0, PARSE_FRACTION));
+export async function readJson(
+  file: ReadableFile,
+  control: JobControl = {},
+): Promise<JsonDocument> {
+  const root = await parseJsonFile(file, createPhaseControl(control, 0, PARSE_FRACTION));
   checkFormatVersion(root);
   const mapTypes = <Value>(createValue: () => Value) =>
     Object.fromEntries(CONTENT_TYPES.map((type) => [type, createValue()])) as Record<

@@ -63,10 +63,10 @@ export function addCreation(
   entityType: EntityType,
   id: string,
   values: Record<string, unknown>,
-  timestamps: { createdAt?: string; updatedAt?: string } = {},
+  { createdAt, updatedAt }: { createdAt?: string; updatedAt?: string } = {},
 ): void {
   const { databaseId } = plan.destination;
-  plan.changes.push({ kind: 'create', entityType, id, databaseId, values, ...timestamps });
+  plan.changes.push({ kind: 'create', entityType, id, databaseId, values, createdAt, updatedAt });
   plan.createdCountsByType[entityType] = (plan.createdCountsByType[entityType] ?? 0) + 1;
 }
 

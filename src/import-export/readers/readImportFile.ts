@@ -49,11 +49,10 @@ export async function readImportFile(
   control: JobControl = {},
 ): Promise<ImportSource> {
   checkFileSize(file);
-  const bytes = await file.readBytes();
+  const signature = legacyHookDecode(await file.readRange(0, SIGNATURE_LENGTH));
   // Decoding is one long call, so the progress indicator must be on screen before it.
   await yieldToEventLoop(control, 0);
-  const signature = legacyHookDecode(bytes.subarray(0, SIGNATURE_LENGTH));
   if (/\.json$/i.test(file.name) || /^\s*\{\s*"/.test(signature))
-    return { kind: 'json', document: await readJson(bytes, control) };
-  return { kind: 'table', table: await readTable(bytes, signature, control) };
+    return { kind: 'json', document: await readJson(file, control) };
+  return { kind: 'table', table: await readTable(await file.readBytes(), signature, control) };
 }

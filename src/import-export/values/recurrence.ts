@@ -1,6 +1,4 @@
-import type { ValuesOf } from '../../domain/records';
-
-export type Recurrence = NonNullable<ValuesOf<'task'>['recurrence']>;
+import type { Recurrence } from '../../domain/recurrence';
 
 export function formatRecurrence({ frequency, anchorDate }: Recurrence): string {
   return `${frequency} from ${anchorDate}`;

@@ -8,12 +8,13 @@ import { describeCustomField, getCustomPath } from '../../domain/customFields';
 import type { EntityType, RecordType } from '../../domain/entityTypes';
 import type { FieldDescriptor } from '../../domain/fields';
 import { getDefinition, getUntypedDefinition, type AnyRecord } from '../../domain/records';
+import type { Recurrence } from '../../domain/recurrence';
 import type { LabeledValue } from '../../services/deviceContacts';
 import type { JobControl } from '../job';
 import { CUSTOM_HEADER_SUFFIX, isStandardHeader } from '../mapping/suggestMapping';
 import type { CustomField } from '../mapping/targets';
 import { formatLabeledValues, formatTags } from '../values/lists';
-import { formatRecurrence, type Recurrence } from '../values/recurrence';
+import { formatRecurrence } from '../values/recurrence';
 import { BYTE_ORDER_MARK, formatCsvRows } from './csvText';
 import { iterateExportPages } from './iterateExportPages';
 

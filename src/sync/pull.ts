@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 import type { Store } from '../data/store';
 import { runTransaction } from '../data/transaction';
@@ -8,8 +9,15 @@ import type { CloudSession } from './cloudSession';
 import { getSyncState, updateSyncState } from './syncState';
 
 const PAGE_SIZE = 200;
-/** A commit rewrites about as many index pages for one page of records as for several. */
-const RECORDS_PER_COMMIT = 1000;
+const MIN_RECORDS_PER_COMMIT = 1000;
+/** Bounds the time for which a commit blocks queries. */
+const MAX_RECORDS_PER_COMMIT = 5000;
+const COMMIT_SIZE_FRACTION = 0.05;
+
+/** A commit rewrites pages throughout the indexes, so its size grows with `storedCount`. */
+function getRecordsPerCommit(storedCount: number): number {
+  return clamp(storedCount * COMMIT_SIZE_FRACTION, MIN_RECORDS_PER_COMMIT, MAX_RECORDS_PER_COMMIT);
+}
 
 function countRecords(pages: readonly ChangePage[]): number {
   return sumBy(pages, (page) => page.items.length);
@@ -36,10 +44,11 @@ export async function pullChanges(
 ): Promise<void> {
   let { changeToken } = await getSyncState(store.sql);
   let hasMore = true;
+  let storedCount = 0;
   while (hasMore) {
     const pages: ChangePage[] = [];
     try {
-      while (hasMore && countRecords(pages) < RECORDS_PER_COMMIT) {
+      while (hasMore && countRecords(pages) < getRecordsPerCommit(storedCount)) {
         const page = await cloud.fetchChanges(changeToken, PAGE_SIZE);
         pages.push(page);
         onPage?.(page.items.length);
@@ -48,6 +57,7 @@ export async function pullChanges(
     } finally {
       await storePages(store, pages);
     }
+    storedCount += countRecords(pages);
   }
 }
 

@@ -93,3 +93,21 @@ test('a detail that a row opens shows its record while a transaction is running'
 
   expect(heading).toBeOnTheScreen();
 });
+
+test('a lower section stays mounted when a save fills the section above it', async () => {
+  await openContact({
+    arrangeMore: async ({ createRecord }, ids) => {
+      for (let index = 0; index < 4; index += 1)
+        await createRecord('task', { title: `Call ${index}`, ...ids });
+      await createRecord('case', { subject: 'Leak', ...ids });
+    },
+  });
+  const casesHeading = await screen.findByRole('heading', { name: 'Cases' });
+
+  await press('Add task');
+  await fillIn('Title', 'Send quote');
+  await press('Save');
+  await screen.findByRole('button', { name: /^Send quote/ });
+
+  expect(casesHeading).toBeOnTheScreen();
+});

@@ -112,12 +112,11 @@ export function RelatedLists({
     .filter(isEntityVisible)
     .map((entityType) => buildRelatedQuery(databaseId, entityType, parentProps));
   const { data: lists = [], error, retry } = useLiveQuery(observeRelatedLists, queries);
-  const topLists = getTopLists(lists);
   // The sections below the fold mount after the first paint.
-  const hasLowerLists = useDeferredValue(topLists.length < lists.length);
+  const hasPainted = useDeferredValue(lists.length > 0);
   if (error) return <ErrorState onRetry={retry} />;
 
-  const visibleLists = hasLowerLists ? lists : topLists;
+  const visibleLists = hasPainted ? lists : getTopLists(lists);
   // History needs no chip, because every detail that lists it has a "Log history" tile.
   const emptyTypes = visibleLists
     .filter(({ query, count }) => count === 0 && query.entityType !== 'history')

@@ -43,7 +43,6 @@ export function App({ services, onStoreOpen }: AppProps) {
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <ThemeApplier />
             <AppErrorBoundary>
               <StoreProvider onOpen={onStoreOpen}>
                 <FormatterProvider>
@@ -54,6 +53,8 @@ export function App({ services, onStoreOpen }: AppProps) {
               </StoreProvider>
             </AppErrorBoundary>
             <ToastHost />
+            {/* Last, so that components mounted in the same commit subscribe before a theme change. */}
+            <ThemeApplier />
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -55,7 +55,7 @@ async function deleteNorthwind() {
   await openArea('Organizations');
   await press(/^Northwind/);
   await chooseMenuItem('Record actions', 'Delete organization');
-  await press('Delete related records');
+  await press('Delete with related records');
 }
 
 function expectProgressBar(name) {

@@ -49,8 +49,8 @@ function buildConfirmation(
       title,
       message: `This is linked to ${related}. Delete those too, or keep them unlinked?`,
       actions: [
-        { value: 'deleteRelated', label: 'Delete related records', isDestructive: true },
-        { value: 'delete', label: 'Unlink and keep them' },
+        { value: 'deleteRelated', label: 'Delete with related records', isDestructive: true },
+        { value: 'delete', label: 'Delete without them', isDestructive: true },
       ],
     };
   }

@@ -38,7 +38,7 @@ export const scenarios: Scenarios = {
     await app.press(/^Northwind Tools/);
     await app.chooseMenuItem('Record actions', 'Delete organization');
     await pauseTransactions(app);
-    await app.press('Delete related records');
+    await app.press('Delete with related records');
     await app.page.getByText('500 of 1,201 records').waitFor();
   },
 };

@@ -89,8 +89,8 @@ test('the delete question counts the related records', async () => {
 });
 
 test.each([
-  ['Delete related records', 0],
-  ['Unlink and keep them', 1],
+  ['Delete with related records', 0],
+  ['Delete without them', 1],
 ])('"%s" leaves %i contacts', async (choice, expectedCount) => {
   const app = await openNorthwind();
 

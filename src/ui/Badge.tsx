@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, type IconGlyph } from './Icon';
+import type { IconGlyph } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import type { Hue } from './theme/theme';
 
@@ -21,7 +22,7 @@ export function Badge({ text, detail, hue, glyph, isMultiline = false }: BadgePr
   const textProps = { variant: 'footnote', weight: 'semibold', color: hue } as const;
   return (
     <View style={[styles.badge(hue), isMultiline && styles.multiline]}>
-      {glyph && <Icon glyph={glyph} color={hue} size={13} />}
+      {glyph && <InlineIcon glyph={glyph} color={hue} size={13} />}
       <Text {...textProps} numberOfLines={isMultiline ? 3 : 1} style={styles.text}>
         {text}
         {isMultiline &&

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
-import { Icon, type IconGlyph } from './Icon';
+import type { IconGlyph } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import type { ColorName } from './theme/theme';
 import { Touchable } from './Touchable';
@@ -31,7 +32,7 @@ export function Button({ label, glyph, variant = 'primary', isDisabled, onPress 
       onPress={() => onPress()}
       style={styles.button(background)}
     >
-      {glyph && <Icon glyph={glyph} color={foreground} />}
+      {glyph && <InlineIcon glyph={glyph} size={20} color={foreground} />}
       <Text
         color={foreground}
         weight={background ? 'semibold' : 'medium'}

@@ -3,7 +3,8 @@ import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { MenuItem } from '../services/controls';
-import { Icon, type IconGlyph } from './Icon';
+import type { IconGlyph } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Menu } from './Menu';
 import { Text } from './Text';
 import { MARGIN, TOUCH_TARGET } from './theme/metrics';
@@ -29,7 +30,7 @@ const ChipFace = memo(function ChipFace({ text, isSelected, trailingGlyph }: Fac
         >
           {text}
         </Text>
-        {trailingGlyph && <Icon glyph={trailingGlyph} size={15} color={color} />}
+        {trailingGlyph && <InlineIcon glyph={trailingGlyph} size={15} color={color} />}
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { ChipGroup } from './Chip';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { MARGIN } from './theme/metrics';
 import { Touchable } from './Touchable';
@@ -28,22 +28,22 @@ export function ChipRow({ label, hasError, onClear, children }: ChipRowProps) {
       </View>
       {onClear && (
         <Touchable label={`Clear ${label}`} onPress={() => onClear()} style={styles.clear}>
-          <Icon glyph={X} size={18} color="secondaryText" />
+          <InlineIcon glyph={X} size={18} color="secondaryText" />
         </Touchable>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   row: {
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: MARGIN,
-    paddingVertical: 4,
+    paddingVertical: 4 * theme.fontScale,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   label: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
   clear: { alignItems: 'center', justifyContent: 'center', marginRight: -12 },
-});
+}));

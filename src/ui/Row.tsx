@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Separator } from './Card';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { IsSwipedOpenContext } from './SwipeActions';
 import { Text } from './Text';
 import { MARGIN } from './theme/metrics';
@@ -86,7 +86,7 @@ function RowParts(props: RowContentProps) {
       </View>
       {!isLargeText && Boolean(trailing) && <View style={styles.trailing}>{trailingElement}</View>}
       {accessory}
-      {hasChevron && <Icon glyph={ChevronRight} size={18} color="secondaryText" />}
+      {hasChevron && <InlineIcon glyph={ChevronRight} size={18} color="secondaryText" />}
       {hasSeparator && (
         <Separator inset={leadingWidth > 0 ? MARGIN + leadingWidth + GAP : MARGIN} />
       )}

@@ -3,6 +3,7 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { Switch } from 'react-native';
 import type { MenuItem } from '../services/controls';
 import { Icon, type IconGlyph } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Menu } from './Menu';
 import { Row, RowContent, type RowContentProps } from './Row';
 import { useTheme } from './theme/useTheme';
@@ -37,7 +38,7 @@ export function MenuRow({
       <RowContent
         trailing={value}
         {...content}
-        accessory={<Icon glyph={ChevronsUpDown} size={16} color="secondaryText" />}
+        accessory={<InlineIcon glyph={ChevronsUpDown} size={16} color="secondaryText" />}
       />
     </Menu>
   );

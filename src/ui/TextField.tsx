@@ -3,7 +3,7 @@ import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Separator } from './Card';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
 import { MARGIN } from './theme/metrics';
 import { useTheme } from './theme/useTheme';
@@ -15,7 +15,7 @@ export function FieldError({ message }: { message: string | undefined }) {
   if (!message) return null;
   return (
     <View role="alert" accessible style={styles.error}>
-      <Icon glyph={CircleAlert} size={14} color="red" />
+      <InlineIcon glyph={CircleAlert} size={14} color="red" />
       <Text variant="footnote" color="red" style={styles.errorText}>
         {message}
       </Text>

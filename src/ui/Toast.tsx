@@ -96,7 +96,7 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     flexShrink: 1,
-    columnGap: 16,
+    columnGap: 16 * theme.fontScale,
     marginLeft: 'auto',
   },
   action: { justifyContent: 'center', alignItems: 'flex-end', paddingVertical: 8 },

@@ -6,7 +6,7 @@ import { FREQUENCY_LABELS } from '../../domain/recurrence';
 import { Badge } from '../../ui/Badge';
 import type { Formatter } from '../../ui/format/formatter';
 import { useFormatter } from '../../ui/format/FormatterContext';
-import { Icon } from '../../ui/Icon';
+import { InlineIcon } from '../../ui/InlineIcon';
 import { joinLabelParts } from '../../ui/joinLabelParts';
 import { Text } from '../../ui/Text';
 import { describeCustomer } from '../linkValues';
@@ -70,7 +70,7 @@ export function TaskRow({
       titleColor={task.status === 'done' ? 'secondaryText' : 'text'}
       titleAccessory={
         <>
-          {task.recurrence && <Icon glyph={Repeat} size={14} color="secondaryText" />}
+          {task.recurrence && <InlineIcon glyph={Repeat} size={14} color="secondaryText" />}
           {isHighPriority && <Badge text="High" hue="amber" />}
         </>
       }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '../Text';
 import { TOUCH_TARGET } from '../theme/metrics';
 import type { Hue } from '../theme/theme';
-import { useTheme } from '../theme/useTheme';
+import { useTextScale } from '../theme/useTheme';
 import { Touchable } from '../Touchable';
 import { BarChart } from './BarChart';
 import { estimateTextWidth, getBarPercentage, type Bar } from './bars';
@@ -18,7 +18,7 @@ const VALUE_FONT_SIZE = 11;
  */
 export function ColumnChart({ bars }: { bars: Bar[] }) {
   const [width, setWidth] = useState(Infinity);
-  const fontSize = VALUE_FONT_SIZE * useTheme().fontScale * useWindowDimensions().fontScale;
+  const fontSize = VALUE_FONT_SIZE * useTextScale();
   const textWidth = estimateTextWidth(
     bars.flatMap((bar) => [bar.title, bar.valueText]),
     fontSize,

@@ -10,9 +10,14 @@ export function useTheme(): Theme {
   return useUnistyles().theme;
 }
 
+/** Returns the app's font scale multiplied by the system's. */
+export function useTextScale(): number {
+  return useTheme().fontScale * useWindowDimensions().fontScale;
+}
+
 /** Returns whether text is large enough that side-by-side content has to stack. */
 export function useIsLargeText(): boolean {
-  return useTheme().fontScale * useWindowDimensions().fontScale >= LARGE_TEXT_SCALE;
+  return useTextScale() >= LARGE_TEXT_SCALE;
 }
 
 export function useIsWideWindow(): boolean {

@@ -92,6 +92,13 @@ describe('board', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a card past its close date says how long ago it was due', async () => {
+    await openSampleBoard();
+    await press(/^Qualified/, 'radio');
+
+    expect(await findButton(/^Dust extraction, .*Due to close 3 days ago$/)).toBeOnTheScreen();
+  });
+
   test('a card shows its next open task', async () => {
     await openSampleBoard();
     await press(/^Proposal/, 'radio');

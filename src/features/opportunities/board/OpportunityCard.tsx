@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -11,6 +12,7 @@ import { OPEN_STAGES, STAGE_LABELS } from '../../../domain/entities/opportunity'
 import { joinParts } from '../../../domain/text';
 import { describeOwner } from '../../../records/describeOwner';
 import { formatInlineDay } from '../../../records/inlineDates';
+import { formatTimeAgo } from '../../../records/keepInTouch';
 import { RecordIcon } from '../../../records/RecordIcon';
 import { getClosingDate, isPastCloseDate, STAGES } from '../../../records/stagePresentation';
 import { useDeleteRecords } from '../../../records/useDeleteRecords';
@@ -21,6 +23,7 @@ import type { Formatter } from '../../../ui/format/formatter';
 import { useFormatter } from '../../../ui/format/FormatterContext';
 import { Icon } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
+import { InlineIcon } from '../../../ui/InlineIcon';
 import { joinLabelParts } from '../../../ui/joinLabelParts';
 import { Menu } from '../../../ui/Menu';
 import { IsSwipedOpenContext } from '../../../ui/SwipeActions';
@@ -50,23 +53,29 @@ function useCardActions(opportunity: Opportunity): MenuItem[] {
   ];
 }
 
-/** Returns the texts of a card. `dateLabel` is `dateText` with its meaning spelled out. */
-function describeCard(formatter: Formatter, opportunity: Opportunity) {
-  const { stage, probability } = opportunity;
-  const isOpen = OPEN_STAGES.includes(stage);
-  const isLate = isPastCloseDate(opportunity, formatter.today);
+/** Returns the date of a card. `dateLabel` is `dateText` with its meaning spelled out. */
+function describeDate(formatter: Formatter, opportunity: Opportunity) {
   const date = getClosingDate(opportunity);
+  if (date && isPastCloseDate(opportunity, formatter.today)) {
+    // A weekday name would read as the coming one.
+    const timeAgo = formatTimeAgo(formatter, date);
+    return { isLate: true, dateText: upperFirst(timeAgo), dateLabel: `Due to close ${timeAgo}` };
+  }
   const dateText = date && formatter.formatDay(date);
-  const openDateLabel = date
-    ? `${isLate ? 'Was to close' : 'Closes'} ${formatInlineDay(formatter, date)}`
-    : 'No close date';
+  const openDateLabel = date ? `Closes ${formatInlineDay(formatter, date)}` : 'No close date';
+  const dateLabel = OPEN_STAGES.includes(opportunity.stage)
+    ? openDateLabel
+    : joinParts(STAGE_LABELS[opportunity.stage], dateText);
+  return { isLate: false, dateText, dateLabel };
+}
+
+function describeCard(formatter: Formatter, opportunity: Opportunity) {
+  const isOpen = OPEN_STAGES.includes(opportunity.stage);
   return {
-    isLate,
-    dateText,
-    dateLabel: isOpen ? openDateLabel : joinParts(STAGE_LABELS[stage], dateText),
+    ...describeDate(formatter, opportunity),
     owner: describeOwner(opportunity.links),
     amount: formatter.formatMoney(opportunity.amount, opportunity.currency),
-    probability: isOpen ? `${probability}%` : null,
+    probability: isOpen ? `${opportunity.probability}%` : null,
   };
 }
 
@@ -158,7 +167,7 @@ export function OpportunityCard({
         )}
         <View aria-hidden style={[styles.date, !isTaskInline && styles.grow]}>
           {dateText !== null && (
-            <Icon glyph={isLate ? CalendarClock : Calendar} size={14} color={dateColor} />
+            <InlineIcon glyph={isLate ? CalendarClock : Calendar} size={14} color={dateColor} />
           )}
           <Text
             variant="footnote"

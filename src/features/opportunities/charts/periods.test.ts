@@ -18,7 +18,7 @@ async function findPeriodLabels(periods, values) {
 }
 
 test.each([
-  ['2027-01-11', 'Close date passed'],
+  ['2027-01-11', 'Past close date'],
   ['2027-01-12', 'Closing in January 2027'],
   ['2027-02-01', 'Closing in February 2027'],
   ['2027-06-30', 'Closing in June 2027'],

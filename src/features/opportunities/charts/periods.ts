@@ -85,7 +85,7 @@ export function buildForecastPeriods(formatter: Formatter): {
       }),
     })),
     remainders: [
-      buildRemainder('closing-past', 'Close date passed', { $lt: formatter.today }),
+      buildRemainder('closing-past', 'Past close date', { $lt: formatter.today }),
       buildRemainder('closing-later', 'Closing later', {
         $gte: getBoundary(FORECAST_MONTH_COUNT),
         $lt: NO_DATE_SORT_KEY,

@@ -68,7 +68,7 @@ describe('charts', () => {
   test('the forecast lists opportunities past their close date separately', async () => {
     await openSampleCharts();
 
-    expect(await findButton('Close date passed, 1 opportunity, $4,200')).toBeOnTheScreen();
+    expect(await findButton('Past close date, 1 opportunity, $4,200')).toBeOnTheScreen();
   });
 
   test('a month of won amounts opens its opportunities under a removable filter', async () => {

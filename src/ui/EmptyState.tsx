@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from './Button';
 import type { IconGlyph } from './Icon';
@@ -10,18 +10,30 @@ import { Text } from './Text';
 import type { Hue } from './theme/theme';
 import { useAnnouncement } from './useAnnouncement';
 
+/** The part of the window's height that a large title and the tab bar leave free. */
+const CONTENT_HEIGHT_RATIO = 0.72;
+
 interface CenteredStateProps {
   icon: ReactNode;
   title: string;
   message: string;
+  /** Centers the state on the screen from inside a list, whose footer does not stretch. */
+  isFullHeight?: boolean;
   /** Buttons that say what to do next. */
   children?: ReactNode;
 }
 
 /** The layout of a state that fills a screen. */
-export function CenteredState({ icon, title, message, children }: CenteredStateProps) {
+export function CenteredState({
+  icon,
+  title,
+  message,
+  isFullHeight,
+  children,
+}: CenteredStateProps) {
+  const minHeight = useWindowDimensions().height * CONTENT_HEIGHT_RATIO;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isFullHeight && { minHeight }]}>
       {icon}
       <View style={styles.texts}>
         <Text role="heading" variant="section" weight="bold" isCentered>

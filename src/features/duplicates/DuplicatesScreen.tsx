@@ -78,7 +78,7 @@ function DuplicateList({ entityType }: { entityType: MergeableType }) {
         glyph={CircleCheck}
         hue="green"
         title="No duplicates to review"
-        message={`Your ${getDefinition(entityType).pluralLabel} look tidy. Check again after an import.`}
+        message={`Your ${getDefinition(entityType).pluralLabel} look tidy. Check again after you import more of them.`}
       />
     );
   }

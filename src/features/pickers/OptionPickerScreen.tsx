@@ -6,7 +6,9 @@ import { foldText } from '../../domain/text';
 import { useCloseWithResult } from '../../routes/screenResults';
 import type { ScreenProps } from '../../routes/screens';
 import { EmptyState, NoResultsState } from '../../ui/EmptyState';
-import { ActionRow, RadioRow } from '../../ui/SettingRows';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Row';
+import { RadioRow } from '../../ui/SettingRows';
 import { SheetScreen } from '../../ui/SheetScreen';
 
 export function OptionPickerScreen({ route }: ScreenProps<'OptionPicker'>) {
@@ -56,9 +58,11 @@ export function OptionPickerScreen({ route }: ScreenProps<'OptionPicker'>) {
         )}
         ListFooterComponent={
           isNewOptionOffered ? (
-            <ActionRow
+            <Row
               title={`Create “${newOption}”`}
-              glyph={CirclePlus}
+              titleColor="accent"
+              lineCount={2}
+              accessory={<Icon glyph={CirclePlus} color="accent" />}
               onPress={() => closeWithResult(newOption)}
             />
           ) : null

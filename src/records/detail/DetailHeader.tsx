@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { Links } from '../../data/links';
@@ -81,7 +81,7 @@ export function DetailHeader({
             {upperFirst(note)}
           </Text>
         )}
-        {Boolean(children) && (
+        {Children.toArray(children).length > 0 && (
           <View style={[styles.line, styles.badges, isCentered && styles.centeredLine]}>
             {children}
           </View>

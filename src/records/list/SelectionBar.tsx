@@ -151,6 +151,6 @@ const styles = StyleSheet.create((theme) => ({
     gap: 2,
     paddingVertical: 8,
     borderRadius: 14,
-    backgroundColor: theme.colors.background,
+    backgroundColor: theme.colors.fill,
   },
 }));

@@ -5,7 +5,6 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState } from 'react';
 import type { TextInputInstance } from 'react-native';
-import { useRecord } from '../../data/hooks/useRecords';
 import { MAX_HISTORY_SUBJECT_LENGTH } from '../../domain/entities/history';
 import { MAX_LONG_TEXT_LENGTH } from '../../domain/fields';
 import { useCopyText } from '../../records/useOpenUrl';
@@ -20,8 +19,9 @@ import { ActionRow } from '../../ui/SettingRows';
 import { SheetScreen } from '../../ui/SheetScreen';
 import { TextField } from '../../ui/TextField';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useRecipients } from './draftRecipients';
 import { hasContent } from './mailDrafts';
-import { getRecipientAddress, RecipientRows } from './RecipientRows';
+import { RecipientRows } from './RecipientRows';
 import { useDeleteMailDraft } from './useDeleteMailDraft';
 import { useMailDraft } from './useMailDraft';
 import { NO_ACCOUNT_TITLE } from './useSendMail';
@@ -42,14 +42,13 @@ function useHasMailAccount(): boolean | undefined {
 export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
   const navigation = useNavigation();
   const { draft, editDraft, hasWriteFailed, allowClosing } = useMailDraft(route.params);
-  const contactQuery = useRecord('contact', draft.contactId);
+  const recipientQuery = useRecipients([draft]);
   const hasAccount = useHasMailAccount();
   const deleteDraft = useDeleteMailDraft();
   const copyText = useCopyText();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const bodyRef = useRef<TextInputInstance>(null);
-  const contact = contactQuery.data ?? null;
-  const address = getRecipientAddress(draft, contact);
+  const { contact = null, address } = recipientQuery.data?.[draft.id] ?? {};
   useAnnouncement(hasWriteFailed ? WRITE_FAILED_TITLE : undefined);
 
   function closeSheet() {
@@ -68,15 +67,15 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
     if (contact && address) void sendDraft(contact, address);
   }
 
-  const isLoaded = contactQuery.data !== undefined && hasAccount !== undefined;
+  const isLoaded = recipientQuery.data !== undefined && hasAccount !== undefined;
   return (
     <SheetScreen
       title="New email"
       closeLabel={hasContent(draft) ? 'Close' : 'Cancel'}
-      confirm={{ label: 'Continue', isDisabled: !contactQuery.isCurrent, onPress: submitForm }}
+      confirm={{ label: 'Continue', isDisabled: !recipientQuery.isCurrent, onPress: submitForm }}
     >
       <ScrollContent>
-        {Boolean(contactQuery.error) && <ErrorState onRetry={contactQuery.retry} />}
+        {Boolean(recipientQuery.error) && <ErrorState onRetry={recipientQuery.retry} />}
         {hasAccount === false && (
           <Banner
             glyph={MailWarning}
@@ -103,8 +102,8 @@ export function ComposeMailScreen({ route }: ScreenProps<'ComposeMail'>) {
             <Group title="To">
               <Card>
                 <RecipientRows
-                  draft={draft}
                   contact={contact}
+                  address={address}
                   isSubmitted={isSubmitted}
                   onEdit={editDraft}
                 />

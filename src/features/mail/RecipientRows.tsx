@@ -7,35 +7,19 @@ import { useNavigator } from '../../routes/NavigatorContext';
 import { Separator } from '../../ui/Card';
 import { ActionRow, RadioRow } from '../../ui/SettingRows';
 import { FieldError } from '../../ui/TextField';
+import { listAddresses } from './draftRecipients';
 import type { MailDraft } from './mailDrafts';
 
-type Contact = RecordOf<'contact'>;
-
-function listAddresses(contact: Contact | null): string[] {
-  const addresses = [
-    contact?.email,
-    ...(contact?.additionalEmails ?? []).map(({ value }) => value),
-  ];
-  return [...new Set(addresses.flatMap((address) => address ?? []))];
-}
-
-/** Returns the draft's address while `contact` still has it, and otherwise their main one. */
-export function getRecipientAddress(draft: MailDraft, contact: Contact | null): string | undefined {
-  const addresses = listAddresses(contact);
-  return addresses.find((address) => address === draft.address) ?? addresses[0];
-}
-
 interface RecipientRowsProps {
-  draft: MailDraft;
-  contact: Contact | null;
+  contact: RecordOf<'contact'> | null;
+  address: string | undefined;
   isSubmitted: boolean;
   onEdit(edit: Partial<MailDraft>): void;
 }
 
-export function RecipientRows({ draft, contact, isSubmitted, onEdit }: RecipientRowsProps) {
+export function RecipientRows({ contact, address, isSubmitted, onEdit }: RecipientRowsProps) {
   const { openScreen } = useNavigator();
   const addresses = listAddresses(contact);
-  const address = getRecipientAddress(draft, contact);
   const hasError = !address && (isSubmitted || contact !== null);
 
   return (
@@ -68,13 +52,14 @@ export function RecipientRows({ draft, contact, isSubmitted, onEdit }: Recipient
           onPress={() => openScreen('ContactForm', { id: contact.id })}
         />
       )}
-      {addresses.length > 1 &&
+      {contact &&
+        addresses.length > 1 &&
         addresses.map((option) => (
           <RadioRow
             key={option}
             title={option}
             isSelected={option === address}
-            onPress={() => onEdit({ address: option })}
+            onPress={() => onEdit({ contactId: contact.id, address: option })}
           />
         ))}
     </>

@@ -1,11 +1,11 @@
 import { useDatabaseId } from '../../data/hooks/contexts';
-import { useRecords } from '../../data/hooks/useRecords';
 import { useStoredValue } from '../../data/hooks/useStoredValue';
 import type { LinkedRecord } from '../../data/links';
 import { getContactName } from '../../domain/entities/contact';
 import { getUnmatchedTokens } from '../../domain/searchHighlight';
 import { tokenizeQuery } from '../../domain/searchTokens';
 import { joinParts } from '../../domain/text';
+import { useRecipients } from './draftRecipients';
 import { STORED_MAIL_DRAFTS, type MailDraft } from './mailDrafts';
 
 export interface ListedDraft {
@@ -33,14 +33,9 @@ export function useListedDrafts(searchText: string): ListedDraft[] | undefined {
   const drafts = useStoredValue(STORED_MAIL_DRAFTS).filter(
     (draft) => draft.databaseId === databaseId,
   );
-  const contactIds = drafts.flatMap((draft) => draft.contactId ?? []);
-  const { data: contacts, error } = useRecords({
-    entityType: 'contact',
-    selector: { id: { $in: contactIds } },
-    limit: contactIds.length,
-  });
-  if (!contacts && !error) return undefined;
+  const { data: recipients, error } = useRecipients(drafts);
+  if (!recipients && !error) return undefined;
   return drafts
-    .map((draft) => ({ draft, contact: contacts?.find(({ id }) => id === draft.contactId) }))
+    .map((draft) => ({ draft, contact: recipients?.[draft.id]?.contact }))
     .filter((listedDraft) => matchesSearch(listedDraft, searchText));
 }

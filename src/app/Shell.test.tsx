@@ -137,13 +137,28 @@ test('More lists its areas when pressed in an area that the sidebar opened', asy
   expect(await screen.findByRole('button', { name: 'Organizations' })).toBeOnTheScreen();
 });
 
-test('an area without records has no detail pane', async () => {
+test.each([
+  ['Contacts', 'contact'],
+  ['Mail', 'email'],
+  ['Notes', 'note'],
+  ['Glossary', 'term'],
+])('%s without records has no detail pane', async (area, noun) => {
   await renderApp({ window: TABLET_WINDOW });
 
-  await openArea('Contacts');
+  await openArea(area);
 
-  await screen.findByRole('heading', { name: 'No contacts yet' });
-  await waitFor(() => expect(screen.queryByText('No contact selected')).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText(`No ${noun} selected`)).not.toBeOnTheScreen());
+  expect(await screen.findByRole('heading', { name: `No ${noun}s yet` })).toBeOnTheScreen();
+});
+
+test('the first note opens beside the list before it is stored', async () => {
+  await renderApp({ window: TABLET_WINDOW });
+  await openArea('Notes');
+
+  await press('Add note');
+
+  await screen.findByLabelText('Title');
+  expect(await screen.findByRole('heading', { name: 'No notes yet' })).toBeOnTheScreen();
 });
 
 test('the first record of an area opens beside its list', async () => {

@@ -91,15 +91,19 @@ interface SplitViewProps {
 export function SplitView({ state, descriptors, children }: SplitViewProps) {
   const listIndex = state.routes[0]?.name === 'More' ? 1 : 0;
   const listRoute = state.routes[listIndex];
+  const detailRoute = state.routes[listIndex + 1];
   const area = findAreaByRootScreen(listRoute?.name);
-  const hasListPane = useHasListPane(area, listRoute?.params as ListParameters);
+  const hasListPane = useHasListPane(
+    area,
+    listRoute?.params as ListParameters,
+    detailRoute !== undefined,
+  );
   const listRouteKey = hasListPane ? listRoute?.key : undefined;
   const split = useMemo(
     () => (listRouteKey && area ? { listRouteKey, area } : null),
     [listRouteKey, area],
   );
   const navigation = listRouteKey && descriptors[listRouteKey]?.navigation;
-  const detailRoute = state.routes[listIndex + 1];
   const { id: selectedId = null } = (detailRoute?.params ?? {}) as { id?: string };
   const areaRootKey = useIsWideWindow() && area ? listRoute?.key : undefined;
   const detailRootKey = listRouteKey && detailRoute?.key;

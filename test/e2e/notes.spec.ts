@@ -204,3 +204,14 @@ test('resizing from tablet to phone keeps the typed text in the editor', async (
 
   await expect(getRichText(app)).toHaveText('New terms');
 });
+
+test('resizing from phone to tablet keeps the typed text in the editor', async ({ app, page }) => {
+  await app.launchWithDatabase();
+  await openNote(app, 'Plan', '<p>terms</p>');
+  await getRichText(app).pressSequentially('New ');
+
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await app.getControl(/^Plan, /).waitFor();
+
+  await expect(getRichText(app)).toHaveText('New terms');
+});

@@ -35,7 +35,7 @@ async function openPreview(app: PreviewApp) {
 
 async function openDeviceContacts(app: PreviewApp, permissionChoice: string) {
   await openImport(app);
-  await app.press(/^Pick from Contacts/);
+  await app.press(/^Choose from Contacts/);
   await app.press(permissionChoice);
 }
 

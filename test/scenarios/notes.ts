@@ -87,7 +87,7 @@ export const scenarios: Scenarios = {
     await openNote(app, LONG_NAME, '<p>Draft terms</p>');
     await app.callHook('runSql', 'PRAGMA query_only = ON');
     await getRichText(app).pressSequentially('New ');
-    await app.getControl('Try again').waitFor();
+    await app.getControl('Retry').waitFor();
   },
   'note-deleted': async (app) => {
     const id = await openFormattedNote(app);

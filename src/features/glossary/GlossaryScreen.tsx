@@ -3,14 +3,13 @@ import { useDatabaseId } from '../../data/hooks/contexts';
 import { useRecordCount } from '../../data/hooks/useRecords';
 import { getHtmlPreview } from '../../domain/richText';
 import { RecordList } from '../../records/list/RecordList';
+import { useListSearchField } from '../../records/list/useListSearchField';
 import { RecordRow, type EntityRowProps } from '../../records/RecordRow';
-import { formatRecordCount } from '../../records/useDeleteRecords';
 import { AREA_INFO } from '../../routes/areas';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { useRouteState } from '../../routes/routeState';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { useFormatter } from '../../ui/format/FormatterContext';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -31,13 +30,15 @@ function GlossaryTermRow({ record }: EntityRowProps<'glossaryTerm'>) {
 
 export function GlossaryScreen() {
   const databaseId = useDatabaseId();
-  const formatter = useFormatter();
   const { openScreen } = useNavigator();
   const termCount = useRecordCount({ entityType: 'glossaryTerm' }).data;
   const [searchText, setSearchText] = useRouteState('searchText', '');
   const { label, glyph, hue } = AREA_INFO.glossary;
   const addTerm = () => openScreen('GlossaryTermForm', {});
-  const placeholder = `Search ${termCount ? formatRecordCount(formatter, 'glossaryTerm', termCount) : 'terms'}`;
+  const search = useListSearchField('glossaryTerm', termCount, {
+    text: searchText,
+    onChangeText: setSearchText,
+  });
 
   return (
     <Screen
@@ -45,7 +46,7 @@ export function GlossaryScreen() {
       titleStyle="large"
       background="surface"
       actions={<HeaderButton label="New term" glyph={Plus} isProminent onPress={addTerm} />}
-      search={{ placeholder, text: searchText, onChangeText: setSearchText }}
+      search={search}
     >
       <RecordList
         filter={{ entityType: 'glossaryTerm', databaseId }}

@@ -47,7 +47,7 @@ export function SourceStep({ flow, offersDeviceContacts }: SourceStepProps) {
           />
           {offersDeviceContacts && (
             <Row
-              title="Pick from Contacts"
+              title="Choose from Contacts"
               subtitle="People on this device"
               lineCount={2}
               leading={<IconTile glyph={BookUser} hue="green" />}

@@ -172,7 +172,7 @@ describe('import', () => {
   test('only the picked device contacts are imported', async () => {
     const app = await openImport();
     app.services.deviceContacts.setCards([{ firstName: 'Ada' }, { firstName: 'Bo' }]);
-    await press(/^Pick from Contacts/);
+    await press(/^Choose from Contacts/);
 
     await press('Bo', 'checkbox');
     await press('Preview 1 contact');
@@ -187,7 +187,7 @@ describe('import', () => {
   test('going back from the preview keeps the picked device contacts', async () => {
     const app = await openImport();
     app.services.deviceContacts.setCards([{ firstName: 'Ada' }, { firstName: 'Bo' }]);
-    await press(/^Pick from Contacts/);
+    await press(/^Choose from Contacts/);
     await press('Bo', 'checkbox');
     await press('Preview 1 contact');
     await screen.findByRole('button', { name: 'Import 1 contact' });
@@ -215,7 +215,7 @@ describe('import', () => {
     await press('Import');
 
     await screen.findByRole('button', { name: /^Choose a file/ });
-    expect(screen.queryByRole('button', { name: /^Pick from Contacts/ })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Choose from Contacts/ })).not.toBeOnTheScreen();
   });
 
   test('a file that the picker cannot open is reported', async () => {
@@ -230,7 +230,7 @@ describe('import', () => {
   test('an empty address book offers a file instead', async () => {
     const app = await openImport();
     app.services.deviceContacts.setCards([]);
-    await press(/^Pick from Contacts/);
+    await press(/^Choose from Contacts/);
     await screen.findByRole('heading', { name: 'No contacts on this device' });
 
     await chooseFile(app, CONTACTS_CSV);
@@ -242,7 +242,7 @@ describe('import', () => {
     const app = await openImport();
     app.services.deviceContacts.setAccess('denied');
 
-    await press(/^Pick from Contacts/);
+    await press(/^Choose from Contacts/);
 
     expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDatabaseId } from '../../data/hooks/contexts';
+import { useRecords } from '../../data/hooks/useRecords';
 import { RecordList } from '../../records/list/RecordList';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
 import { useNavigator } from '../../routes/NavigatorContext';
@@ -18,6 +19,7 @@ import { MARGIN } from '../../ui/theme/metrics';
 import { DraftRow, LoggedEmailRow } from './MailRows';
 import { useListedDrafts } from './useListedDrafts';
 
+const LOGGED_EMAILS = { entityType: 'history', selector: { type: 'email' } } as const;
 const LOGGED_GROUP = { title: 'Logged' };
 
 function NoEmailsState({ onCompose }: { onCompose(): void }) {
@@ -44,6 +46,9 @@ export function MailScreen() {
   const isHistoryVisible = useIsEntityVisible()('history');
   const [searchText, setSearchText] = useRouteState('searchText', '');
   const drafts = useListedDrafts(searchText);
+  const firstLoggedEmails = useRecords({ ...LOGGED_EMAILS, limit: 1 }).data;
+  const isEmpty = drafts?.length === 0 && (!isHistoryVisible || firstLoggedEmails?.length === 0);
+  const search = { placeholder: 'Search mail', text: searchText, onChangeText: setSearchText };
   const composeEmail = () => openScreen('ComposeMail', {});
 
   const draftList = drafts?.length ? (
@@ -69,11 +74,11 @@ export function MailScreen() {
       actions={
         <HeaderButton label="New email" glyph={SquarePen} isProminent onPress={composeEmail} />
       }
-      search={{ placeholder: 'Search mail', text: searchText, onChangeText: setSearchText }}
+      search={isEmpty && searchText === '' ? undefined : search}
     >
       {isHistoryVisible ? (
         <RecordList
-          filter={{ entityType: 'history', databaseId, selector: { type: 'email' } }}
+          filter={{ ...LOGGED_EMAILS, databaseId }}
           searchText={searchText}
           Row={LoggedEmailRow}
           canRecycleRows

@@ -5,12 +5,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useDatabaseId } from '../../data/hooks/contexts';
 import { useLiveQuery } from '../../data/hooks/useLiveQuery';
 import { observeNoteOutline } from '../../data/notes';
-import { formatRecordCount } from '../../records/useDeleteRecords';
+import { useListSearchField } from '../../records/list/useListSearchField';
 import { AREA_INFO } from '../../routes/areas';
 import { useRouteState } from '../../routes/routeState';
 import { Button } from '../../ui/Button';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
-import { useFormatter } from '../../ui/format/FormatterContext';
 import { HeaderButton, HeaderMenu } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { NoteSearchResults } from './NoteSearchResults';
@@ -20,13 +19,16 @@ import { useCollapsedFolders } from './useCollapsedFolders';
 
 export function NotesScreen() {
   const databaseId = useDatabaseId();
-  const formatter = useFormatter();
   const { addNote, addFolder } = useAddToFolder(null);
   const { expandFolders, collapseFolders } = useCollapsedFolders();
   const { data: outline, error, retry } = useLiveQuery(observeNoteOutline, databaseId);
   const [searchText, setSearchText] = useRouteState('searchText', '');
   const folderIds = outline?.folders.map(({ id }) => id) ?? [];
-  const noteCount = sumBy(outline?.noteGroups, ({ noteIds }) => noteIds.length);
+  const noteCount = outline && sumBy(outline.noteGroups, ({ noteIds }) => noteIds.length);
+  const search = useListSearchField('note', noteCount, {
+    text: searchText,
+    onChangeText: setSearchText,
+  });
   const { label, glyph, hue } = AREA_INFO.notes;
 
   const actions = (
@@ -61,15 +63,8 @@ export function NotesScreen() {
     );
   }
 
-  const placeholder = `Search ${noteCount ? formatRecordCount(formatter, 'note', noteCount) : 'notes'}`;
   return (
-    <Screen
-      title={label}
-      titleStyle="large"
-      background="surface"
-      actions={actions}
-      search={{ placeholder, text: searchText, onChangeText: setSearchText }}
-    >
+    <Screen title={label} titleStyle="large" background="surface" actions={actions} search={search}>
       {searchText.trim() ? (
         <NoteSearchResults searchText={searchText} />
       ) : (

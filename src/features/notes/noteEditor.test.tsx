@@ -100,14 +100,14 @@ test('a new note left empty leaves no record', async () => {
   expect(await countRecords(store, { entityType: 'note', databaseId })).toBe(2);
 });
 
-test('after a failed save, Try again stores the text', async () => {
+test('after a failed save, Retry stores the text', async () => {
   const { setReadOnly, getStoredHtml } = await openNote();
   await setReadOnly(true);
   await typeHtml('<p>Edited</p>');
   await screen.findByRole('alert', { name: /Couldn’t save/ });
   await setReadOnly(false);
 
-  await press('Try again');
+  await press('Retry');
 
   await waitFor(async () => expect(await getStoredHtml()).toBe('<p>Edited</p>'));
 });
@@ -120,7 +120,7 @@ test('a save that fails on leaving asks, and can be retried', async () => {
   await screen.findByRole('heading', { name: 'Couldn’t save “Plan”' });
   await setReadOnly(false);
 
-  await press('Try again');
+  await press('Retry');
 
   await waitFor(async () => expect(await getStoredHtml()).toBe('<p>Edited</p>'));
 });

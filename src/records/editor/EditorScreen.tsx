@@ -49,7 +49,7 @@ function SaveNotice({
         hue="red"
         title="Couldn’t save"
         message={describeSaveError(saveError)}
-        action={{ label: 'Try again', onPress: () => void autosaver.saveEdits() }}
+        action={{ label: 'Retry', onPress: () => void autosaver.saveEdits() }}
       />
     );
   }

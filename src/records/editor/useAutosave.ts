@@ -33,7 +33,7 @@ export function useAutosave(target: Omit<EditorTarget, 'databaseId'>) {
           { value: 'copy', label: 'Copy text' },
           { value: 'discard', label: 'Discard changes', isDestructive: true },
         ],
-        cancelLabel: 'Try again',
+        cancelLabel: 'Retry',
       });
       if (choice === 'copy')
         await copyText('Text', `${draft.title}\n${convertHtmlToText(draft.html)}`.trim());

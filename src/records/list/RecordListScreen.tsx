@@ -17,18 +17,16 @@ import { useRouteState } from '../../routes/routeState';
 import type { MenuItem } from '../../services/controls';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { useFormatter } from '../../ui/format/FormatterContext';
 import { HeaderButton, HeaderMenu } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
-import { useIsLargeText } from '../../ui/theme/useTheme';
 import { useAddRecord } from '../useAddRecord';
-import { formatRecordCount } from '../useDeleteRecords';
 import { FilterChips } from './FilterChips';
 import { RecordList } from './RecordList';
 import { SelectionContext, useSelection } from './Selection';
 import { SelectionBar } from './SelectionBar';
 import { UnfilteredMatches } from './UnfilteredMatches';
 import { useListFilter, type ListFilterOptions } from './useListFilter';
+import { useListSearchField } from './useListSearchField';
 import type { RowGroup, RowPresentation } from './VirtualRows';
 
 /** The headings of a list. Search results have none. */
@@ -69,8 +67,6 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
     viewButton,
   } = props;
   const { openScreen } = useNavigator();
-  const formatter = useFormatter();
-  const isLargeText = useIsLargeText();
   const addRecord = useAddRecord();
   const listFilter = useListFilter(props);
   const { filter, sort } = listFilter;
@@ -169,14 +165,10 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
     );
   }
 
-  const searchScope = totalCount
-    ? formatRecordCount(formatter, entityType, totalCount)
-    : pluralLabel;
-  const search = {
-    placeholder: isLargeText ? 'Search' : `Search ${searchScope}`,
+  const search = useListSearchField(entityType, totalCount, {
     text: searchText,
     onChangeText: setSearchText,
-  };
+  });
   return (
     <Screen
       title={title}
@@ -189,7 +181,7 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
           actions
         )
       }
-      search={totalCount === 0 && searchText === '' ? undefined : search}
+      search={search}
     >
       <SelectionContext value={selection}>
         <RecordList<Type>

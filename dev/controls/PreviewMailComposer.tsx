@@ -23,8 +23,8 @@ export function PreviewMailComposer({
       onClose={() => onClose('cancelled')}
     >
       <Card>
-        <TextField label="To" defaultValue={message.address} />
-        <TextField label="Subject" defaultValue={message.subject} />
+        <TextField label="To" placeholder="Email address" defaultValue={message.address} />
+        <TextField label="Subject" placeholder="No subject" defaultValue={message.subject} />
         <TextField label="Message" isLabelHidden defaultValue={message.body} multiline />
       </Card>
       <Group footer="This stands in for the system’s composer. No email leaves the browser.">

@@ -14,7 +14,7 @@ export function FirstDownloadStatus() {
       glyph={CloudDownload}
       hue="blue"
       title={isSyncing ? 'Downloading from iCloud…' : 'Download paused'}
-      message={`${progress} ${isSyncing ? 'You can keep working.' : 'The rest follows when iCloud is reachable.'}`}
+      message={`${progress} ${isSyncing ? 'Your data appears as it arrives.' : 'The rest follows when iCloud is reachable.'}`}
     />
   );
 }

@@ -6,7 +6,10 @@ import { RETENTION_DAYS } from '../../data/purge';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { SheetScreen } from '../../ui/SheetScreen';
+import { Text } from '../../ui/Text';
 import { BatchList } from './BatchList';
+
+const RETENTION_NOTE = `A deleted database stays here for ${RETENTION_DAYS} days, and is then erased for good.`;
 
 /** Works without an open database. A restored database opens. */
 export function DeletedDatabasesScreen() {
@@ -21,10 +24,15 @@ export function DeletedDatabasesScreen() {
             glyph={Database}
             hue="gray"
             title="No deleted databases"
-            message={`A deleted database stays here for ${RETENTION_DAYS} days.`}
+            message={RETENTION_NOTE}
           />
         )}
         <BatchList batches={batches ?? []} onRestored={(batch) => openDatabase(batch.databaseId)} />
+        {Boolean(batches?.length) && (
+          <Text variant="footnote" color="secondaryText" isCentered>
+            {RETENTION_NOTE}
+          </Text>
+        )}
       </ScrollContent>
     </SheetScreen>
   );

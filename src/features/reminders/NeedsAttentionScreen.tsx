@@ -9,6 +9,7 @@ import { useNavigator } from '../../routes/NavigatorContext';
 import type { ScreenProps } from '../../routes/screens';
 import { Card } from '../../ui/Card';
 import { EmptyState, ErrorState } from '../../ui/EmptyState';
+import { ReadableColumn } from '../../ui/ReadableColumn';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Section } from '../../ui/Section';
@@ -65,16 +66,18 @@ export function NeedsAttentionScreen({ route }: ScreenProps<'NeedsAttention'>) {
   const { label, FullList } = ATTENTION_LISTS[reason];
   return (
     <Screen title={label}>
-      <FullList
-        emptyState={
-          <EmptyState
-            glyph={CircleCheck}
-            hue="green"
-            title="All caught up"
-            message="Nothing is left in this list."
-          />
-        }
-      />
+      <ReadableColumn>
+        <FullList
+          emptyState={
+            <EmptyState
+              glyph={CircleCheck}
+              hue="green"
+              title="All caught up"
+              message="Nothing is left in this list."
+            />
+          }
+        />
+      </ReadableColumn>
     </Screen>
   );
 }

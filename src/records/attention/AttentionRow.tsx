@@ -1,12 +1,13 @@
-import compact from 'lodash/compact';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import type { LinkedRecord } from '../../data/links';
 import { getRecordTitle } from '../../domain/records';
+import { joinParts } from '../../domain/text';
 import type { DetailType } from '../../routes/entityRoutes';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { Separator } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
+import { joinLabelParts } from '../../ui/joinLabelParts';
 import { Row } from '../../ui/Row';
 import { MARGIN } from '../../ui/theme/metrics';
 import { useIsLargeText } from '../../ui/theme/useTheme';
@@ -20,7 +21,7 @@ interface AttentionRowProps<Type extends DetailType> {
   record: LinkedRecord<Type>;
   /** Why the record needs attention. */
   explanation: string;
-  /** Shown on a line below `explanation`. */
+  /** Shown after `explanation`. */
   organizationName?: string;
   fix: { text: string; onPress(): void };
 }
@@ -41,8 +42,8 @@ export function AttentionRow<Type extends DetailType>({
       <View style={!isLargeText && styles.record}>
         <Row
           title={title}
-          subtitle={compact([explanation, organizationName]).join('\n')}
-          label={compact([title, explanation, organizationName]).join(', ')}
+          subtitle={joinParts(explanation, organizationName)}
+          label={joinLabelParts(title, explanation, organizationName)}
           lineCount={2}
           leading={
             !isLargeText && (

@@ -59,6 +59,7 @@ export function GlossaryScreen() {
           <EmptyState
             glyph={glyph}
             hue={hue}
+            isFullHeight
             title="No terms yet"
             message="Define the jargon, acronyms and product names of your trade."
           >

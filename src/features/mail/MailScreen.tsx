@@ -28,6 +28,7 @@ function NoEmailsState({ onCompose }: { onCompose(): void }) {
     <EmptyState
       glyph={Mail}
       hue="blue"
+      isFullHeight
       title="No emails yet"
       message={
         isHistoryVisible

@@ -55,6 +55,7 @@ export function NotesScreen() {
       <EmptyState
         glyph={glyph}
         hue={hue}
+        isFullHeight
         title="No notes yet"
         message="Keep call scripts, checklists and plans here, in folders if you like."
       >

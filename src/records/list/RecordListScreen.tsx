@@ -131,7 +131,13 @@ export function RecordListScreen<Type extends RecordType>(props: RecordListScree
     if (totalCount === undefined) return null;
     if (totalCount === 0) {
       return (
-        <EmptyState glyph={glyph} hue={hue} title={`No ${pluralLabel} yet`} message={emptyMessage}>
+        <EmptyState
+          glyph={glyph}
+          hue={hue}
+          title={`No ${pluralLabel} yet`}
+          message={emptyMessage}
+          isFullHeight
+        >
           <Button label={`Add ${singularLabel}`} glyph={Plus} onPress={addFilteredRecord} />
           <Button
             label="Import from a file"

@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { useDatabaseId } from '../../data/hooks/contexts';
 import type { LinkedRecord } from '../../data/links';
 import { RecordList } from '../../records/list/RecordList';
@@ -6,8 +5,8 @@ import { AREA_INFO } from '../../routes/areas';
 import { ENTITY_AREAS, type DetailType } from '../../routes/entityRoutes';
 import type { ScreenParameters, ScreenProps } from '../../routes/screens';
 import { createRequiredContext } from '../../services/requiredContext';
+import { ReadableColumn } from '../../ui/ReadableColumn';
 import { Screen } from '../../ui/Screen';
-import { MAX_CONTENT_WIDTH } from '../../ui/theme/metrics';
 import { SearchResultRow } from './SearchResultRow';
 
 const [SearchContext, useSearch] =
@@ -24,7 +23,7 @@ export function SearchResultsScreen({ route }: ScreenProps<'SearchResults'>) {
   return (
     <Screen title={`“${searchText.trim()}” in ${AREA_INFO[ENTITY_AREAS[entityType]].label}`}>
       <SearchContext value={route.params}>
-        <View style={styles.list}>
+        <ReadableColumn>
           <RecordList
             filter={{ entityType, databaseId }}
             searchText={searchText}
@@ -32,12 +31,8 @@ export function SearchResultsScreen({ route }: ScreenProps<'SearchResults'>) {
             layout="grouped"
             emptyState={null}
           />
-        </View>
+        </ReadableColumn>
       </SearchContext>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-});

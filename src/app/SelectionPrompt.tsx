@@ -1,6 +1,6 @@
 import type { Area } from '../domain/preferences';
 import { useSelection } from '../records/list/Selection';
-import { formatRecordCount } from '../records/useDeleteRecords';
+import { formatRecordCount } from '../records/formatRecordCount';
 import { AREA_INFO } from '../routes/areas';
 import { findRecordType } from '../routes/entityRoutes';
 import { EmptyState } from '../ui/EmptyState';

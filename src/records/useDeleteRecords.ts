@@ -8,21 +8,13 @@ import { useServices } from '../services/ServicesContext';
 import { formatList } from '../ui/format/formatList';
 import type { Formatter } from '../ui/format/formatter';
 import { useFormatter } from '../ui/format/FormatterContext';
+import { formatRecordCount } from './formatRecordCount';
 import { useRunCommand } from './useRunCommand';
 
 const RESTORE_NOTE = 'You can restore it from Recently Deleted for 30 days.';
 
 /** The entity types whose deletion asks whether to delete or unlink their related records. */
 const TYPES_WITH_UNLINK: EntityType[] = ['organization'];
-
-export function formatRecordCount(
-  formatter: Formatter,
-  entityType: EntityType,
-  count: number,
-): string {
-  const { singularLabel, pluralLabel } = getDefinition(entityType);
-  return formatter.formatCount(count, singularLabel, pluralLabel);
-}
 
 /** "4 contacts, 2 tasks and 1 case": what `plan` holds besides the `requestedCount` records. */
 function describeRelatedRecords(

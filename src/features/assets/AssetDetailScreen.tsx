@@ -14,7 +14,7 @@ import { RecordDetail } from '../../records/detail/RecordDetail';
 import { RelatedLists } from '../../records/detail/RelatedLists';
 import { getLinkValues } from '../../records/linkValues';
 import { useIsEntityVisible } from '../../records/useIsEntityVisible';
-import { useCopyText } from '../../records/useOpenUrl';
+import { useCopyText } from '../../records/useCopyText';
 import { useRunCommand } from '../../records/useRunCommand';
 import { useNavigator } from '../../routes/NavigatorContext';
 import type { ScreenProps } from '../../routes/screens';

@@ -27,7 +27,7 @@ function CaseFields() {
         )}
       </FieldGroup>
       <FieldGroup names={['organizationId', 'contactId', 'assetId']} />
-      <FieldGroup names={['priority', 'status', 'openedAt']} />
+      <FieldGroup names={['status', 'priority', 'openedAt']} />
       <MoreFields names={isOpen ? ['resolution'] : []} />
     </>
   );

@@ -2,7 +2,7 @@ import { deleteCustomField, findRecordsLosingValue } from '../../data/customFiel
 import { useStore } from '../../data/hooks/contexts';
 import type { RecordType } from '../../domain/entityTypes';
 import type { RecordOf } from '../../domain/records';
-import { formatRecordCount } from '../../records/useDeleteRecords';
+import { formatRecordCount } from '../../records/formatRecordCount';
 import { useRunCommand } from '../../records/useRunCommand';
 import { useServices } from '../../services/ServicesContext';
 import type { Formatter } from '../../ui/format/formatter';

@@ -14,7 +14,7 @@ import {
 import { OPEN_STAGES, STAGE_LABELS } from '../../domain/entities/opportunity';
 import { STAGE_HUES } from '../../records/stagePresentation';
 import { useAddRecord } from '../../records/useAddRecord';
-import { formatRecordCount } from '../../records/useDeleteRecords';
+import { formatRecordCount } from '../../records/formatRecordCount';
 import { useNavigator } from '../../routes/NavigatorContext';
 import { useServices } from '../../services/ServicesContext';
 import { Card, Separator } from '../../ui/Card';

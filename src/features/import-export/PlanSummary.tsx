@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { CONTENT_TYPES } from '../../import-export/json/format';
 import type { ImportPlan } from '../../import-export/planning/importPlan';
-import { formatRecordCount } from '../../records/useDeleteRecords';
+import { formatRecordCount } from '../../records/formatRecordCount';
 import { Card } from '../../ui/Card';
 import { formatList } from '../../ui/format/formatList';
 import type { Formatter } from '../../ui/format/formatter';

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ImportFileError } from '../../import-export/errors';
-import { useCopyText } from '../../records/useOpenUrl';
+import { useCopyText } from '../../records/useCopyText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';

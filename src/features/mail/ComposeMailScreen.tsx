@@ -7,7 +7,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { TextInputInstance } from 'react-native';
 import { MAX_HISTORY_SUBJECT_LENGTH } from '../../domain/entities/history';
 import { MAX_LONG_TEXT_LENGTH } from '../../domain/fields';
-import { useCopyText } from '../../records/useOpenUrl';
+import { useCopyText } from '../../records/useCopyText';
 import type { ScreenProps } from '../../routes/screens';
 import { useServices } from '../../services/ServicesContext';
 import { Banner } from '../../ui/Banner';

@@ -1,4 +1,5 @@
-import { useCopyText, useOpenUrl } from '../../records/useOpenUrl';
+import { useCopyText } from '../../records/useCopyText';
+import { useOpenUrl } from '../../records/useOpenUrl';
 import type { ComposeResult, MailMessage } from '../../services/mailComposer';
 import { useServices } from '../../services/ServicesContext';
 import { buildMailtoUrl } from './mailtoUrl';

@@ -13,7 +13,8 @@ import { useFormatter } from '../../ui/format/FormatterContext';
 import { formatFieldValue } from '../formatFieldValue';
 import { RecordIcon } from '../RecordIcon';
 import { useIsEntityVisible } from '../useIsEntityVisible';
-import { useCopyText, useOpenUrl } from '../useOpenUrl';
+import { useCopyText } from '../useCopyText';
+import { useOpenUrl } from '../useOpenUrl';
 import { PhoneRow } from './PhoneRow';
 import { TagsRow, VALUE_ICON_SIZE, ValueCard, ValueRow } from './ValueRow';
 

@@ -8,7 +8,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { MARGIN } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
-import { useCopyText } from '../useOpenUrl';
+import { useCopyText } from '../useCopyText';
 
 export const VALUE_ICON_SIZE = 34;
 const ACTION_WIDTH = 62;

@@ -3,7 +3,7 @@ import { useDatabaseId, useStore } from '../../data/hooks/contexts';
 import { convertHtmlToText } from '../../domain/text';
 import { useLifecycleEvent, useServices } from '../../services/ServicesContext';
 import { isDiskFullError } from '../../storage/sqlDatabase';
-import { useCopyText } from '../useOpenUrl';
+import { useCopyText } from '../useCopyText';
 import { createAutosaver } from './autosaver';
 import type { EditorTarget } from './saveDraft';
 

@@ -3,7 +3,7 @@ import { getDefinition } from '../../domain/records';
 import { useFormatter } from '../../ui/format/FormatterContext';
 import type { SearchFieldProps } from '../../ui/SearchField';
 import { useIsLargeText } from '../../ui/theme/useTheme';
-import { formatRecordCount } from '../useDeleteRecords';
+import { formatRecordCount } from '../formatRecordCount';
 
 /** Returns the search field of a list, or undefined if `totalCount` is 0 and the field is blank. */
 export function useListSearchField(

@@ -7,7 +7,7 @@ import { OPEN_STAGES, STAGE_LABELS, type Stage } from '../../../domain/entities/
 import { FilterChips } from '../../../records/list/FilterChips';
 import { RecordList } from '../../../records/list/RecordList';
 import { STAGE_HUES, STAGES } from '../../../records/stagePresentation';
-import { formatRecordCount } from '../../../records/useDeleteRecords';
+import { formatRecordCount } from '../../../records/formatRecordCount';
 import { ErrorState } from '../../../ui/EmptyState';
 import { useFormatter } from '../../../ui/format/FormatterContext';
 import { SearchField } from '../../../ui/SearchField';

@@ -6,7 +6,7 @@ import { getStageTotals, sumTotals, type MoneyTotal } from '../../../data/opport
 import type { Selector } from '../../../data/recordQuery';
 import type { Store } from '../../../data/store';
 import type { FilterValues } from '../../../records/list/useListFilter';
-import { formatRecordCount } from '../../../records/useDeleteRecords';
+import { formatRecordCount } from '../../../records/formatRecordCount';
 import { useNavigator } from '../../../routes/NavigatorContext';
 import { useFormatter } from '../../../ui/format/FormatterContext';
 import type { Hue } from '../../../ui/theme/theme';

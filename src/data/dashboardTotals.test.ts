@@ -63,3 +63,27 @@ test('open tasks are counted by their local due day', async () => {
 
   expect(counts).toEqual({ overdueCount: 2, todayCount: 2 });
 });
+
+test.each([
+  ['completing', { status: 'done' }, { overdueCount: 0, todayCount: 0 }],
+  ['postponing', { dueAt: '2027-01-12' }, { overdueCount: 0, todayCount: 1 }],
+  ['deleting', { deletedAt: '2027-01-12T17:00:00.000Z' }, { overdueCount: 0, todayCount: 0 }],
+  ['renaming', { title: 'Visit' }, { overdueCount: 1, todayCount: 0 }],
+])('the due counts follow %s an overdue task', async (_action, edit, expected) => {
+  const { store, databaseId, createRecord, updateRecord } = await openTestDatabase();
+  const task = await createRecord('task', { title: 'Call', dueAt: '2027-01-11' });
+
+  await updateRecord('task', task.id, edit);
+
+  expect(await getDueTaskCounts(store, databaseId, '2027-01-12')).toEqual(expected);
+});
+
+test('a case is counted under its new priority only', async () => {
+  const { store, databaseId, createRecord, updateRecord } = await openTestDatabase();
+  const { id } = await createRecord('case', { subject: 'Leak', priority: 'high' });
+
+  await updateRecord('case', id, { priority: 'urgent' });
+
+  const counts = await getOpenCaseCounts(store, databaseId);
+  expect(counts).toEqual({ urgent: 1, high: 0, normal: 0, low: 0 });
+});

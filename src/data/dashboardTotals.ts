@@ -1,12 +1,10 @@
 import mapValues from 'lodash/mapValues';
 import type { Observable } from 'rxjs';
-import { addDaysToDate, type IsoDate } from '../domain/dates';
+import type { IsoDate } from '../domain/dates';
 import { PRIORITY_RANKS, type CasePriority } from '../domain/entities/case';
-import { buildFieldSql } from '../storage/compileQuery';
-import { buildValueList, sql } from '../storage/sql';
 import { observeRead } from './liveQueries';
+import { getDueTaskRows, getOpenCaseRows } from './openCountsTable';
 import { getStageTotals, type StageTotal } from './opportunityTotals';
-import { buildScopeSql } from './recordQuery';
 import type { Store } from './store';
 import type { Reader } from './transaction';
 
@@ -27,13 +25,11 @@ export async function getOpenCaseCounts(
   reader: Reader,
   databaseId: string,
 ): Promise<OpenCaseCounts> {
-  // Counting a range per priority is faster than GROUP BY, which reads each entry's priority.
-  const rows = await reader.sql.query<{ rank: number; count: number }>(sql`
-    SELECT value AS rank, (
-      SELECT count(*) FROM "case" AS record WHERE ${buildScopeSql('record', databaseId)}
-        AND data ->> '$.isOpen' = 1 AND data ->> '$.priorityRank' = +value
-    ) AS count FROM ${buildValueList(Object.values(PRIORITY_RANKS))}`);
-  return mapValues(PRIORITY_RANKS, (rank) => rows.find((row) => row.rank === rank)?.count ?? 0);
+  const rows = await getOpenCaseRows(reader.sql, databaseId);
+  return mapValues(
+    PRIORITY_RANKS,
+    (rank) => rows.find((row) => row.priorityRank === rank)?.count ?? 0,
+  );
 }
 
 export function observeOpenCaseCounts(
@@ -49,12 +45,7 @@ export async function getDueTaskCounts(
   databaseId: string,
   today: IsoDate,
 ): Promise<DueTaskCounts> {
-  const dueSortKey = buildFieldSql('dueSortKey');
-  const countOpenTasks = sql`SELECT count(*) FROM task
-    WHERE ${buildScopeSql('task', databaseId)} AND data ->> '$.status' = 'open'`;
-  const [counts] = await reader.sql.query<DueTaskCounts>(sql`
-    SELECT (${countOpenTasks} AND ${dueSortKey} < ${today}) AS overdueCount,
-      (${countOpenTasks} AND ${dueSortKey} >= ${today} AND ${dueSortKey} < ${addDaysToDate(today, 1)}) AS todayCount`);
+  const [counts] = await getDueTaskRows(reader.sql, databaseId, today);
   return counts ?? { overdueCount: 0, todayCount: 0 };
 }
 

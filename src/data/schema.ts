@@ -13,6 +13,7 @@ import { buildSearchIndexDdl } from '../storage/searchIndex';
 import { sql } from '../storage/sql';
 import type { SqlDatabase } from '../storage/sqlDatabase';
 import { METADATA_DDL } from './metadata';
+import { OPEN_COUNTS_DDL } from './openCountsTable';
 import { OUTBOX_DDL } from './outbox';
 import { PIPELINE_TOTALS_DDL } from './pipelineTotalsTable';
 import { RECORD_COUNTS_DDL } from './recordCounts';
@@ -112,6 +113,7 @@ export async function prepareSchema(database: SqlDatabase): Promise<void> {
     METADATA_DDL,
     OUTBOX_DDL,
     PIPELINE_TOTALS_DDL,
+    OPEN_COUNTS_DDL,
     RECORD_COUNTS_DDL,
     `PRAGMA user_version = ${FORMAT_VERSION};`,
   ];
